@@ -1,0 +1,3 @@
+export const zh = {
+  retry: '重试',
+};

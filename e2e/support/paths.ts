@@ -1,2 +1,0 @@
-import path from 'node:path';
-export const ROOT_DIRECTORY = path.join(__dirname, '../..');

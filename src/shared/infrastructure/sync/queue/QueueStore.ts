@@ -1,0 +1,152 @@
+import type { KeyValueStore } from '../../../ports/storage';
+import type { Unsubscribe } from '../../../ports/system';
+import {
+  conflictCopySchema,
+  entrySchema,
+  receiptSchema,
+  type ConflictCopy,
+  type Entry,
+  type Receipt,
+  type StoredWrite,
+} from './records';
+import { getKeyPrefix, type SyncScope } from './storageKeys';
+import { StoredCollection } from './StoredCollection';
+
+const RECEIPT_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
+
+export interface Activity {
+  entryId: string;
+  photoCount: number;
+  /** Includes the fraction of the current upload. */
+  uploadedPhotoCount: number;
+}
+
+export interface QueueSnapshot {
+  isLoaded: boolean;
+  entries: Entry[];
+  conflictCopies: ConflictCopy[];
+  receipts: Receipt[];
+  unreadableIds: string[];
+  /** The entry that is being sent. */
+  activity: Activity | null;
+}
+
+/** One user's persisted queue, as an external store for React. */
+export class QueueStore {
+  readonly entries: StoredCollection<Entry>;
+  readonly conflictCopies: StoredCollection<ConflictCopy>;
+  readonly receipts: StoredCollection<Receipt>;
+  private readonly listeners = new Set<() => void>();
+  private lastMutation: Promise<unknown> = Promise.resolve();
+  private snapshot: QueueSnapshot = {
+    isLoaded: false,
+    entries: [],
+    conflictCopies: [],
+    receipts: [],
+    unreadableIds: [],
+    activity: null,
+  };
+
+  constructor(private readonly keyValueStore: KeyValueStore, scope: SyncScope) {
+    this.entries = new StoredCollection(
+      keyValueStore,
+      getKeyPrefix(scope, 'entry'),
+      entrySchema,
+    );
+    this.conflictCopies = new StoredCollection(
+      keyValueStore,
+      getKeyPrefix(scope, 'conflict'),
+      conflictCopySchema,
+    );
+    this.receipts = new StoredCollection(
+      keyValueStore,
+      getKeyPrefix(scope, 'receipt'),
+      receiptSchema,
+    );
+  }
+
+  getSnapshot = (): QueueSnapshot => this.snapshot;
+
+  subscribe = (listener: () => void): Unsubscribe => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  /** Runs `mutation` on the loaded collections, after all earlier mutations, and publishes the result. */
+  runMutation<Result>(mutation: () => Promise<Result>): Promise<Result> {
+    const result = this.lastMutation.then(async () => {
+      if (!this.snapshot.isLoaded) {
+        await this.loadCollections();
+      }
+      try {
+        return await mutation();
+      } finally {
+        this.publishCollections();
+      }
+    });
+    this.lastMutation = result.catch(() => undefined);
+    return result;
+  }
+
+  ensureLoaded(): Promise<void> {
+    return this.runMutation(async () => undefined);
+  }
+
+  /** Saves the fields that `getChanges` returns, unless the entry no longer exists. */
+  updateEntry(
+    entryId: string,
+    getChanges: (entry: Entry) => Partial<Entry>,
+  ): Promise<Entry | undefined> {
+    return this.runMutation(async () => {
+      const entry = this.entries.getItem(entryId);
+      if (entry) {
+        await this.entries.saveItem({ ...entry, ...getChanges(entry) });
+      }
+      return this.entries.getItem(entryId);
+    });
+  }
+
+  setActivity(activity: Activity | null): void {
+    this.publishChanges({ activity });
+  }
+
+  private async loadCollections(): Promise<void> {
+    const storageKeys = await this.keyValueStore.getAllKeys();
+    await Promise.all(
+      [this.entries, this.conflictCopies, this.receipts].map(collection =>
+        collection.loadItems(storageKeys),
+      ),
+    );
+    const cutoffMs = Date.now() - RECEIPT_LIFETIME_MS;
+    await Promise.allSettled(
+      this.receipts
+        .listItems()
+        .filter(receipt => receipt.acknowledgedAtMs < cutoffMs)
+        .map(receipt => this.receipts.deleteItem(receipt.id)),
+    );
+  }
+
+  private publishCollections(): void {
+    this.publishChanges({
+      isLoaded: true,
+      entries: sortByCaptureTime(this.entries.listItems()),
+      conflictCopies: sortByCaptureTime(this.conflictCopies.listItems()),
+      receipts: this.receipts.listItems(),
+      unreadableIds: [
+        ...this.entries.unreadableIds,
+        ...this.conflictCopies.unreadableIds,
+      ],
+    });
+  }
+
+  private publishChanges(changes: Partial<QueueSnapshot>): void {
+    this.snapshot = { ...this.snapshot, ...changes };
+    this.listeners.forEach(listener => listener());
+  }
+}
+
+function sortByCaptureTime<Write extends StoredWrite>(writes: Write[]): Write[] {
+  return writes.sort(
+    (left, right) => Date.parse(left.capturedAt) - Date.parse(right.capturedAt),
+  );
+}

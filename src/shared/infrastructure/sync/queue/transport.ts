@@ -1,0 +1,78 @@
+import { z } from 'zod';
+import type { LocalPhoto } from '../../../media/photo';
+import type { Failure, JsonObject, QueuedKind } from './records';
+
+export interface WriteRequest {
+  method: 'POST' | 'PATCH';
+  path: string;
+  idempotencyKey: string;
+  json: string;
+}
+
+export interface TransportResponse {
+  status: number;
+  body: string;
+}
+
+/** Authenticated HTTP. Both methods resolve with any response, and reject on a network error or timeout. */
+export interface SyncTransport {
+  sendWrite(request: WriteRequest): Promise<TransportResponse>;
+  uploadPhoto(
+    photo: LocalPhoto,
+    onProgress: (fraction: number) => void,
+  ): Promise<TransportResponse>;
+}
+
+export const COLLECTION_PATHS: Record<QueuedKind, string> = {
+  followUp: '/follow-ups',
+  siteLog: '/site-logs',
+  inspection: '/inspections',
+  measurement: '/measurements',
+};
+
+export type Outcome =
+  | { type: 'accepted'; updatedAt: string | null }
+  | { type: 'conflict'; serverRecord: JsonObject & { updatedAt: string } }
+  | { type: 'rejected'; failure: Failure };
+
+/** A 401 is the session's concern: the entry waits for the next sign-in. */
+const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
+
+const responseBodySchema = z.object({
+  id: z.string().optional(),
+  key: z.string().optional(),
+  updatedAt: z.string().optional(),
+  code: z.string().optional(),
+  currentRecord: z.looseObject({ updatedAt: z.string() }).nullish(),
+});
+
+/**
+ * Returns the server's decision about the record or media `expectedId`.
+ * Throws if `response` holds none and the request must be repeated, as for a captive portal's page.
+ */
+export function parseOutcome(
+  response: TransportResponse,
+  expectedId: string,
+): Outcome {
+  const { status } = response;
+  if (status === 413) {
+    // A reverse proxy answers this one in HTML, and a repetition cannot succeed.
+    return { type: 'rejected', failure: { status, code: 'file_too_large' } };
+  }
+  const { id, key, updatedAt, code, currentRecord } = responseBodySchema.parse(
+    JSON.parse(response.body),
+  );
+  if (status < 300 && (id ?? key) === expectedId) {
+    return { type: 'accepted', updatedAt: updatedAt ?? null };
+  }
+  if (code === 'stale_write' && currentRecord) {
+    return { type: 'conflict', serverRecord: currentRecord };
+  }
+  const isClientError = status >= 400 && status < 500;
+  if (code && isClientError && !RETRYABLE_CLIENT_STATUSES.includes(status)) {
+    return { type: 'rejected', failure: { status, code } };
+  }
+  throw new Error(
+    `Response with status=${status} does not decide id=${expectedId}.`,
+  );
+}

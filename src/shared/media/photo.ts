@@ -23,7 +23,10 @@ export function isServerPhoto(value: unknown): value is ServerPhoto {
 
 export function isLocalPhoto(value: unknown): value is LocalPhoto {
   return (
-    isObject(value) && 'key' in value && 'fileName' in value && !('url' in value)
+    isObject(value) &&
+    'key' in value &&
+    'fileName' in value &&
+    !('url' in value)
   );
 }
 

@@ -84,7 +84,10 @@ export class QueueConsumer {
     try {
       await this.sender.sendEntry(entry);
     } catch (error) {
-      this.failureCountsByEntryId.set(entry.id, this.getFailureCount(entry) + 1);
+      this.failureCountsByEntryId.set(
+        entry.id,
+        this.getFailureCount(entry) + 1,
+      );
       throw error;
     }
     this.failureCountsByEntryId.delete(entry.id);

@@ -145,7 +145,9 @@ export class QueueStore {
   }
 }
 
-function sortByCaptureTime<Write extends StoredWrite>(writes: Write[]): Write[] {
+function sortByCaptureTime<Write extends StoredWrite>(
+  writes: Write[],
+): Write[] {
   return writes.sort(
     (left, right) => Date.parse(left.capturedAt) - Date.parse(right.capturedAt),
   );

@@ -48,7 +48,10 @@ export class SyncQueue {
       const copy = this.store.conflictCopies.getItem(copyId);
       if (copy) {
         const { serverRecord, ...write } = copy;
-        await this.saveWrite({ ...write, baseUpdatedAt: serverRecord.updatedAt });
+        await this.saveWrite({
+          ...write,
+          baseUpdatedAt: serverRecord.updatedAt,
+        });
         await this.store.conflictCopies.deleteItem(copyId);
       }
     });
@@ -129,7 +132,8 @@ export function getSyncQueue(
   services: QueueServices,
   scope: SyncScope,
 ): SyncQueue {
-  const queues = queuesByStore.get(services.keyValueStore) ?? new Map<string, SyncQueue>();
+  const queues =
+    queuesByStore.get(services.keyValueStore) ?? new Map<string, SyncQueue>();
   queuesByStore.set(services.keyValueStore, queues);
   const scopeKey = [scope.serverUrl, scope.companyId, scope.userId].join(' ');
   const queue = queues.get(scopeKey) ?? new SyncQueue(services, scope);

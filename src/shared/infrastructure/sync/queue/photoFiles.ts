@@ -22,7 +22,9 @@ export async function deleteUnreferencedFiles(
   try {
     const storageKeys = await keyValueStore.getAllKeys();
     const values = await Promise.all(
-      storageKeys.filter(isUnsentWorkKey).map(key => keyValueStore.getItem(key)),
+      storageKeys
+        .filter(isUnsentWorkKey)
+        .map(key => keyValueStore.getItem(key)),
     );
     // A text search also keeps the photos of a value that no longer parses.
     const storedText = values.join('\n');

@@ -6,8 +6,10 @@ const VARIANTS = {
   figure: { size: 'text-figure', weight: 'bold' },
   heading: { size: 'text-heading', weight: 'semibold' },
   body: { size: 'text-body', weight: 'regular' },
+  control: { size: 'text-control', weight: 'medium' },
   metadata: { size: 'text-metadata', weight: 'regular' },
   label: { size: 'text-label', weight: 'semibold' },
+  caption: { size: 'text-caption', weight: 'medium' },
 } as const;
 
 const WEIGHT_CLASSES = {

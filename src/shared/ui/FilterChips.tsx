@@ -1,0 +1,48 @@
+import { ScrollView, View } from 'react-native';
+import { Chip } from './Chip';
+import type { Option } from './Option';
+
+interface Props<Value extends string> {
+  options: readonly (Option<Value> & { count?: number })[];
+  value: Value;
+  onChange: (value: Value) => void;
+  accessibilityLabel?: string;
+}
+
+/** Scrolls to the edges of the screen, so its parent must have the 20-point gutter. */
+export function FilterChips<Value extends string>({
+  options,
+  value,
+  onChange,
+  accessibilityLabel,
+}: Props<Value>) {
+  return (
+    <View className="-mx-5 -my-1">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+      >
+        <View
+          role="radiogroup"
+          aria-label={accessibilityLabel}
+          className="flex-row gap-2 px-5"
+        >
+          {options.map(option => (
+            <Chip
+              key={option.value}
+              role="radio"
+              label={
+                option.count === undefined
+                  ? option.label
+                  : `${option.label} ${option.count}`
+              }
+              isSelected={option.value === value}
+              onPress={() => onChange(option.value)}
+            />
+          ))}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { ButtonRow } from './ButtonRow';
+import { useBottomInset } from './hooks/useBottomInset';
+
+const VERTICAL_PADDING = 12;
+
+interface Props {
+  /** Rows above the buttons, such as subtotals. */
+  summary?: ReactNode;
+  /** Left of the buttons, such as a Figure with the total. */
+  leading?: ReactNode;
+  /** Buttons, which share the width. Put the primary one last. */
+  children?: ReactNode;
+}
+
+export function FooterBar({ summary, leading, children }: Props) {
+  const paddingBottom = Math.max(useBottomInset(), VERTICAL_PADDING);
+  return (
+    <View
+      className="gap-2 border-t border-border bg-card px-5 pt-3"
+      style={{ paddingBottom }}
+    >
+      {summary}
+      <View className="flex-row items-center gap-3">
+        {leading ? <View className="min-w-[40%] shrink">{leading}</View> : null}
+        <View className="min-w-28 flex-1">
+          <ButtonRow>{children}</ButtonRow>
+        </View>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,68 @@
+import { useCallback, useEffect, useLayoutEffect, useState } from 'react';
+
+/** Time for iOS to remove a dismissed modal. It refuses to present another until then. */
+export const DISMISSAL_DURATION_MS = 100;
+
+export interface OverlayRequest {
+  /** The ids of the enclosing overlays, followed by the overlay's own. */
+  path: string[];
+  isAlert: boolean;
+}
+
+/** Returns the path of the newest request whose enclosing overlays are all open. */
+function getNewestPath(requests: OverlayRequest[]): string[] {
+  const openIds = new Set(requests.map(({ path }) => path[path.length - 1]));
+  const reachableRequests = requests.filter(({ path }) =>
+    path.every(id => openIds.has(id)),
+  );
+  return reachableRequests.pop()?.path ?? [];
+}
+
+/**
+ * Decides which overlays are presented. iOS presents one chain of nested modals
+ * and ignores overlapping transitions, so the chain changes one step at a time.
+ */
+export function useOverlayStack() {
+  const [requests, setRequests] = useState<OverlayRequest[]>([]);
+  const [presentedIds, setPresentedIds] = useState<string[]>([]);
+  const [isDismissing, setIsDismissing] = useState(false);
+
+  const requestOverlay = useCallback((request: OverlayRequest) => {
+    setRequests(current => [...current, request]);
+    return () =>
+      setRequests(current => current.filter(other => other !== request));
+  }, []);
+
+  useLayoutEffect(() => {
+    if (isDismissing) {
+      return;
+    }
+    const targetIds = getNewestPath(requests);
+    if (presentedIds.some((id, index) => id !== targetIds[index])) {
+      setPresentedIds(presentedIds.slice(0, -1));
+      setIsDismissing(true);
+    } else if (presentedIds.length < targetIds.length) {
+      setPresentedIds(targetIds.slice(0, presentedIds.length + 1));
+    }
+  }, [requests, presentedIds, isDismissing]);
+
+  useEffect(() => {
+    if (!isDismissing) {
+      return;
+    }
+    const timer = setTimeout(
+      () => setIsDismissing(false),
+      DISMISSAL_DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [isDismissing]);
+
+  return {
+    requestOverlay,
+    presentedIds,
+    alertHostId: getNewestPath(requests.filter(request => !request.isAlert))
+      .slice(-1)
+      .pop(),
+    toastHostId: presentedIds.slice(-1).pop(),
+  };
+}

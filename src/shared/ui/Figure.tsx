@@ -13,6 +13,14 @@ const ALIGNMENT_CLASSES = {
   end: 'text-right',
 };
 
+/** A longer value, such as ¥9,999,999.99, uses the next smaller size. */
+const MAX_FULL_SIZE_LENGTH = 12;
+const LONG_VALUE_VARIANTS = {
+  small: 'control',
+  medium: 'heading',
+  large: 'figure',
+} as const;
+
 export interface FigureProps {
   value: string | number;
   label: string;
@@ -30,10 +38,14 @@ export function Figure({
   align = 'start',
   labelPosition = 'below',
 }: FigureProps) {
+  const variants =
+    String(value).length > MAX_FULL_SIZE_LENGTH
+      ? LONG_VALUE_VARIANTS
+      : VALUE_VARIANTS;
   return (
     <View className={clsx(labelPosition === 'above' && 'flex-col-reverse')}>
       <Text
-        variant={VALUE_VARIANTS[size]}
+        variant={variants[size]}
         weight={size === 'small' ? 'semibold' : 'bold'}
         color={color}
         isTabular

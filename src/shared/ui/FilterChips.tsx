@@ -1,11 +1,9 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Chip } from './Chip';
-import type { Option } from './Option';
+import { OptionScrollView, type OptionListProps } from './OptionScrollView';
 
-interface Props<Value extends string> {
-  options: readonly (Option<Value> & { count?: number })[];
-  value: Value;
-  onChange: (value: Value) => void;
+interface Props<Value extends string>
+  extends OptionListProps<Value, { count?: number }> {
   accessibilityLabel?: string;
 }
 
@@ -18,11 +16,7 @@ export function FilterChips<Value extends string>({
 }: Props<Value>) {
   return (
     <View className="-mx-5 -my-1">
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-      >
+      <OptionScrollView options={options} value={value}>
         <View
           role="radiogroup"
           aria-label={accessibilityLabel}
@@ -42,7 +36,7 @@ export function FilterChips<Value extends string>({
             />
           ))}
         </View>
-      </ScrollView>
+      </OptionScrollView>
     </View>
   );
 }

@@ -58,7 +58,7 @@ export function PickerField({
             onPress();
           }}
           className={clsx(
-            'min-h-[46px] flex-1 flex-row items-center gap-2 py-1 pl-3 active:opacity-60',
+            'min-h-[46px] flex-1 flex-row items-center gap-1 py-1 pl-3 active:opacity-60',
             !clear && 'pr-3',
           )}
         >

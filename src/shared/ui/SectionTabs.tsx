@@ -1,28 +1,17 @@
 import clsx from 'clsx';
-import { Pressable, ScrollView, View } from 'react-native';
-import type { Option } from './Option';
+import { Pressable, View } from 'react-native';
+import { OptionScrollView, type OptionListProps } from './OptionScrollView';
 import { Text } from './Text';
-
-interface Props<Value extends string> {
-  options: readonly Option<Value>[];
-  value: Value;
-  onChange: (value: Value) => void;
-}
 
 /** Spans the screen: put it in the `header` of a Screen. */
 export function SectionTabs<Value extends string>({
   options,
   value,
   onChange,
-}: Props<Value>) {
+}: OptionListProps<Value>) {
   return (
     <View className="mb-2 border-b border-border">
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        className="-mb-px"
-        contentContainerClassName="grow"
-      >
+      <OptionScrollView options={options} value={value}>
         <View role="tablist" className="grow flex-row px-3.5">
           {options.map(option => {
             const isSelected = option.value === value;
@@ -52,7 +41,7 @@ export function SectionTabs<Value extends string>({
             );
           })}
         </View>
-      </ScrollView>
+      </OptionScrollView>
     </View>
   );
 }

@@ -14,7 +14,7 @@ export function TabBar({
   return (
     <View
       role="tablist"
-      className="flex-row border-t border-border bg-card"
+      className="flex-row border-t border-border bg-card px-1"
       style={{ paddingBottom: insets.bottom }}
     >
       {state.routes.map((route, index) => {
@@ -41,7 +41,7 @@ export function TabBar({
             aria-label={title}
             aria-selected={isSelected}
             onPress={selectTab}
-            className="min-h-14 flex-1 items-center justify-center gap-1 active:opacity-60"
+            className="min-h-14 min-w-14 shrink grow items-center justify-center gap-1 active:opacity-60"
           >
             <View aria-hidden>
               {tabBarIcon?.({

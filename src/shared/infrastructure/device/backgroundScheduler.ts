@@ -1,0 +1,47 @@
+import BackgroundFetch from 'react-native-background-fetch';
+import type { BackgroundScheduler } from '../../ports/system';
+
+type Task = () => Promise<void>;
+
+/** The OS throttles an app that does not call `finish`. */
+async function runAndFinishTask(task: Task, taskId: string): Promise<void> {
+  try {
+    await task();
+  } finally {
+    BackgroundFetch.finish(taskId);
+  }
+}
+
+export function createBackgroundScheduler(): BackgroundScheduler {
+  return {
+    async scheduleTask(task) {
+      // `configure` rejects when Background App Refresh is off on iOS.
+      const status = await BackgroundFetch.status();
+      if (status !== BackgroundFetch.STATUS_AVAILABLE) {
+        return;
+      }
+      await BackgroundFetch.configure(
+        {
+          minimumFetchInterval: 15,
+          requiredNetworkType: BackgroundFetch.NETWORK_TYPE_ANY,
+          stopOnTerminate: false,
+          startOnBoot: true,
+          enableHeadless: true,
+        },
+        taskId => runAndFinishTask(task, taskId),
+        taskId => BackgroundFetch.finish(taskId),
+      );
+    },
+  };
+}
+
+/** Sets the task that Android runs when the app has no activity. Call it at module level. */
+export function registerHeadlessTask(task: Task): void {
+  BackgroundFetch.registerHeadlessTask(async ({ taskId, timeout }) => {
+    if (timeout) {
+      BackgroundFetch.finish(taskId);
+    } else {
+      await runAndFinishTask(task, taskId);
+    }
+  });
+}

@@ -1,0 +1,5 @@
+export const en = {
+  cancel: 'Cancel',
+  done: 'Done',
+  notificationChannel: 'Tasks and reminders',
+};

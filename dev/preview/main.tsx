@@ -1,5 +1,6 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../../src/app/App';
+import { i18n } from '../../src/shared/infrastructure/i18n/i18n';
 import { ColorSchemeClass } from './ColorSchemeClass';
 import { serverUrl, signInWithPhone } from './devServer';
 import './preview.css';
@@ -28,6 +29,9 @@ async function renderApp(container: HTMLElement): Promise<void> {
     </>,
   );
 }
+
+// The screenshot script switches the language of an open screen through this.
+Object.assign(window, { i18n });
 
 const rootElement = document.getElementById('root')!;
 renderApp(rootElement).catch(error => {

@@ -1,28 +1,12 @@
 import NativeDateTimePicker from '@react-native-community/datetimepicker';
-import { clamp } from 'date-fns/clamp';
-import { maxTime, minTime } from 'date-fns/constants';
 import { useState } from 'react';
 import { Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { DateTimePickerProps } from '../../ports/views';
-import { Text } from '../../ui/Text';
+import { Button } from '../../ui/Button';
+import { useUiText } from '../../ui/locales';
 import { useThemeColors } from '../../ui/theme/useThemeColors';
 import { useLanguage } from '../i18n/i18n';
-import { useDeviceText } from './locales';
-
-function ToolbarButton(props: { label: string; onPress: () => void }) {
-  return (
-    <Pressable
-      accessibilityRole="button"
-      className="min-h-12 justify-center px-5 active:opacity-60"
-      onPress={props.onPress}
-    >
-      <Text variant="heading" color="info">
-        {props.label}
-      </Text>
-    </Pressable>
-  );
-}
 
 /** The iOS picker is an inline view, so this adds the dialog and its buttons. */
 export function IosDateTimePicker({
@@ -33,17 +17,11 @@ export function IosDateTimePicker({
   onConfirm,
   onCancel,
 }: DateTimePickerProps) {
-  const t = useDeviceText();
+  const t = useUiText();
   const language = useLanguage();
   const colors = useThemeColors();
   const insets = useSafeAreaInsets();
-  // The picker shows an out-of-range value at the nearest limit without reporting a change.
-  const [selection, setSelection] = useState(() =>
-    clamp(value, {
-      start: minimumDate ?? minTime,
-      end: maximumDate ?? maxTime,
-    }),
-  );
+  const [selection, setSelection] = useState(value);
 
   return (
     <Modal transparent animationType="fade" onRequestClose={onCancel}>
@@ -56,9 +34,10 @@ export function IosDateTimePicker({
         className="absolute inset-x-0 bottom-0 items-center rounded-t-sheet bg-card pt-2"
         style={{ paddingBottom: insets.bottom }}
       >
-        <View className="flex-row justify-between self-stretch">
-          <ToolbarButton label={t('cancel')} onPress={onCancel} />
-          <ToolbarButton
+        <View className="flex-row justify-between self-stretch px-5">
+          <Button variant="text" label={t('cancel')} onPress={onCancel} />
+          <Button
+            variant="text"
             label={t('done')}
             onPress={() => onConfirm(selection)}
           />

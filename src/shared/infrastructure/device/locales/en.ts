@@ -1,5 +1,3 @@
 export const en = {
-  cancel: 'Cancel',
-  done: 'Done',
   notificationChannel: 'Tasks and reminders',
 };

@@ -8,4 +8,5 @@ declare global {
   }
 }
 
-export const useDeviceText = createTranslationHook('device', { en, zh });
+// The only reader runs outside React and calls `i18n.t`, so the hook is not exported.
+createTranslationHook('device', { en, zh });

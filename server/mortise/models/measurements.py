@@ -1,0 +1,74 @@
+from dataclasses import dataclass
+from datetime import datetime
+from decimal import Decimal
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from mortise.core.database import CompanyRecord, TypedJson
+
+
+class RoomType(StrEnum):
+    LIVING = auto()
+    BEDROOM = auto()
+    KITCHEN = auto()
+    BATH = auto()
+    BALCONY = auto()
+    OTHER = auto()
+
+
+class OpeningKind(StrEnum):
+    DOOR = auto()
+    WINDOW = auto()
+
+
+class FormulaKind(StrEnum):
+    """The figure of a measurement that a budget line takes as its quantity."""
+
+    FLOOR = auto()
+    CEILING = auto()
+    WALL = auto()
+    PERIMETER = auto()
+    SKIRTING = auto()
+    WALL_TO_HEIGHT = auto()
+    DOOR_COUNT = auto()
+    WINDOW_COUNT = auto()
+    PROPERTY_AREA = auto()
+
+
+@dataclass(frozen=True, kw_only=True)
+class Opening:
+    kind: OpeningKind
+    width_m: Decimal
+    height_m: Decimal
+
+
+@dataclass(frozen=True, kw_only=True)
+class Room:
+    id: UUID
+    name: str
+    type: RoomType
+    length_m: Decimal
+    width_m: Decimal
+    height_m: Decimal
+    openings: tuple[Opening, ...] = ()
+
+
+class Measurement(CompanyRecord):
+    __tablename__ = "measurement"
+
+    customer_id: Mapped[UUID] = mapped_column(
+        ForeignKey("customer.id", ondelete="CASCADE"), index=True
+    )
+    author_id: Mapped[UUID] = mapped_column(ForeignKey("user.id"))
+    project_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("project.id", ondelete="SET NULL"), unique=True, default=None
+    )
+    appointment_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("appointment.id", ondelete="SET NULL"), index=True, default=None
+    )
+    rooms: Mapped[list[Room]] = mapped_column(TypedJson(list[Room]), default_factory=list)
+    photos: Mapped[list[str]] = mapped_column(default_factory=list)
+    submitted_at: Mapped[datetime | None] = mapped_column(default=None)

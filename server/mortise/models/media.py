@@ -1,0 +1,34 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from mortise.core.database import CompanyRecord
+
+
+class MediaVisibility(StrEnum):
+    UPLOADER = auto()
+    """Not attached to a record yet."""
+    COMPANY = auto()
+    PHONE_VIEWERS = auto()
+    """Those who see the customer's phone unmasked."""
+    COST_VIEWERS = auto()
+    """Admins and the project's manager."""
+
+
+class Media(CompanyRecord):
+    __tablename__ = "media"
+
+    key: Mapped[str] = mapped_column(unique=True)
+    """A UUID and the extension of the stored format, such as `.jpg` or `.pdf`."""
+    uploader_id: Mapped[UUID] = mapped_column(ForeignKey("user.id"))
+    visibility: Mapped[MediaVisibility] = mapped_column(default=MediaVisibility.UPLOADER)
+    attached_at: Mapped[datetime | None] = mapped_column(default=None)
+    customer_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("customer.id", ondelete="SET NULL"), index=True, default=None
+    )
+    project_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("project.id", ondelete="SET NULL"), index=True, default=None
+    )

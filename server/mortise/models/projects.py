@@ -1,0 +1,47 @@
+from datetime import date
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from mortise.core.database import Money
+from mortise.core.search import SearchableRecord, create_search_index
+from mortise.models.companies import User
+from mortise.models.customers import Customer
+
+
+class ProjectStage(StrEnum):
+    DESIGN = auto()
+    QUOTING = auto()
+    CONSTRUCTION = auto()
+    COMPLETED = auto()
+    CANCELLED = auto()
+
+
+class Project(SearchableRecord):
+    __tablename__ = "project"
+    __table_args__ = (
+        Index(None, "company_id", "created_at", "id"),
+        Index(None, "company_id", "stage", "created_at", "id"),
+        create_search_index("project"),
+    )
+
+    customer_id: Mapped[UUID] = mapped_column(ForeignKey("customer.id"), index=True)
+    name: Mapped[str]
+    designer_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("user.id"), index=True, default=None
+    )
+    pm_id: Mapped[UUID | None] = mapped_column(ForeignKey("user.id"), index=True, default=None)
+    stage: Mapped[ProjectStage] = mapped_column(default=ProjectStage.DESIGN)
+    completed_on: Mapped[date | None] = mapped_column(default=None)
+    contract_amount: Mapped[Money | None] = mapped_column(default=None)
+    """Typed by a user, or maintained by `contracts` while `has_signed_contract` is true."""
+    has_signed_contract: Mapped[bool] = mapped_column(default=False)
+
+    customer: Mapped[Customer] = relationship(init=False)
+    designer: Mapped[User | None] = relationship(init=False, foreign_keys=[designer_id])
+    pm: Mapped[User | None] = relationship(init=False, foreign_keys=[pm_id])
+
+    def __post_init__(self) -> None:
+        self.index_text(self.name)

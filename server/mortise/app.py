@@ -1,0 +1,82 @@
+"""Builds the Flask app."""
+
+import importlib
+import importlib.util
+from datetime import timedelta
+from pathlib import Path
+
+from flask import Flask
+from flask_smorest import Api
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from mortise.accounts.authentication import authenticate_request
+from mortise.accounts.code_senders import SignInCodeSender, create_production_sender
+from mortise.accounts.commands import issue_code_command
+from mortise.accounts.sessions import REFRESH_TOKEN_LIFETIME
+from mortise.core.error_handlers import ErrorSchema, register_error_handlers
+from mortise.core.extensions import db, jwt, migrate
+from mortise.core.settings import Settings
+from mortise.core.transactions import commit_successful_request
+from mortise.notifications.setup import set_up_notifications
+
+PACKAGE_DIRECTORY = Path(__file__).parent
+MAX_JSON_BODY_BYTES = 5 * 2**20
+
+
+def create_app(
+    settings: Settings | None = None, sign_in_code_sender: SignInCodeSender | None = None
+) -> Flask:
+    settings = settings or Settings.from_environment()
+    app = Flask("mortise", static_folder=None)
+    _configure_app(app, settings)
+    app.extensions["sign_in_code_sender"] = sign_in_code_sender or create_production_sender(
+        settings
+    )
+
+    db.init_app(app)
+    migrate.init_app(app, db, directory=str(PACKAGE_DIRECTORY / "migrations"))
+    jwt.init_app(app)
+    app.before_request(authenticate_request)
+    app.after_request(commit_successful_request)
+    app.cli.add_command(issue_code_command)
+    _register_routes(app)
+    register_error_handlers(app)
+    set_up_notifications(app)
+
+    app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
+        app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count
+    )
+    return app
+
+
+def _configure_app(app: Flask, settings: Settings) -> None:
+    app.config.update(
+        SETTINGS=settings,
+        SECRET_KEY=settings.secret_key,
+        MAX_CONTENT_LENGTH=MAX_JSON_BODY_BYTES,
+        SQLALCHEMY_DATABASE_URI=settings.database_url,
+        # Parameters hold phone numbers, which must not reach the logs.
+        SQLALCHEMY_ENGINE_OPTIONS={"hide_parameters": True, "pool_size": 10},
+        JWT_ACCESS_TOKEN_EXPIRES=timedelta(minutes=15),
+        JWT_REFRESH_TOKEN_EXPIRES=REFRESH_TOKEN_LIFETIME,
+        API_TITLE="Mortise",
+        API_VERSION="1",
+        OPENAPI_VERSION="3.1.0",
+        API_SPEC_OPTIONS={
+            "security": [{"bearer": []}],
+            "components": {"securitySchemes": {"bearer": {"type": "http", "scheme": "bearer"}}},
+        },
+    )
+    app.json.ensure_ascii = False  # type: ignore[attr-defined]
+
+
+class _MortiseApi(Api):  # type: ignore[misc]
+    ERROR_SCHEMA = ErrorSchema
+
+
+def _register_routes(app: Flask) -> None:
+    """Register the `blueprint` of every domain's `routes` and `*_routes` modules."""
+    api = _MortiseApi(app)
+    for path in sorted(PACKAGE_DIRECTORY.glob("*/*routes.py")):
+        module = importlib.import_module(f"mortise.{path.parent.name}.{path.stem}")
+        api.register_blueprint(module.blueprint)

@@ -1,0 +1,1112 @@
+"""Create initial schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "account",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_account")),
+        sa.UniqueConstraint("phone", name=op.f("uq_account_phone")),
+    )
+    op.create_table(
+        "company",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("fee_rate", sa.Numeric(precision=5, scale=4), nullable=False),
+        sa.Column("tax_rate", sa.Numeric(precision=5, scale=4), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column(
+            "language",
+            sa.Enum("en", "zh", name="language", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("logo_key", sa.Text(), nullable=True),
+        sa.Column("quotation_terms", sa.Text(), nullable=False),
+        sa.Column("warranty_years", sa.Integer(), nullable=False),
+        sa.Column("waterproofing_warranty_years", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_company")),
+    )
+    op.create_table(
+        "rate_limit_counter",
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("name", "subject", name=op.f("pk_rate_limit_counter")),
+    )
+    op.create_table(
+        "sign_in_code",
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("issued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("phone", name=op.f("pk_sign_in_code")),
+    )
+    op.create_table(
+        "auth_session",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("used_generation", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["account.id"],
+            name=op.f("fk_auth_session_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_session")),
+    )
+    op.create_index(
+        op.f("ix_auth_session_account_id"), "auth_session", ["account_id"], unique=False
+    )
+    op.create_table(
+        "budget_template",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("lines", postgresql.JSONB(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_budget_template_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_budget_template")),
+    )
+    op.create_index(
+        op.f("ix_budget_template_company_id"), "budget_template", ["company_id"], unique=False
+    )
+    op.create_table(
+        "checklist_template",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("items", postgresql.JSONB(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_checklist_template_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_checklist_template")),
+    )
+    op.create_index(
+        op.f("ix_checklist_template_company_id"), "checklist_template", ["company_id"], unique=False
+    )
+    op.create_table(
+        "price_item",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("category", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("unit", sa.Text(), nullable=False),
+        sa.Column("unit_price", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("wastage_rate", sa.Numeric(precision=5, scale=4), nullable=True),
+        sa.Column("coverage_per_unit", sa.Numeric(precision=9, scale=3), nullable=True),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("search_grams", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_price_item_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_price_item")),
+    )
+    op.create_index(
+        op.f("ix_price_item_company_id_category_name_id"),
+        "price_item",
+        ["company_id", "category", "name", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_price_item_search_grams",
+        "price_item",
+        ["search_grams"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_table(
+        "stage_template",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("items", postgresql.JSONB(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_stage_template_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stage_template")),
+    )
+    op.create_index(
+        op.f("ix_stage_template_company_id"), "stage_template", ["company_id"], unique=False
+    )
+    op.create_table(
+        "user",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("auth_subject", sa.Uuid(), nullable=False),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("roles", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["auth_subject"], ["account.id"], name=op.f("fk_user_auth_subject")
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["company.id"], name=op.f("fk_user_company_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_user")),
+    )
+    op.create_index(op.f("ix_user_company_id"), "user", ["company_id"], unique=False)
+    op.create_index(
+        "uq_user_active_account",
+        "user",
+        ["auth_subject"],
+        unique=True,
+        postgresql_where=sa.text("active"),
+    )
+    op.create_table(
+        "customer",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("area_m2", sa.Numeric(precision=8, scale=2), nullable=True),
+        sa.Column(
+            "source",
+            sa.Enum(
+                "referral",
+                "walk-in",
+                "online",
+                "other",
+                name="customersource",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("budget_range", sa.Text(), nullable=False),
+        sa.Column("notes", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "new",
+                "contacted",
+                "measured",
+                "quoted",
+                "signed",
+                "lost",
+                name="customerstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_follow_up_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_visit_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("search_grams", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["company.id"], name=op.f("fk_customer_company_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["owner_id"], ["user.id"], name=op.f("fk_customer_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_customer")),
+    )
+    op.create_index(
+        op.f("ix_customer_company_id_phone"), "customer", ["company_id", "phone"], unique=False
+    )
+    op.create_index(
+        op.f("ix_customer_company_id_status_updated_at_id"),
+        "customer",
+        ["company_id", "status", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_customer_company_id_updated_at_id"),
+        "customer",
+        ["company_id", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_customer_owner_id_next_follow_up_at"),
+        "customer",
+        ["owner_id", "next_follow_up_at"],
+        unique=False,
+        postgresql_where=sa.text("next_follow_up_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_customer_owner_id_updated_at_id"),
+        "customer",
+        ["owner_id", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_customer_search_grams",
+        "customer",
+        ["search_grams"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_table(
+        "idempotency_key",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("path", sa.Text(), nullable=False),
+        sa.Column("request_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("response_status", sa.Integer(), nullable=True),
+        sa.Column("response_body", sa.LargeBinary(), nullable=True),
+        sa.Column("record_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["user.id"], name=op.f("fk_idempotency_key_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "key", name=op.f("pk_idempotency_key")),
+    )
+    op.create_index(
+        op.f("ix_idempotency_key_created_at"), "idempotency_key", ["created_at"], unique=False
+    )
+    op.create_table(
+        "invite",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("roles", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("used_by", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["company.id"], name=op.f("fk_invite_company_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["used_by"], ["user.id"], name=op.f("fk_invite_used_by")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invite")),
+        sa.UniqueConstraint("code", name=op.f("uq_invite_code")),
+    )
+    op.create_index(op.f("ix_invite_company_id"), "invite", ["company_id"], unique=False)
+    op.create_table(
+        "notification",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "visit_booked",
+                "visit_changed",
+                "visit_cancelled",
+                "review_submitted",
+                "review_approved",
+                "review_rejected",
+                "customer_assigned",
+                "project_assigned",
+                "warranty_ticket_assigned",
+                "inspection_requested",
+                "defect_opened",
+                "defect_fixed",
+                "defect_reopened",
+                "follow_up_due",
+                "visit_due",
+                "stage_late",
+                "defect_overdue",
+                "instalment_due",
+                name="notificationkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "ref_kind",
+            sa.Enum(
+                "company",
+                "user",
+                "invite",
+                "customer",
+                "follow_up",
+                "appointment",
+                "measurement",
+                "project",
+                "design",
+                "budget",
+                "stage",
+                "site_log",
+                "inspection",
+                "inspection_request",
+                "defect",
+                "handover",
+                "warranty_ticket",
+                "contract",
+                "instalment",
+                "instalment_schedule",
+                "payment",
+                "change_order",
+                "cost",
+                "price_item",
+                "stage_template",
+                "checklist_template",
+                "budget_template",
+                "notification",
+                name="recordkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("ref_id", sa.Uuid(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("detail", sa.Text(), nullable=False),
+        sa.Column("read", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_notification_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["user.id"], name=op.f("fk_notification_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notification")),
+    )
+    op.create_index(
+        op.f("ix_notification_user_id_created_at_id"),
+        "notification",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "appointment",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("designer_id", sa.Uuid(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "booked", "done", "cancelled", name="appointmentstate", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_appointment_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["customer_id"],
+            ["customer.id"],
+            name=op.f("fk_appointment_customer_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["designer_id"], ["user.id"], name=op.f("fk_appointment_designer_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_appointment")),
+    )
+    op.create_index(
+        op.f("ix_appointment_company_id_at_id"),
+        "appointment",
+        ["company_id", "at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_appointment_customer_id"), "appointment", ["customer_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_appointment_designer_id_state_at"),
+        "appointment",
+        ["designer_id", "state", "at"],
+        unique=False,
+    )
+    op.create_table(
+        "follow_up",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("next_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["user.id"], name=op.f("fk_follow_up_author_id")),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["company.id"], name=op.f("fk_follow_up_company_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["customer_id"],
+            ["customer.id"],
+            name=op.f("fk_follow_up_customer_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_follow_up")),
+    )
+    op.create_index(
+        op.f("ix_follow_up_customer_id_created_at_id"),
+        "follow_up",
+        ["customer_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "project",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("designer_id", sa.Uuid(), nullable=True),
+        sa.Column("pm_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "stage",
+            sa.Enum(
+                "design",
+                "quoting",
+                "construction",
+                "completed",
+                "cancelled",
+                name="projectstage",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("completed_on", sa.Date(), nullable=True),
+        sa.Column("contract_amount", sa.Numeric(precision=16, scale=2), nullable=True),
+        sa.Column("has_signed_contract", sa.Boolean(), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("search_grams", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["company.id"], name=op.f("fk_project_company_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customer.id"], name=op.f("fk_project_customer_id")
+        ),
+        sa.ForeignKeyConstraint(["designer_id"], ["user.id"], name=op.f("fk_project_designer_id")),
+        sa.ForeignKeyConstraint(["pm_id"], ["user.id"], name=op.f("fk_project_pm_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_project")),
+    )
+    op.create_index(
+        op.f("ix_project_company_id_created_at_id"),
+        "project",
+        ["company_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_project_company_id_stage_created_at_id"),
+        "project",
+        ["company_id", "stage", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_project_customer_id"), "project", ["customer_id"], unique=False)
+    op.create_index(op.f("ix_project_designer_id"), "project", ["designer_id"], unique=False)
+    op.create_index(op.f("ix_project_pm_id"), "project", ["pm_id"], unique=False)
+    op.create_index(
+        "ix_project_search_grams", "project", ["search_grams"], unique=False, postgresql_using="gin"
+    )
+    op.create_table(
+        "activity_entry",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "verb",
+            sa.Enum(
+                "created",
+                "updated",
+                "deleted",
+                "status_changed",
+                "assigned",
+                "archived",
+                "restored",
+                "cancelled",
+                "submitted",
+                "approved",
+                "rejected",
+                "planned",
+                "started",
+                "completed",
+                "delayed",
+                "undone",
+                "fixed",
+                "verified",
+                "reopened",
+                "signed",
+                "refunded",
+                "voided",
+                "imported",
+                "exported",
+                name="activityverb",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "ref_kind",
+            sa.Enum(
+                "company",
+                "user",
+                "invite",
+                "customer",
+                "follow_up",
+                "appointment",
+                "measurement",
+                "project",
+                "design",
+                "budget",
+                "stage",
+                "site_log",
+                "inspection",
+                "inspection_request",
+                "defect",
+                "handover",
+                "warranty_ticket",
+                "contract",
+                "instalment",
+                "instalment_schedule",
+                "payment",
+                "change_order",
+                "cost",
+                "price_item",
+                "stage_template",
+                "checklist_template",
+                "budget_template",
+                "notification",
+                name="recordkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("ref_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=True),
+        sa.Column("project_id", sa.Uuid(), nullable=True),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=16, scale=2), nullable=True),
+        sa.Column("new_status", sa.Text(), nullable=True),
+        sa.Column("changed_fields", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["actor_id"], ["user.id"], name=op.f("fk_activity_entry_actor_id")),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_activity_entry_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["customer_id"],
+            ["customer.id"],
+            name=op.f("fk_activity_entry_customer_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["project.id"],
+            name=op.f("fk_activity_entry_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_activity_entry")),
+    )
+    op.create_index(
+        op.f("ix_activity_entry_company_id_created_at_id"),
+        "activity_entry",
+        ["company_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_activity_entry_customer_id_created_at_id"),
+        "activity_entry",
+        ["customer_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_activity_entry_project_id_created_at_id"),
+        "activity_entry",
+        ["project_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "budget",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("fee_rate", sa.Numeric(precision=5, scale=4), nullable=False),
+        sa.Column("tax_rate", sa.Numeric(precision=5, scale=4), nullable=False),
+        sa.Column("subtotal", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("fee", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("tax", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("total", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("discount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "draft",
+                "submitted",
+                "approved",
+                "rejected",
+                name="reviewstate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reviewer_id", sa.Uuid(), nullable=True),
+        sa.Column("review_comment", sa.Text(), nullable=False),
+        sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["user.id"], name=op.f("fk_budget_author_id")),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["company.id"], name=op.f("fk_budget_company_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["project.id"], name=op.f("fk_budget_project_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["reviewer_id"], ["user.id"], name=op.f("fk_budget_reviewer_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_budget")),
+        sa.UniqueConstraint("project_id", "version", name=op.f("uq_budget_project_id_version")),
+    )
+    op.create_index(
+        "ix_budget_submitted",
+        "budget",
+        ["company_id"],
+        unique=False,
+        postgresql_where=sa.text("state = 'submitted'"),
+    )
+    op.create_index(
+        "uq_budget_draft",
+        "budget",
+        ["project_id"],
+        unique=True,
+        postgresql_where=sa.text("state = 'draft'"),
+    )
+    op.create_table(
+        "design",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("files", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "draft",
+                "submitted",
+                "approved",
+                "rejected",
+                name="reviewstate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reviewer_id", sa.Uuid(), nullable=True),
+        sa.Column("review_comment", sa.Text(), nullable=False),
+        sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["user.id"], name=op.f("fk_design_author_id")),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["company.id"], name=op.f("fk_design_company_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["project.id"], name=op.f("fk_design_project_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["reviewer_id"], ["user.id"], name=op.f("fk_design_reviewer_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_design")),
+        sa.UniqueConstraint("project_id", "version", name=op.f("uq_design_project_id_version")),
+    )
+    op.create_index(
+        "ix_design_submitted",
+        "design",
+        ["company_id"],
+        unique=False,
+        postgresql_where=sa.text("state = 'submitted'"),
+    )
+    op.create_index(
+        "uq_design_draft",
+        "design",
+        ["project_id"],
+        unique=True,
+        postgresql_where=sa.text("state = 'draft'"),
+    )
+    op.create_table(
+        "measurement",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=True),
+        sa.Column("appointment_id", sa.Uuid(), nullable=True),
+        sa.Column("rooms", postgresql.JSONB(), nullable=False),
+        sa.Column("photos", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["appointment_id"],
+            ["appointment.id"],
+            name=op.f("fk_measurement_appointment_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(["author_id"], ["user.id"], name=op.f("fk_measurement_author_id")),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_measurement_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["customer_id"],
+            ["customer.id"],
+            name=op.f("fk_measurement_customer_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["project.id"],
+            name=op.f("fk_measurement_project_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_measurement")),
+        sa.UniqueConstraint("project_id", name=op.f("uq_measurement_project_id")),
+    )
+    op.create_index(
+        op.f("ix_measurement_appointment_id"), "measurement", ["appointment_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_measurement_customer_id"), "measurement", ["customer_id"], unique=False
+    )
+    op.create_table(
+        "media",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "visibility",
+            sa.Enum(
+                "uploader",
+                "company",
+                "phone_viewers",
+                "cost_viewers",
+                name="mediavisibility",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("attached_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("customer_id", sa.Uuid(), nullable=True),
+        sa.Column("project_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["company.id"], name=op.f("fk_media_company_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customer.id"], name=op.f("fk_media_customer_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["project.id"], name=op.f("fk_media_project_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["uploader_id"], ["user.id"], name=op.f("fk_media_uploader_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
+        sa.UniqueConstraint("key", name=op.f("uq_media_key")),
+    )
+    op.create_index(op.f("ix_media_customer_id"), "media", ["customer_id"], unique=False)
+    op.create_index(op.f("ix_media_project_id"), "media", ["project_id"], unique=False)
+    op.create_table(
+        "stage",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("planned_start", sa.Date(), nullable=False),
+        sa.Column("planned_end", sa.Date(), nullable=False),
+        sa.Column("actual_start", sa.Date(), nullable=True),
+        sa.Column("actual_end", sa.Date(), nullable=True),
+        sa.Column("percent", sa.Integer(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("pending", "active", "done", name="stagestate", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["company.id"], name=op.f("fk_stage_company_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["project.id"], name=op.f("fk_stage_project_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stage")),
+    )
+    op.create_index(
+        op.f("ix_stage_project_id_order"), "stage", ["project_id", "order"], unique=False
+    )
+    op.create_index(
+        "uq_stage_active",
+        "stage",
+        ["project_id"],
+        unique=True,
+        postgresql_where=sa.text("state = 'active'"),
+    )
+    op.create_table(
+        "inspection",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("inspector_id", sa.Uuid(), nullable=False),
+        sa.Column("stage_id", sa.Uuid(), nullable=True),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("score", sa.Numeric(precision=5, scale=2), nullable=True),
+        sa.Column("has_critical_failure", sa.Boolean(), nullable=False),
+        sa.Column("voided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_inspection_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["inspector_id"], ["user.id"], name=op.f("fk_inspection_inspector_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["project.id"],
+            name=op.f("fk_inspection_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["stage_id"], ["stage.id"], name=op.f("fk_inspection_stage_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_inspection")),
+    )
+    op.create_index(
+        op.f("ix_inspection_company_id_at_id"),
+        "inspection",
+        ["company_id", "at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_inspection_project_id_at_id"),
+        "inspection",
+        ["project_id", "at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_inspection_stage_id"), "inspection", ["stage_id"], unique=False)
+    op.create_table(
+        "site_log",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("stage_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("photos", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["user.id"], name=op.f("fk_site_log_author_id")),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["company.id"], name=op.f("fk_site_log_company_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["stage_id"], ["stage.id"], name=op.f("fk_site_log_stage_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_site_log")),
+    )
+    op.create_index(
+        op.f("ix_site_log_stage_id_created_at_id"),
+        "site_log",
+        ["stage_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "defect",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("inspection_id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("item_text", sa.Text(), nullable=False),
+        sa.Column("photo", sa.Text(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column("fix_photo", sa.Text(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "open",
+                "fixed",
+                "verified",
+                "voided",
+                name="defectstate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["company.id"], name=op.f("fk_defect_company_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["inspection_id"],
+            ["inspection.id"],
+            name=op.f("fk_defect_inspection_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["project.id"], name=op.f("fk_defect_project_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_defect")),
+    )
+    op.create_index(
+        op.f("ix_defect_company_id_state_due_date_id"),
+        "defect",
+        ["company_id", "state", "due_date", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_defect_inspection_id"), "defect", ["inspection_id"], unique=False)
+    op.create_index(op.f("ix_defect_project_id"), "defect", ["project_id"], unique=False)
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_defect_project_id"), table_name="defect")
+    op.drop_index(op.f("ix_defect_inspection_id"), table_name="defect")
+    op.drop_index(op.f("ix_defect_company_id_state_due_date_id"), table_name="defect")
+    op.drop_table("defect")
+    op.drop_index(op.f("ix_site_log_stage_id_created_at_id"), table_name="site_log")
+    op.drop_table("site_log")
+    op.drop_index(op.f("ix_inspection_stage_id"), table_name="inspection")
+    op.drop_index(op.f("ix_inspection_project_id_at_id"), table_name="inspection")
+    op.drop_index(op.f("ix_inspection_company_id_at_id"), table_name="inspection")
+    op.drop_table("inspection")
+    op.drop_index(
+        "uq_stage_active", table_name="stage", postgresql_where=sa.text("state = 'active'")
+    )
+    op.drop_index(op.f("ix_stage_project_id_order"), table_name="stage")
+    op.drop_table("stage")
+    op.drop_index(op.f("ix_media_project_id"), table_name="media")
+    op.drop_index(op.f("ix_media_customer_id"), table_name="media")
+    op.drop_table("media")
+    op.drop_index(op.f("ix_measurement_customer_id"), table_name="measurement")
+    op.drop_index(op.f("ix_measurement_appointment_id"), table_name="measurement")
+    op.drop_table("measurement")
+    op.drop_index(
+        "uq_design_draft", table_name="design", postgresql_where=sa.text("state = 'draft'")
+    )
+    op.drop_index(
+        "ix_design_submitted", table_name="design", postgresql_where=sa.text("state = 'submitted'")
+    )
+    op.drop_table("design")
+    op.drop_index(
+        "uq_budget_draft", table_name="budget", postgresql_where=sa.text("state = 'draft'")
+    )
+    op.drop_index(
+        "ix_budget_submitted", table_name="budget", postgresql_where=sa.text("state = 'submitted'")
+    )
+    op.drop_table("budget")
+    op.drop_index(op.f("ix_activity_entry_project_id_created_at_id"), table_name="activity_entry")
+    op.drop_index(op.f("ix_activity_entry_customer_id_created_at_id"), table_name="activity_entry")
+    op.drop_index(op.f("ix_activity_entry_company_id_created_at_id"), table_name="activity_entry")
+    op.drop_table("activity_entry")
+    op.drop_index("ix_project_search_grams", table_name="project", postgresql_using="gin")
+    op.drop_index(op.f("ix_project_pm_id"), table_name="project")
+    op.drop_index(op.f("ix_project_designer_id"), table_name="project")
+    op.drop_index(op.f("ix_project_customer_id"), table_name="project")
+    op.drop_index(op.f("ix_project_company_id_stage_created_at_id"), table_name="project")
+    op.drop_index(op.f("ix_project_company_id_created_at_id"), table_name="project")
+    op.drop_table("project")
+    op.drop_index(op.f("ix_follow_up_customer_id_created_at_id"), table_name="follow_up")
+    op.drop_table("follow_up")
+    op.drop_index(op.f("ix_appointment_designer_id_state_at"), table_name="appointment")
+    op.drop_index(op.f("ix_appointment_customer_id"), table_name="appointment")
+    op.drop_index(op.f("ix_appointment_company_id_at_id"), table_name="appointment")
+    op.drop_table("appointment")
+    op.drop_index(op.f("ix_notification_user_id_created_at_id"), table_name="notification")
+    op.drop_table("notification")
+    op.drop_index(op.f("ix_invite_company_id"), table_name="invite")
+    op.drop_table("invite")
+    op.drop_index(op.f("ix_idempotency_key_created_at"), table_name="idempotency_key")
+    op.drop_table("idempotency_key")
+    op.drop_index("ix_customer_search_grams", table_name="customer", postgresql_using="gin")
+    op.drop_index(op.f("ix_customer_owner_id_updated_at_id"), table_name="customer")
+    op.drop_index(
+        op.f("ix_customer_owner_id_next_follow_up_at"),
+        table_name="customer",
+        postgresql_where=sa.text("next_follow_up_at IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_customer_company_id_updated_at_id"), table_name="customer")
+    op.drop_index(op.f("ix_customer_company_id_status_updated_at_id"), table_name="customer")
+    op.drop_index(op.f("ix_customer_company_id_phone"), table_name="customer")
+    op.drop_table("customer")
+    op.drop_index("uq_user_active_account", table_name="user", postgresql_where=sa.text("active"))
+    op.drop_index(op.f("ix_user_company_id"), table_name="user")
+    op.drop_table("user")
+    op.drop_index(op.f("ix_stage_template_company_id"), table_name="stage_template")
+    op.drop_table("stage_template")
+    op.drop_index("ix_price_item_search_grams", table_name="price_item", postgresql_using="gin")
+    op.drop_index(op.f("ix_price_item_company_id_category_name_id"), table_name="price_item")
+    op.drop_table("price_item")
+    op.drop_index(op.f("ix_checklist_template_company_id"), table_name="checklist_template")
+    op.drop_table("checklist_template")
+    op.drop_index(op.f("ix_budget_template_company_id"), table_name="budget_template")
+    op.drop_table("budget_template")
+    op.drop_index(op.f("ix_auth_session_account_id"), table_name="auth_session")
+    op.drop_table("auth_session")
+    op.drop_table("sign_in_code")
+    op.drop_table("rate_limit_counter")
+    op.drop_table("company")
+    op.drop_table("account")

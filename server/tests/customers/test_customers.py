@@ -1,0 +1,158 @@
+from uuid import uuid4
+
+import pytest
+
+from mortise.models.customers import CustomerStatus
+from tests.support.api import count_queries, read_body, read_error, read_field_errors, read_items
+from tests.support.vectors import VECTORS
+
+
+def post_customer(member, **values):
+    return member.post(
+        "/customers", {"id": uuid4(), "name": "王磊", "phone": "13800138000"} | values
+    )
+
+
+def test_new_customer_belongs_to_its_creator(team):
+    customer = read_body(post_customer(team.sales))
+
+    assert (customer["ownerId"], customer["status"]) == (str(team.sales.id), "new")
+
+
+@pytest.mark.parametrize("vector", [each for each in VECTORS["phones"] if each["expected"]])
+def test_phone_is_normalized(team, vector):
+    assert (
+        read_body(post_customer(team.sales, phone=vector["input"]))["phone"] == vector["expected"]
+    )
+
+
+@pytest.mark.parametrize("vector", [each for each in VECTORS["phones"] if not each["expected"]])
+def test_invalid_phone_is_rejected(team, vector):
+    response = post_customer(team.sales, phone=vector["input"])
+
+    assert read_field_errors(response) == {"phone": "invalid_phone"}
+
+
+@pytest.mark.parametrize(
+    ("field", "value", "expected_code"),
+    [
+        ("name", "  ", "required"),
+        ("name", "x" * 201, "too_long"),
+        ("name", "a\x00b", "invalid"),
+        ("notes", "x" * 5001, "too_long"),
+        ("areaM2", "89.123", "too_many_decimals"),
+        ("areaM2", "1e12", "invalid_number"),
+        ("areaM2", "0", "too_small"),
+        ("source", "radio", "invalid"),
+    ],
+)
+def test_invalid_field_is_named(team, field, value, expected_code):
+    assert read_field_errors(post_customer(team.sales, **{field: value})) == {field: expected_code}
+
+
+def test_stale_update_returns_the_current_record(team):
+    customer = read_body(post_customer(team.sales))
+    path = f"/customers/{customer['id']}"
+    read_body(team.sales.patch(path, {"updatedAt": customer["updatedAt"], "name": "First"}))
+
+    response = team.sales.patch(path, {"updatedAt": customer["updatedAt"], "name": "Second"})
+
+    assert read_error(response) == (409, "stale_write")
+    assert response.json["currentRecord"]["name"] == "First"
+
+
+def test_history_names_a_changed_phone_without_its_value(team):
+    customer = read_body(post_customer(team.sales))
+    changes = {"updatedAt": customer["updatedAt"], "phone": "13900139000"}
+    read_body(team.sales.patch(f"/customers/{customer['id']}", changes))
+
+    response = team.admin.get("/activity", customerId=customer["id"])
+
+    assert read_items(response)[0]["changedFields"] == ["phone"]
+    assert "13900139000" not in response.text
+
+
+def test_lost_status_requires_a_reason(team):
+    path = f"/customers/{team.create_customer().id}/change-status"
+
+    assert read_field_errors(team.owner.post(path, {"status": "lost"})) == {"reason": "required"}
+
+
+def test_status_change_is_on_the_timeline(team):
+    customer = team.create_customer()
+    body = {"status": "lost", "reason": "Chose a cheaper offer"}
+    read_body(team.owner.post(f"/customers/{customer.id}/change-status", body))
+
+    [entry] = read_items(team.sales.get("/activity", customerId=customer.id, isTimeline=True))
+
+    assert (entry["newStatus"], entry["note"]) == ("lost", "Chose a cheaper offer")
+
+
+def test_customer_without_projects_is_deleted(team):
+    path = f"/customers/{team.create_customer().id}"
+
+    read_body(team.admin.delete(path))
+
+    assert team.admin.get(path).status_code == 404
+
+
+def test_customer_with_a_project_is_archived(team):
+    customer_id = team.create_project().customer_id
+
+    read_body(team.admin.delete(f"/customers/{customer_id}"))
+
+    assert read_items(team.admin.get("/customers")) == []
+    assert read_items(team.admin.get("/customers", isArchived=True))[0]["id"] == str(customer_id)
+
+
+def test_restored_customer_is_listed_again(team):
+    customer_id = team.create_project().customer_id
+    read_body(team.admin.delete(f"/customers/{customer_id}"))
+
+    read_body(team.admin.post(f"/customers/{customer_id}/restore"))
+
+    assert len(read_items(team.admin.get("/customers"))) == 1
+
+
+def test_list_filters_by_status(team):
+    team.create_customer()
+    lost_customer = team.create_customer(status=CustomerStatus.LOST)
+
+    items = read_items(team.sales.get("/customers", status="lost"))
+
+    assert [item["id"] for item in items] == [str(lost_customer.id)]
+
+
+def test_counts_are_per_status(team):
+    for status in (CustomerStatus.NEW, CustomerStatus.NEW, CustomerStatus.LOST):
+        team.create_customer(status=status)
+
+    counts = read_body(team.sales.get("/customers/counts"))
+
+    assert {status: count for status, count in counts.items() if count} == {"new": 2, "lost": 1}
+
+
+def test_list_query_count_is_independent_of_page_size(team):
+    for _ in range(3):
+        team.create_project()
+
+    assert count_queries(team.sales, "/customers", limit=1) == count_queries(
+        team.sales, "/customers"
+    )
+
+
+def test_reassignment_changes_every_owner(team):
+    customer_ids = [team.create_customer().id for _ in range(2)]
+    body = {"customerIds": customer_ids, "ownerId": team.sales.id}
+
+    read_body(team.admin.post("/customers/reassign", body))
+
+    assert len(read_items(team.admin.get("/customers", ownerId=team.sales.id))) == 2
+
+
+def test_reassignment_requires_a_sales_role(team):
+    body = {"customerIds": [team.create_customer().id], "ownerId": team.inspector.id}
+
+    response = team.admin.post("/customers/reassign", body)
+
+    assert read_field_errors(response) == {"ownerId": "user_not_assignable"}

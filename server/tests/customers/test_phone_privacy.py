@@ -1,0 +1,76 @@
+import pytest
+
+from tests.customers.factories import AppointmentFactory
+from tests.support.api import read_body, read_error, read_items
+
+PHONE = "13812345678"
+
+
+@pytest.fixture
+def customer(team):
+    return team.create_customer(phone=PHONE)
+
+
+@pytest.mark.parametrize("member_name", ["admin", "owner", "project_designer", "project_manager"])
+def test_related_member_sees_the_phone(team, customer, member_name):
+    team.create_project(customer_id=customer.id)
+
+    assert read_body(getattr(team, member_name).get(f"/customers/{customer.id}"))["phone"] == PHONE
+
+
+def test_unrelated_member_sees_a_masked_phone(team, customer):
+    assert read_body(team.sales.get(f"/customers/{customer.id}"))["phone"] == "138****5678"
+
+
+def test_booked_designer_sees_a_masked_phone(team, customer):
+    visit = team.create(AppointmentFactory, customer_id=customer.id, designer_id=team.designer.id)
+
+    body = read_body(team.designer.get(f"/appointments/{visit.id}"))
+
+    assert body["customer"]["phone"] == "138****5678"
+
+
+@pytest.mark.parametrize(
+    ("search_text", "expected_count"),
+    [
+        ("5678", 1),
+        (PHONE, 1),
+        ("13800005678", 1),
+        ("1234", 0),
+        ("45678", 0),
+        ("1381", 0),
+        ("123", 0),
+    ],
+)
+def test_search_ignores_masked_digits(team, customer, search_text, expected_count):
+    assert len(read_items(team.sales.get("/customers", searchText=search_text))) == expected_count
+
+
+@pytest.mark.parametrize(
+    ("search_text", "expected_count"), [("1234", 1), ("138 1234 5678", 1), ("13800005678", 0)]
+)
+def test_owner_searches_every_digit(team, customer, search_text, expected_count):
+    assert len(read_items(team.owner.get("/customers", searchText=search_text))) == expected_count
+
+
+def test_phone_check_names_only_the_owner(team, customer):
+    body = read_body(team.sales.post("/customers/check-phone", {"phone": PHONE}))
+
+    assert body == {
+        "owners": [{"id": str(team.owner.id), "displayName": team.owner.user.display_name}]
+    }
+
+
+def test_phone_check_skips_the_edited_customer(team, customer):
+    request = {"phone": PHONE, "excludedCustomerId": customer.id}
+
+    assert read_body(team.owner.post("/customers/check-phone", request)) == {"owners": []}
+
+
+def test_phone_check_is_rate_limited(team):
+    for _ in range(100):
+        read_body(team.sales.post("/customers/check-phone", {"phone": PHONE}))
+
+    response = team.sales.post("/customers/check-phone", {"phone": PHONE})
+
+    assert read_error(response) == (429, "rate_limited")

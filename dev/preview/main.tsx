@@ -1,27 +1,26 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../../src/app/App';
 import { i18n } from '../../src/shared/infrastructure/i18n/i18n';
+import type { TokenStore } from '../../src/shared/ports/storage';
 import { ColorSchemeClass } from './ColorSchemeClass';
 import { serverUrl, signInWithPhone } from './devServer';
 import './preview.css';
 import { createBrowserServices } from './stand-ins/createBrowserServices';
 
-/** Removes `signInAs` from the address and returns it, so that a reload keeps the session. */
-function takeSignInPhone(): string | null {
+/** Signs in with the phone in `signInAs`, then removes that parameter so that a reload keeps the session. */
+async function signInFromQuery(tokenStore: TokenStore): Promise<void> {
   const url = new URL(window.location.href);
   const phone = url.searchParams.get('signInAs');
-  url.searchParams.delete('signInAs');
-  window.history.replaceState(null, '', url);
-  return phone;
+  if (phone) {
+    await tokenStore.writeTokens(serverUrl, await signInWithPhone(phone));
+    url.searchParams.delete('signInAs');
+    window.history.replaceState(null, '', url);
+  }
 }
 
 async function renderApp(container: HTMLElement): Promise<void> {
   const services = await createBrowserServices();
-  const phone = takeSignInPhone();
-  if (phone) {
-    const tokens = await signInWithPhone(phone);
-    await services.tokenStore.writeTokens(serverUrl, tokens);
-  }
+  await signInFromQuery(services.tokenStore);
   createRoot(container).render(
     <>
       <ColorSchemeClass />

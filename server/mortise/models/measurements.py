@@ -5,9 +5,11 @@ from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import ForeignKey
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from mortise.core.database import CompanyRecord, TypedJson
+from mortise.models.companies import User
+from mortise.models.customers import Customer
 
 
 class RoomType(StrEnum):
@@ -22,6 +24,11 @@ class RoomType(StrEnum):
 class OpeningKind(StrEnum):
     DOOR = auto()
     WINDOW = auto()
+
+
+class AdjustmentOperation(StrEnum):
+    ADD = auto()
+    SUBTRACT = auto()
 
 
 class FormulaKind(StrEnum):
@@ -46,6 +53,15 @@ class Opening:
 
 
 @dataclass(frozen=True, kw_only=True)
+class FloorAdjustment:
+    """A rectangle added to or subtracted from an irregular room's floor."""
+
+    operation: AdjustmentOperation
+    length_m: Decimal
+    width_m: Decimal
+
+
+@dataclass(frozen=True, kw_only=True)
 class Room:
     id: UUID
     name: str
@@ -54,6 +70,10 @@ class Room:
     width_m: Decimal
     height_m: Decimal
     openings: tuple[Opening, ...] = ()
+    floor_adjustments: tuple[FloorAdjustment, ...] = ()
+    measured_perimeter_m: Decimal | None = None
+    """Replaces 2 × (length + width) in every formula."""
+    photos: tuple[str, ...] = ()
 
 
 class Measurement(CompanyRecord):
@@ -72,3 +92,11 @@ class Measurement(CompanyRecord):
     rooms: Mapped[list[Room]] = mapped_column(TypedJson(list[Room]), default_factory=list)
     photos: Mapped[list[str]] = mapped_column(default_factory=list)
     submitted_at: Mapped[datetime | None] = mapped_column(default=None)
+
+    customer: Mapped[Customer] = relationship(init=False)
+    author: Mapped[User] = relationship(init=False)
+
+    @property
+    def all_photos(self) -> list[str]:
+        """The keys of the property's photos, then those of each room."""
+        return [*self.photos, *(key for room in self.rooms for key in room.photos)]

@@ -47,6 +47,11 @@ class ReviewableRecord(CompanyRecord):
     def reviewer(cls) -> Mapped[User | None]:
         return relationship(User, init=False, foreign_keys=f"{cls.__name__}.reviewer_id")
 
+    @property
+    def version_label(self) -> str:
+        """The record's name in notifications and history. It needs no translation."""
+        return f"v{self.version}"
+
 
 def create_review_constraints(table_name: str) -> tuple[UniqueConstraint, Index, Index]:
     """Return the constraints for unique versions and one draft, and the review queue's index."""

@@ -1,0 +1,64 @@
+from typing import TypeVar
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import joinedload
+from sqlalchemy.sql.base import ExecutableOption
+
+from mortise.core.extensions import db
+from mortise.core.pagination import Page, PageQuery, fetch_page
+from mortise.core.records import get_record
+from mortise.models.projects import Project
+from mortise.models.reviews import ReviewableRecord, ReviewState
+
+ReviewableT = TypeVar("ReviewableT", bound=ReviewableRecord)
+
+
+class VersionQuery(PageQuery):
+    project_id: UUID
+
+
+def get_version(model: type[ReviewableT], record_id: UUID) -> ReviewableT:
+    """Return the record with everything that `ReviewableSchema` outputs."""
+    return get_record(model, record_id, *_create_load_options(model))
+
+
+def list_versions(
+    model: type[ReviewableT], query: VersionQuery, *options: ExecutableOption
+) -> Page[ReviewableT]:
+    """Return a project's versions, newest first."""
+    project = get_record(Project, query["project_id"])
+    statement = (
+        select(model)
+        .where(model.project_id == project.id)
+        .options(*_create_load_options(model), *options)
+    )
+    return fetch_page(statement, query, [model.version])
+
+
+def find_draft(model: type[ReviewableT], project_id: UUID) -> ReviewableT | None:
+    return _find_latest_version(model, project_id, ReviewState.DRAFT)
+
+
+def find_current_version(model: type[ReviewableT], project_id: UUID) -> ReviewableT | None:
+    """Return the project's highest approved version."""
+    return _find_latest_version(model, project_id, ReviewState.APPROVED)
+
+
+def _find_latest_version(
+    model: type[ReviewableT], project_id: UUID, state: ReviewState
+) -> ReviewableT | None:
+    return db.session.scalar(
+        select(model)
+        .where(model.project_id == project_id, model.state == state)
+        .order_by(model.version.desc())
+        .limit(1)
+    )
+
+
+def _create_load_options(model: type[ReviewableRecord]) -> list[ExecutableOption]:
+    return [
+        joinedload(model.author),
+        joinedload(model.reviewer),
+        joinedload(model.project).joinedload(Project.customer),
+    ]

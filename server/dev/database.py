@@ -3,12 +3,13 @@
 import getpass
 import sys
 
+import click
 import psycopg
 from psycopg import sql
 from sqlalchemy import URL
 
 
-class DatabaseSetupError(Exception):
+class DatabaseSetupError(click.ClickException):
     """PostgreSQL is not usable. The message names the command that fixes it."""
 
 

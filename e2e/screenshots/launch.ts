@@ -1,0 +1,13 @@
+import type { Scenario } from '../support/browser/scenarios';
+
+export const scenarios: Scenario[] = [
+  { name: 'signed-out', signInAs: 'signed-out' },
+  { name: 'new-company', signInAs: 'new-company' },
+  {
+    name: 'after-reload',
+    signInAs: 'sales',
+    async steps(page) {
+      await page.reload();
+    },
+  },
+];

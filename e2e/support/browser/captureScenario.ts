@@ -1,0 +1,103 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Browser, Page, Request } from '@playwright/test';
+import path from 'node:path';
+import { setTimeout } from 'node:timers/promises';
+import { BUILD_DIRECTORY } from '../../../dev/runner/paths';
+import { openApp } from './openApp';
+import { getSignInPhone, type Scenario } from './scenarios';
+import { applyVariant, VIEWPORTS, type Variant } from './variants';
+
+export const SCREENSHOT_DIRECTORY = path.join(BUILD_DIRECTORY, 'screenshots');
+const STEP_TIMEOUT_MS = 20_000;
+const IDLE_INTERVAL_MS = 400;
+const MAX_IDLE_WAIT_MS = 4_000;
+
+export function getScreenshotPath(scenarioName: string, variantName: string) {
+  return path.join(SCREENSHOT_DIRECTORY, `${scenarioName}.${variantName}.png`);
+}
+
+/** Returns a function that waits for an interval without requests, which also lets transitions end. */
+function createIdleWaiter(page: Page) {
+  const pendingRequests = new Set<Request>();
+  let lastResponseTime = 0;
+  function recordResponse(request: Request) {
+    pendingRequests.delete(request);
+    lastResponseTime = Date.now();
+  }
+  page.on('request', request => pendingRequests.add(request));
+  page.on('requestfinished', recordResponse);
+  page.on('requestfailed', recordResponse);
+
+  return async function waitUntilIdle() {
+    // A scenario of a loading state keeps a request pending, hence the deadline.
+    const deadline = Date.now() + MAX_IDLE_WAIT_MS;
+    do {
+      await setTimeout(IDLE_INTERVAL_MS);
+    } while (
+      Date.now() < deadline &&
+      (pendingRequests.size > 0 ||
+        Date.now() - lastResponseTime < IDLE_INTERVAL_MS)
+    );
+  };
+}
+
+async function findSeriousViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'], iframes: false })
+    .setLegacyMode()
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(
+      ({ id, help, nodes }) =>
+        `axe ${id} (${nodes.length} elements): ${help}\n    ${nodes[0].html}`,
+    );
+}
+
+/** Writes one screenshot a variant, and returns the page errors and accessibility violations. */
+export async function captureScenario(
+  browser: Browser,
+  scenario: Scenario,
+  variants: Variant[],
+): Promise<string[]> {
+  const errors: string[] = [];
+  const context = await browser.newContext({
+    viewport: VIEWPORTS[390],
+    deviceScaleFactor: 2,
+    locale: 'en-US',
+    timezoneId: 'Asia/Shanghai',
+    reducedMotion: 'reduce',
+  });
+  const page = await context.newPage();
+  page.setDefaultTimeout(STEP_TIMEOUT_MS);
+  page.on('pageerror', error => errors.push(`page error: ${error.stack}`));
+  const waitUntilIdle = createIdleWaiter(page);
+
+  try {
+    await openApp(page, await getSignInPhone(scenario));
+    await page.locator('#root *').first().waitFor({ state: 'attached' });
+    await scenario.steps?.(page);
+    await page.mouse.move(0, 0);
+
+    const auditedSchemes = new Set<string>();
+    for (const variant of variants) {
+      await applyVariant(page, variant);
+      await waitUntilIdle();
+      await page.screenshot({
+        path: getScreenshotPath(scenario.name, variant.name),
+      });
+      // Contrast depends on the colour scheme; no audited rule depends on language or width.
+      if (!auditedSchemes.has(variant.colorScheme)) {
+        auditedSchemes.add(variant.colorScheme);
+        errors.push(...(await findSeriousViolations(page)));
+      }
+    }
+  } catch (error) {
+    const failurePath = getScreenshotPath(scenario.name, 'failure');
+    await page.screenshot({ path: failurePath });
+    errors.push(`${error}\n    Screen at the failure: ${failurePath}`);
+  } finally {
+    await context.close();
+  }
+  return [...new Set(errors)];
+}

@@ -1,0 +1,3 @@
+export default async function tearDownAcceptanceServer() {
+  await globalThis.acceptanceServer.stop();
+}

@@ -113,6 +113,22 @@ def upgrade() -> None:
         op.f("ix_checklist_template_company_id"), "checklist_template", ["company_id"], unique=False
     )
     op.create_table(
+        "instalment_schedule",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("items", postgresql.JSONB(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_instalment_schedule_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_instalment_schedule")),
+        sa.UniqueConstraint("company_id", name=op.f("uq_instalment_schedule_company_id")),
+    )
+    op.create_table(
         "price_item",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -729,6 +745,41 @@ def upgrade() -> None:
         postgresql_where=sa.text("state = 'draft'"),
     )
     op.create_table(
+        "cost",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("material", "labour", "other", name="costkind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("category", sa.Text(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("incurred_on", sa.Date(), nullable=False),
+        sa.Column("payee", sa.Text(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("receipt", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("amount > 0", name=op.f("ck_cost_amount")),
+        sa.ForeignKeyConstraint(["author_id"], ["user.id"], name=op.f("fk_cost_author_id")),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["company.id"], name=op.f("fk_cost_company_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["project.id"], name=op.f("fk_cost_project_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cost")),
+    )
+    op.create_index(
+        op.f("ix_cost_project_id_incurred_on_id"),
+        "cost",
+        ["project_id", "incurred_on", "id"],
+        unique=False,
+    )
+    op.create_table(
         "design",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -869,6 +920,61 @@ def upgrade() -> None:
     op.create_index(op.f("ix_media_customer_id"), "media", ["customer_id"], unique=False)
     op.create_index(op.f("ix_media_project_id"), "media", ["project_id"], unique=False)
     op.create_table(
+        "payment",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "payment", "deposit", "refund", name="paymentkind", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("paid_on", sa.Date(), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum(
+                "bank_transfer",
+                "wechat",
+                "alipay",
+                "cash",
+                "card",
+                "other",
+                name="paymentmethod",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("voucher", sa.Text(), nullable=True),
+        sa.Column("voided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("void_reason", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("amount > 0", name=op.f("ck_payment_amount")),
+        sa.ForeignKeyConstraint(["author_id"], ["user.id"], name=op.f("fk_payment_author_id")),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["company.id"], name=op.f("fk_payment_company_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["project.id"], name=op.f("fk_payment_project_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payment")),
+    )
+    op.create_index(
+        op.f("ix_payment_company_id_paid_on_id"),
+        "payment",
+        ["company_id", "paid_on", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_payment_project_id_paid_on"), "payment", ["project_id", "paid_on"], unique=False
+    )
+    op.create_table(
         "stage",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -904,6 +1010,55 @@ def upgrade() -> None:
         ["project_id"],
         unique=True,
         postgresql_where=sa.text("state = 'active'"),
+    )
+    op.create_table(
+        "contract",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("budget_id", sa.Uuid(), nullable=True),
+        sa.Column("amount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("subtotal", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("discount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("fee_rate", sa.Numeric(precision=5, scale=4), nullable=False),
+        sa.Column("tax_rate", sa.Numeric(precision=5, scale=4), nullable=False),
+        sa.Column("signing_date", sa.Date(), nullable=False),
+        sa.Column("duration_days", sa.Integer(), nullable=False),
+        sa.Column("signed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "signature", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("photos", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("voided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("void_reason", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("amount >= 0", name=op.f("ck_contract_amount")),
+        sa.ForeignKeyConstraint(
+            ["budget_id"], ["budget.id"], name=op.f("fk_contract_budget_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["company.id"], name=op.f("fk_contract_company_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["project.id"], name=op.f("fk_contract_project_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_contract")),
+    )
+    op.create_index(op.f("ix_contract_budget_id"), "contract", ["budget_id"], unique=False)
+    op.create_index(
+        op.f("ix_contract_company_id_signing_date"),
+        "contract",
+        ["company_id", "signing_date"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_contract_project_id"), "contract", ["project_id"], unique=False)
+    op.create_index(
+        "uq_contract_current",
+        "contract",
+        ["project_id"],
+        unique=True,
+        postgresql_where=sa.text("voided_at IS NULL"),
     )
     op.create_table(
         "inspection",
@@ -977,6 +1132,92 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "change_order",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("contract_id", sa.Uuid(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("added_days", sa.Integer(), nullable=False),
+        sa.Column("lines", postgresql.JSONB(), nullable=False),
+        sa.Column("subtotal", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("fee", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("tax", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("returned_discount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "draft",
+                "submitted",
+                "approved",
+                "rejected",
+                name="reviewstate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reviewer_id", sa.Uuid(), nullable=True),
+        sa.Column("review_comment", sa.Text(), nullable=False),
+        sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("signed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "signature", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("photos", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("voided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("void_reason", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["user.id"], name=op.f("fk_change_order_author_id")),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_change_order_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["contract_id"],
+            ["contract.id"],
+            name=op.f("fk_change_order_contract_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["project.id"],
+            name=op.f("fk_change_order_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["reviewer_id"], ["user.id"], name=op.f("fk_change_order_reviewer_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_change_order")),
+        sa.UniqueConstraint(
+            "project_id", "version", name=op.f("uq_change_order_project_id_version")
+        ),
+    )
+    op.create_index(
+        op.f("ix_change_order_contract_id"), "change_order", ["contract_id"], unique=False
+    )
+    op.create_index(
+        "ix_change_order_submitted",
+        "change_order",
+        ["company_id"],
+        unique=False,
+        postgresql_where=sa.text("state = 'submitted'"),
+    )
+    op.create_index(
+        "uq_change_order_draft",
+        "change_order",
+        ["project_id"],
+        unique=True,
+        postgresql_where=sa.text("state = 'draft'"),
+    )
+    op.create_table(
         "defect",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -1024,13 +1265,110 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_defect_inspection_id"), "defect", ["inspection_id"], unique=False)
     op.create_index(op.f("ix_defect_project_id"), "defect", ["project_id"], unique=False)
+    op.create_table(
+        "instalment",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("change_order_id", sa.Uuid(), nullable=True),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("original_amount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("paid_amount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column(
+            "trigger",
+            sa.Enum(
+                "date",
+                "stage_start",
+                "stage_completion",
+                name="instalmenttrigger",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("trigger_date", sa.Date(), nullable=True),
+        sa.Column("stage_name", sa.Text(), nullable=False),
+        sa.Column("stage_id", sa.Uuid(), nullable=True),
+        sa.Column("due_on", sa.Date(), nullable=True),
+        sa.Column("needs_stage", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "paid_amount BETWEEN 0 AND amount", name=op.f("ck_instalment_paid_amount")
+        ),
+        sa.ForeignKeyConstraint(
+            ["change_order_id"],
+            ["change_order.id"],
+            name=op.f("fk_instalment_change_order_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_instalment_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["project.id"],
+            name=op.f("fk_instalment_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["stage_id"], ["stage.id"], name=op.f("fk_instalment_stage_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_instalment")),
+        sa.UniqueConstraint("change_order_id", name=op.f("uq_instalment_change_order_id")),
+        sa.UniqueConstraint("project_id", "order", name=op.f("uq_instalment_project_id_order")),
+    )
+    op.create_index(
+        "ix_instalment_needs_stage",
+        "instalment",
+        ["company_id"],
+        unique=False,
+        postgresql_where=sa.text("needs_stage"),
+    )
+    op.create_index(op.f("ix_instalment_stage_id"), "instalment", ["stage_id"], unique=False)
+    op.create_index(
+        "ix_instalment_unpaid",
+        "instalment",
+        ["company_id", "due_on"],
+        unique=False,
+        postgresql_where=sa.text("paid_amount < amount"),
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        "ix_instalment_unpaid",
+        table_name="instalment",
+        postgresql_where=sa.text("paid_amount < amount"),
+    )
+    op.drop_index(op.f("ix_instalment_stage_id"), table_name="instalment")
+    op.drop_index(
+        "ix_instalment_needs_stage",
+        table_name="instalment",
+        postgresql_where=sa.text("needs_stage"),
+    )
+    op.drop_table("instalment")
     op.drop_index(op.f("ix_defect_project_id"), table_name="defect")
     op.drop_index(op.f("ix_defect_inspection_id"), table_name="defect")
     op.drop_index(op.f("ix_defect_company_id_state_due_date_id"), table_name="defect")
     op.drop_table("defect")
+    op.drop_index(
+        "uq_change_order_draft",
+        table_name="change_order",
+        postgresql_where=sa.text("state = 'draft'"),
+    )
+    op.drop_index(
+        "ix_change_order_submitted",
+        table_name="change_order",
+        postgresql_where=sa.text("state = 'submitted'"),
+    )
+    op.drop_index(op.f("ix_change_order_contract_id"), table_name="change_order")
+    op.drop_table("change_order")
     op.drop_index(op.f("ix_site_log_stage_id_created_at_id"), table_name="site_log")
     op.drop_table("site_log")
     op.drop_index(op.f("ix_inspection_stage_id"), table_name="inspection")
@@ -1038,10 +1376,20 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_inspection_company_id_at_id"), table_name="inspection")
     op.drop_table("inspection")
     op.drop_index(
+        "uq_contract_current", table_name="contract", postgresql_where=sa.text("voided_at IS NULL")
+    )
+    op.drop_index(op.f("ix_contract_project_id"), table_name="contract")
+    op.drop_index(op.f("ix_contract_company_id_signing_date"), table_name="contract")
+    op.drop_index(op.f("ix_contract_budget_id"), table_name="contract")
+    op.drop_table("contract")
+    op.drop_index(
         "uq_stage_active", table_name="stage", postgresql_where=sa.text("state = 'active'")
     )
     op.drop_index(op.f("ix_stage_project_id_order"), table_name="stage")
     op.drop_table("stage")
+    op.drop_index(op.f("ix_payment_project_id_paid_on"), table_name="payment")
+    op.drop_index(op.f("ix_payment_company_id_paid_on_id"), table_name="payment")
+    op.drop_table("payment")
     op.drop_index(op.f("ix_media_project_id"), table_name="media")
     op.drop_index(op.f("ix_media_customer_id"), table_name="media")
     op.drop_table("media")
@@ -1055,6 +1403,8 @@ def downgrade() -> None:
         "ix_design_submitted", table_name="design", postgresql_where=sa.text("state = 'submitted'")
     )
     op.drop_table("design")
+    op.drop_index(op.f("ix_cost_project_id_incurred_on_id"), table_name="cost")
+    op.drop_table("cost")
     op.drop_index(
         "uq_budget_draft", table_name="budget", postgresql_where=sa.text("state = 'draft'")
     )
@@ -1104,6 +1454,7 @@ def downgrade() -> None:
     op.drop_index("ix_price_item_search_grams", table_name="price_item", postgresql_using="gin")
     op.drop_index(op.f("ix_price_item_company_id_category_name_id"), table_name="price_item")
     op.drop_table("price_item")
+    op.drop_table("instalment_schedule")
     op.drop_index(op.f("ix_checklist_template_company_id"), table_name="checklist_template")
     op.drop_table("checklist_template")
     op.drop_index(op.f("ix_budget_template_company_id"), table_name="budget_template")

@@ -1,10 +1,13 @@
 from typing import Any
 
-from marshmallow import fields
+from flask_smorest.fields import Upload
+from marshmallow import fields, pre_dump
 
 from mortise.core.fields import TextField
-from mortise.core.schemas import ResponseSchema
+from mortise.core.schemas import CamelCaseSchema, ResponseSchema
 from mortise.media.signed_urls import create_signed_url
+from mortise.media.storage import ORIGINAL, THUMBNAIL, get_mime_type, get_page_variant
+from mortise.models.media import Media
 
 
 class MediaKeyField(TextField):
@@ -28,11 +31,43 @@ class MediaField(fields.Nested):
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(MediaSchema, **kwargs)
 
-    def _serialize(self, value: str | None, attr: str | None, obj: Any, **kwargs: Any) -> Any:
-        if value is None:
+    def _serialize(self, nested_obj: str | None, attr: Any, obj: Any, **kwargs: Any) -> Any:
+        key = nested_obj
+        if key is None:
             return None
         return {
-            "key": value,
-            "url": create_signed_url(value, "original"),
-            "thumbnailUrl": create_signed_url(value, "thumbnail"),
+            "key": key,
+            "url": create_signed_url(key, ORIGINAL),
+            "thumbnailUrl": create_signed_url(key, THUMBNAIL),
         }
+
+
+class MediaFileSchema(MediaSchema):
+    """Dumps a `Media` row with everything that previewing and sharing need."""
+
+    file_name = fields.String()
+    mime_type = fields.String()
+    page_urls = fields.List(fields.String())
+
+    @pre_dump
+    def add_signed_urls(self, media: Media, **_: Any) -> dict[str, Any]:
+        return {
+            "key": media.key,
+            "url": create_signed_url(media.key, ORIGINAL),
+            "thumbnail_url": create_signed_url(media.key, THUMBNAIL),
+            "file_name": media.file_name,
+            "mime_type": get_mime_type(media.key),
+            "page_urls": [
+                create_signed_url(media.key, get_page_variant(index))
+                for index in range(media.page_count)
+            ],
+        }
+
+
+class UploadFormSchema(CamelCaseSchema):
+    id = fields.UUID()
+    file_name = TextField(255)
+
+
+class UploadFilesSchema(CamelCaseSchema):
+    file = Upload(required=True)

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from mortise.core.database import CompanyRecord
@@ -20,9 +20,13 @@ class MediaVisibility(StrEnum):
 
 class Media(CompanyRecord):
     __tablename__ = "media"
+    __table_args__ = (Index(None, "created_at", postgresql_where=text("attached_at IS NULL")),)
 
     key: Mapped[str] = mapped_column(unique=True)
-    """A UUID and the extension of the stored format, such as `.jpg` or `.pdf`."""
+    """A UUID and the extension of the stored format. Every image is stored as `.jpg`."""
+    file_name: Mapped[str] = mapped_column(default="")
+    page_count: Mapped[int] = mapped_column(default=0)
+    """0 unless the file is a PDF."""
     uploader_id: Mapped[UUID] = mapped_column(ForeignKey("user.id"))
     visibility: Mapped[MediaVisibility] = mapped_column(default=MediaVisibility.UPLOADER)
     attached_at: Mapped[datetime | None] = mapped_column(default=None)

@@ -885,6 +885,8 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("page_count", sa.Integer(), nullable=False),
         sa.Column("uploader_id", sa.Uuid(), nullable=False),
         sa.Column(
             "visibility",
@@ -916,6 +918,13 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["uploader_id"], ["user.id"], name=op.f("fk_media_uploader_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
         sa.UniqueConstraint("key", name=op.f("uq_media_key")),
+    )
+    op.create_index(
+        op.f("ix_media_created_at"),
+        "media",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("attached_at IS NULL"),
     )
     op.create_index(op.f("ix_media_customer_id"), "media", ["customer_id"], unique=False)
     op.create_index(op.f("ix_media_project_id"), "media", ["project_id"], unique=False)
@@ -1392,6 +1401,11 @@ def downgrade() -> None:
     op.drop_table("payment")
     op.drop_index(op.f("ix_media_project_id"), table_name="media")
     op.drop_index(op.f("ix_media_customer_id"), table_name="media")
+    op.drop_index(
+        op.f("ix_media_created_at"),
+        table_name="media",
+        postgresql_where=sa.text("attached_at IS NULL"),
+    )
     op.drop_table("media")
     op.drop_index(op.f("ix_measurement_customer_id"), table_name="measurement")
     op.drop_index(op.f("ix_measurement_appointment_id"), table_name="measurement")

@@ -1,13 +1,25 @@
+from collections.abc import Sequence
 from dataclasses import dataclass
 from decimal import Decimal
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Index, Numeric
+from sqlalchemy import Index, Numeric, select
 from sqlalchemy.orm import Mapped, mapped_column
 
 from mortise.core.database import CompanyRecord, Money, Rate, TypedJson
+from mortise.core.extensions import db
 from mortise.core.search import SearchableRecord, create_search_index
 from mortise.models.measurements import FormulaKind, RoomType
+
+
+class PriceItemKey(NamedTuple):
+    """The values that identify a price item within a company."""
+
+    category: str
+    name: str
+    unit: str
+    note: str
 
 
 class PriceItem(SearchableRecord):
@@ -25,7 +37,14 @@ class PriceItem(SearchableRecord):
     wastage_rate: Mapped[Rate | None] = mapped_column(default=None)
     coverage_per_unit: Mapped[Decimal | None] = mapped_column(Numeric(9, 3), default=None)
 
+    @property
+    def key(self) -> PriceItemKey:
+        return PriceItemKey(self.category, self.name, self.unit, self.note)
+
     def __post_init__(self) -> None:
+        self.update_search_index()
+
+    def update_search_index(self) -> None:
         self.index_text(self.name, self.category)
 
 
@@ -78,3 +97,9 @@ class BudgetTemplate(CompanyRecord):
 
     name: Mapped[str]
     lines: Mapped[list[BudgetTemplateLine]] = mapped_column(TypedJson(list[BudgetTemplateLine]))
+
+    @property
+    def price_items(self) -> Sequence[PriceItem]:
+        """The price items that `lines` refer to, loaded by one query."""
+        price_item_ids = {line.price_item_id for line in self.lines}
+        return db.session.scalars(select(PriceItem).where(PriceItem.id.in_(price_item_ids))).all()

@@ -3,11 +3,11 @@ from decimal import Decimal
 from enum import StrEnum, auto
 from uuid import UUID, uuid4
 
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from mortise.core.database import Money, Rate, TypedJson
 from mortise.core.decimals import ZERO
-from mortise.models.measurements import FormulaKind
+from mortise.models.measurements import FormulaKind, Measurement, Room
 from mortise.models.reviews import ReviewableRecord, create_review_constraints
 
 MAX_BUDGET_LINES = 2000
@@ -82,6 +82,18 @@ class Budget(ReviewableRecord):
     tax: Mapped[Money] = mapped_column(default=ZERO)
     total: Mapped[Money] = mapped_column(default=ZERO)
     discount: Mapped[Money] = mapped_column(default=ZERO)
+
+    measurement: Mapped[Measurement | None] = relationship(
+        init=False,
+        primaryjoin="Budget.project_id == foreign(Measurement.project_id)",
+        viewonly=True,
+        uselist=False,
+    )
+
+    @property
+    def rooms(self) -> list[Room]:
+        """The rooms of the project's measurement as they are now."""
+        return self.measurement.rooms if self.measurement else []
 
     @property
     def amount_payable(self) -> Decimal:

@@ -1,0 +1,25 @@
+from collections.abc import Iterable
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import undefer
+
+from mortise.core.extensions import db
+from mortise.models.budgets import Budget
+from mortise.models.catalog import PriceItem
+
+
+def find_previous_version(budget: Budget) -> Budget | None:
+    return db.session.scalar(
+        select(Budget)
+        .where(Budget.project_id == budget.project_id, Budget.version < budget.version)
+        .options(undefer(Budget.lines))
+        .order_by(Budget.version.desc())
+        .limit(1)
+    )
+
+
+def fetch_price_items_by_id(price_item_ids: Iterable[UUID]) -> dict[UUID, PriceItem]:
+    """Ids of deleted price items are absent from the result."""
+    statement = select(PriceItem).where(PriceItem.id.in_(set(price_item_ids)))
+    return {item.id: item for item in db.session.scalars(statement)}

@@ -5,7 +5,7 @@ const NATIVE_ONLY_PACKAGES = [
   '@react-native-async-storage/async-storage',
   '@react-native-community/(datetimepicker|netinfo)',
   '@react-native-documents/picker',
-  'react-native-(background-fetch|get-random-values|image-picker|keychain|localize|share|webview)',
+  'react-native-(background-fetch|get-random-values|image-picker|keychain|localize|permissions|share|webview)',
 ];
 
 const rules = [

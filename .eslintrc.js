@@ -27,6 +27,7 @@ module.exports = {
     { files: ['*.mts'], parser: '@typescript-eslint/parser' },
     {
       files: ['*.js'],
+      env: { node: true },
       rules: { '@typescript-eslint/no-require-imports': 'off' },
     },
   ],

@@ -7,10 +7,16 @@ import { listSourceFiles } from './listSourceFiles';
 // NativeWind's compiled rules. A warning marks a declaration that React Native lacks.
 const { rules } = JSON.parse(
   readFileSync(path.join(BUILD_DIRECTORY, 'native-styles.json'), 'utf8'),
-) as { rules: Record<string, { warnings?: unknown[] }> };
+) as { rules: Record<string, { warnings?: { property?: string }[] }> };
 
 function hasNativeStyle(className: string) {
-  return className in rules && !rules[className].warnings?.length;
+  // Autoprefixer adds vendor-prefixed copies of supported properties.
+  return (
+    className in rules &&
+    (rules[className].warnings ?? []).every(({ property }) =>
+      property?.startsWith('-'),
+    )
+  );
 }
 
 test('each class name in src/ produces a native style', () => {

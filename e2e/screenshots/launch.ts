@@ -4,10 +4,8 @@ export const scenarios: Scenario[] = [
   { name: 'signed-out', signInAs: 'signed-out' },
   { name: 'new-company', signInAs: 'new-company' },
   {
-    name: 'after-reload',
+    name: 'restored-session',
     signInAs: 'sales',
-    async steps(page) {
-      await page.reload();
-    },
+    steps: page => page.reload(),
   },
 ];

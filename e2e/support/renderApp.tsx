@@ -9,6 +9,11 @@ import { getServerUrl } from './startServer';
 
 configure({ asyncUtilTimeout: 30_000 });
 
+// Real responses and socket events update the app at any time, outside act().
+beforeAll(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
 interface Options {
   /** Without one, the app starts with the tokens that `services` already holds, if any. */
   member?: Pick<Member, 'tokens'>;

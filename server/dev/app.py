@@ -26,7 +26,7 @@ def create_dev_app() -> Flask:
         expose_headers=["Content-Disposition", "Date", "Retry-After"],
         max_age=3600,
     )
-    socketio.server.eio.cors_allowed_origins = "*"
+    socketio.server.eio.cors_allowed_origins = "*"  # type: ignore[attr-defined]
     return app
 
 

@@ -1,5 +1,6 @@
-"""Runs the Celery worker and its scheduler in one process: `python -m dev.worker`."""
+"""Runs the Celery worker and its scheduler: `python -m dev.worker`."""
 
+import os
 import sys
 
 from dev.environment import INSTANCE_DIRECTORY, apply_dev_defaults, is_redis_reachable
@@ -15,12 +16,12 @@ def run_worker() -> None:
         )
         return
 
-    # This module reads the environment when it is imported.
-    from mortise.worker import celery_app
-
     schedule_path = INSTANCE_DIRECTORY / "celerybeat-schedule"
-    celery_app.worker_main(
-        ["--quiet", "worker", "--beat", "--pool=solo", f"--schedule={schedule_path}"]
+    global_options = ["--app=mortise.worker:celery_app", "--quiet"]
+    worker_options = ["--pool=solo", "--beat", f"--schedule={schedule_path}"]
+    os.execv(
+        sys.executable,
+        [sys.executable, "-m", "celery", *global_options, "worker", *worker_options],
     )
 
 

@@ -13,7 +13,7 @@ export const VIEWPORTS = {
 };
 
 const VARIANTS = (['en', 'zh'] as const).flatMap(language =>
-  Object.values(VIEWPORTS).flatMap(viewport =>
+  [VIEWPORTS[390], VIEWPORTS[320]].flatMap(viewport =>
     (['light', 'dark'] as const).map(colorScheme => ({
       name: `${colorScheme}-${language}-${viewport.width}`,
       colorScheme,

@@ -1,5 +1,6 @@
-from datetime import date
+from datetime import date, datetime
 from enum import StrEnum, auto
+from typing import TYPE_CHECKING, Any, ClassVar
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index
@@ -38,10 +39,17 @@ class Project(SearchableRecord):
     contract_amount: Mapped[Money | None] = mapped_column(default=None)
     """Typed by a user, or maintained by `contracts` while `has_signed_contract` is true."""
     has_signed_contract: Mapped[bool] = mapped_column(default=False)
+    cancelled_at: Mapped[datetime | None] = mapped_column(default=None)
+    cancellation_reason: Mapped[str] = mapped_column(default="")
+    stage_before_cancellation: Mapped[ProjectStage | None] = mapped_column(default=None)
 
     customer: Mapped[Customer] = relationship(init=False)
     designer: Mapped[User | None] = relationship(init=False, foreign_keys=[designer_id])
     pm: Mapped[User | None] = relationship(init=False, foreign_keys=[pm_id])
+
+    if TYPE_CHECKING:
+        # A `StatusSnapshot`, mapped in `project_status` because it depends on later models.
+        status_snapshot: ClassVar[Mapped[Any]]
 
     def __post_init__(self) -> None:
         self.index_text(self.name)

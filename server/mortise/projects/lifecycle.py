@@ -1,5 +1,6 @@
 """A project's stage, and the lock that every write under a project takes."""
 
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import select
@@ -21,6 +22,17 @@ def lock_project_for(action: ProjectAction, project_id: UUID) -> Project:
     project = lock_record(Project, project_id)
     require_project_action(action, project)
     require_not_cancelled(project)
+    return project
+
+
+def lock_project_for_capture(
+    action: ProjectAction, project_id: UUID, captured_at: datetime
+) -> Project:
+    """Like `lock_project_for`, but accept a record captured before the cancellation."""
+    project = lock_record(Project, project_id)
+    require_project_action(action, project)
+    if project.cancelled_at is None or captured_at >= project.cancelled_at:
+        require_not_cancelled(project)
     return project
 
 

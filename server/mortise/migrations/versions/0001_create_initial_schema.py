@@ -526,6 +526,22 @@ def upgrade() -> None:
         sa.Column("completed_on", sa.Date(), nullable=True),
         sa.Column("contract_amount", sa.Numeric(precision=16, scale=2), nullable=True),
         sa.Column("has_signed_contract", sa.Boolean(), nullable=False),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("cancellation_reason", sa.Text(), nullable=False),
+        sa.Column(
+            "stage_before_cancellation",
+            sa.Enum(
+                "design",
+                "quoting",
+                "construction",
+                "completed",
+                "cancelled",
+                name="projectstage",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
         sa.Column("search_text", sa.Text(), nullable=False),
         sa.Column("search_grams", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -992,14 +1008,18 @@ def upgrade() -> None:
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("planned_start", sa.Date(), nullable=False),
         sa.Column("planned_end", sa.Date(), nullable=False),
+        sa.Column("original_start", sa.Date(), nullable=True),
+        sa.Column("original_end", sa.Date(), nullable=True),
         sa.Column("actual_start", sa.Date(), nullable=True),
         sa.Column("actual_end", sa.Date(), nullable=True),
         sa.Column("percent", sa.Integer(), nullable=False),
+        sa.Column("percent_before_completion", sa.Integer(), nullable=False),
         sa.Column(
             "state",
             sa.Enum("pending", "active", "done", name="stagestate", native_enum=False, length=40),
             nullable=False,
         ),
+        sa.Column("delays", postgresql.JSONB(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -1009,6 +1029,12 @@ def upgrade() -> None:
             ["project_id"], ["project.id"], name=op.f("fk_stage_project_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_stage")),
+    )
+    op.create_index(
+        op.f("ix_stage_company_id_state_planned_end"),
+        "stage",
+        ["company_id", "state", "planned_end"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_stage_project_id_order"), "stage", ["project_id", "order"], unique=False
@@ -1123,6 +1149,7 @@ def upgrade() -> None:
         sa.Column("author_id", sa.Uuid(), nullable=False),
         sa.Column("text", sa.Text(), nullable=False),
         sa.Column("photos", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("room_name", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["author_id"], ["user.id"], name=op.f("fk_site_log_author_id")),
@@ -1395,6 +1422,7 @@ def downgrade() -> None:
         "uq_stage_active", table_name="stage", postgresql_where=sa.text("state = 'active'")
     )
     op.drop_index(op.f("ix_stage_project_id_order"), table_name="stage")
+    op.drop_index(op.f("ix_stage_company_id_state_planned_end"), table_name="stage")
     op.drop_table("stage")
     op.drop_index(op.f("ix_payment_project_id_paid_on"), table_name="payment")
     op.drop_index(op.f("ix_payment_company_id_paid_on_id"), table_name="payment")

@@ -3,7 +3,6 @@
 from collections.abc import Sequence
 from decimal import Decimal
 
-from mortise.budgets.queries import fetch_price_items_by_id
 from mortise.models.budgets import BudgetLine, LineFormula
 from mortise.models.catalog import BudgetTemplate, BudgetTemplateLine, PriceItem
 from mortise.models.measurements import FormulaKind, Room
@@ -14,7 +13,7 @@ COUNT_KINDS = (FormulaKind.DOOR_COUNT, FormulaKind.WINDOW_COUNT)
 
 def create_template_lines(template: BudgetTemplate, rooms: Sequence[Room]) -> list[BudgetLine]:
     """Return the lines of each room in order, then the whole-home lines."""
-    price_items = fetch_price_items_by_id(line.price_item_id for line in template.lines)
+    price_items = {item.id: item for item in template.price_items}
     return [
         _create_line(template_line, price_items[template_line.price_item_id], room)
         for room in [*rooms, None]

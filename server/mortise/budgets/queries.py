@@ -2,11 +2,25 @@ from collections.abc import Iterable
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlalchemy.orm import undefer
+from sqlalchemy.orm import joinedload, undefer
 
 from mortise.core.extensions import db
+from mortise.core.records import get_record
 from mortise.models.budgets import Budget
 from mortise.models.catalog import PriceItem
+from mortise.models.projects import Project
+
+
+def get_budget_with_lines(budget_id: UUID) -> Budget:
+    return get_record(
+        Budget,
+        budget_id,
+        undefer(Budget.lines),
+        joinedload(Budget.author),
+        joinedload(Budget.reviewer),
+        joinedload(Budget.measurement),
+        joinedload(Budget.project).joinedload(Project.customer),
+    )
 
 
 def find_previous_version(budget: Budget) -> Budget | None:

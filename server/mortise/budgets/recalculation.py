@@ -47,8 +47,9 @@ def set_lines(draft: Budget, lines: Iterable[BudgetLine], rooms: Sequence[Room])
     """
     property_area_m2 = draft.project.customer.area_m2
     new_lines = [_recalculate_line(line, rooms, property_area_m2) for line in lines]
-    company = db.session.get_one(Company, draft.company_id)
-    figures = _calculate_figures(draft, [line.amount for line in new_lines], company)
+    # The rates may have changed while this request waited for the draft's lock.
+    db.session.refresh(draft.company, ["fee_rate", "tax_rate"])
+    figures = _calculate_figures(draft, [line.amount for line in new_lines], draft.company)
     apply_changes(draft, {"lines": new_lines, "line_count": len(new_lines), **figures})
 
 

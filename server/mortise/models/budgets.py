@@ -7,6 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from mortise.core.database import Money, Rate, TypedJson
 from mortise.core.decimals import ZERO
+from mortise.models.companies import Company
 from mortise.models.measurements import FormulaKind, Measurement, Room
 from mortise.models.reviews import ReviewableRecord, create_review_constraints
 
@@ -83,6 +84,7 @@ class Budget(ReviewableRecord):
     total: Mapped[Money] = mapped_column(default=ZERO)
     discount: Mapped[Money] = mapped_column(default=ZERO)
 
+    company: Mapped[Company] = relationship(init=False)
     measurement: Mapped[Measurement | None] = relationship(
         init=False,
         primaryjoin="Budget.project_id == foreign(Measurement.project_id)",

@@ -1,0 +1,18 @@
+import pytest
+
+from tests.budgets.factories import create_room, link_measurement
+
+
+@pytest.fixture
+def project(team):
+    return team.create_project()
+
+
+@pytest.fixture
+def room():
+    return create_room()
+
+
+@pytest.fixture
+def measurement(team, project, room):
+    return link_measurement(team, project, room)

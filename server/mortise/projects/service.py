@@ -16,6 +16,7 @@ from mortise.models.customers import Customer, CustomerStatus
 from mortise.models.measurements import Measurement
 from mortise.models.projects import Project, ProjectStage
 from mortise.projects.lifecycle import complete_project_if_finished
+from mortise.projects.receivables import has_signed_contract_or_payment
 from mortise.projects.team import TeamChanges, assign_team
 
 CONVERTIBLE_STATUSES = (CustomerStatus.MEASURED, CustomerStatus.QUOTED, CustomerStatus.SIGNED)
@@ -100,7 +101,7 @@ def restore_project(project: Project) -> None:
 
 
 def delete_project(project: Project, confirmation_name: str) -> None:
-    if project.has_signed_contract:
+    if has_signed_contract_or_payment(project):
         message = f"Project id={project.id} has a signed contract or a payment; cancel it instead."
         raise ConflictError("project_has_financial_records", message)
     if confirmation_name != project.name:

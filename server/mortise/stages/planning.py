@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from datetime import date, datetime, timedelta
+from itertools import pairwise
 from typing import NotRequired, TypedDict
 from uuid import UUID
 
@@ -17,6 +18,7 @@ from mortise.models.catalog import StageTemplate
 from mortise.models.projects import Project, ProjectStage
 from mortise.models.stages import SiteLog, Stage, StageDelay, StageState
 from mortise.projects.lifecycle import complete_project_if_finished
+from mortise.projects.receivables import update_instalment_triggers
 from mortise.projects.schedule import ONE_DAY
 from mortise.stages.queries import get_pending_stages, list_stages
 
@@ -59,6 +61,7 @@ def plan_stages(project: Project, template: StageTemplate, start_date: date) -> 
     db.session.add_all(stages)
     record_activity(ActivityVerb.PLANNED, project, project, subject=template.name)
     db.session.flush()
+    update_instalment_triggers(project)
     return stages
 
 
@@ -73,6 +76,7 @@ def append_stage(project: Project, creation: StageCreation) -> Stage:
     _require_start_after(stages, creation["planned_start"])
     stage = add_record(Stage(order=len(stages), **creation))
     record_activity(ActivityVerb.CREATED, stage, project, subject=stage.name)
+    update_instalment_triggers(project)
     return stage
 
 
@@ -87,10 +91,10 @@ def update_stage(stage: Stage, update: StageUpdate) -> None:
     changed_fields = apply_changes(stage, update)
     if not changed_fields:
         return
-    previous_end = stage.planned_end
-    for later_stage in stages[stage.order + 1 :]:
-        _move_stage(later_stage, max(later_stage.planned_start, previous_end + ONE_DAY))
-        previous_end = later_stage.planned_end
+    if "planned_end" in changed_fields:
+        _remove_overlaps(stages[stage.order :])
+    if "name" in changed_fields:
+        update_instalment_triggers(stage.project)
     record_activity(
         ActivityVerb.UPDATED,
         stage,
@@ -126,11 +130,13 @@ def delete_stage(stage: Stage) -> None:
     require_state(stage, StageState.PENDING)
     if db.session.scalar(select(SiteLog.id).where(SiteLog.stage_id == stage.id).limit(1)):
         raise ConflictError("stage_has_site_logs", f"Stage id={stage.id} has site logs.")
-    record_activity(ActivityVerb.DELETED, stage, stage.project, subject=stage.name)
+    project = stage.project
+    record_activity(ActivityVerb.DELETED, stage, project, subject=stage.name)
     delete_record(stage)
-    for order, remaining_stage in enumerate(list_stages(stage.project_id)):
+    for order, remaining_stage in enumerate(list_stages(project.id)):
         remaining_stage.order = order
-    complete_project_if_finished(stage.project_id)
+    update_instalment_triggers(project)
+    complete_project_if_finished(project.id)
 
 
 def delay_stage(stage: Stage, days: int, reason: str, *, shifts_later_stages: bool) -> None:
@@ -162,6 +168,11 @@ def require_state(stage: Stage, state: StageState) -> None:
 def _move_stage(stage: Stage, planned_start: date) -> None:
     stage.planned_end += planned_start - stage.planned_start
     stage.planned_start = planned_start
+
+
+def _remove_overlaps(stages: Sequence[Stage]) -> None:
+    for previous_stage, stage in pairwise(stages):
+        _move_stage(stage, max(stage.planned_start, previous_stage.planned_end + ONE_DAY))
 
 
 def _validate_dates(planned_start: date, planned_end: date) -> None:

@@ -16,6 +16,7 @@ from mortise.models.customers import CustomerStatus
 from mortise.models.projects import Project, ProjectStage
 from mortise.models.stages import Stage, StageState
 from mortise.projects.lifecycle import complete_project_if_finished, set_project_stage
+from mortise.projects.receivables import update_instalment_triggers
 from mortise.stages.planning import require_state
 from mortise.stages.queries import list_stages, list_unresolved_defects
 
@@ -35,6 +36,7 @@ def start_stage(stage: Stage, actual_start: date | None = None) -> None:
 
     apply_changes(stage, {"state": StageState.ACTIVE, "actual_start": actual_start})
     record_activity(ActivityVerb.STARTED, stage, stage.project, subject=stage.name)
+    update_instalment_triggers(stage.project)
     if not earlier_stages:
         set_project_stage(stage.project, ProjectStage.CONSTRUCTION)
         advance_status(stage.project.customer_id, CustomerStatus.SIGNED)
@@ -66,6 +68,7 @@ def complete_stage(
     stage.percent_before_completion = stage.percent
     apply_changes(stage, {"state": StageState.DONE, "actual_end": actual_end, "percent": 100})
     record_activity(ActivityVerb.COMPLETED, stage, stage.project, subject=stage.name)
+    update_instalment_triggers(stage.project)
     complete_project_if_finished(stage.project_id)
 
 
@@ -83,10 +86,11 @@ def undo_transition(stage: Stage, state: StageState, reason: str) -> None:
         percent = stage.percent_before_completion
         apply_changes(stage, {"state": StageState.ACTIVE, "actual_end": None, "percent": percent})
         set_project_stage(stage.project, ProjectStage.CONSTRUCTION)
-        return
-    apply_changes(stage, {"state": StageState.PENDING, "actual_start": None, "percent": 0})
-    if len(started_stages) == 1:
-        set_project_stage(stage.project, _get_stage_before_construction(stage.project))
+    else:
+        apply_changes(stage, {"state": StageState.PENDING, "actual_start": None, "percent": 0})
+        if len(started_stages) == 1:
+            set_project_stage(stage.project, _get_stage_before_construction(stage.project))
+    update_instalment_triggers(stage.project)
 
 
 def _resolve_actual_date(actual_date: date | None, field: str) -> date:

@@ -1,8 +1,10 @@
-from datetime import date, timedelta
+from datetime import UTC, date, datetime, timedelta
+from decimal import Decimal
 
 from mortise.models.catalog import StageTemplate, StageTemplateItem
+from mortise.models.inspections import Defect, Inspection
 from mortise.models.stages import SiteLog, Stage, StageState
-from tests.support.factories import RecordFactory
+from tests.support.factories import RecordFactory, session
 
 PLAN_START = date(2030, 3, 1)
 STAGE_DAYS = 5
@@ -57,3 +59,26 @@ def create_stages(team, project, *states, start=PLAN_START):
         )
         stages.append(stage)
     return stages
+
+
+def create_defect(team, project, stage=None, **values):
+    inspection = Inspection(
+        company_id=team.company.id,
+        project_id=project.id,
+        inspector_id=team.inspector.id,
+        stage_id=stage and stage.id,
+        at=datetime.now(UTC),
+        score=Decimal("66.67"),
+    )
+    session.add(inspection)
+    session.commit()
+    defaults = {"item_text": "Hollow tile", "photo": "a.jpg", "note": "", "due_date": PLAN_START}
+    defect = Defect(
+        company_id=team.company.id,
+        project_id=project.id,
+        inspection_id=inspection.id,
+        **defaults | values,
+    )
+    session.add(defect)
+    session.commit()
+    return defect

@@ -3,12 +3,21 @@ import {
   DeviceServicesContext,
   type DeviceServices,
 } from '../shared/ports/DeviceServices';
-import { Text } from '../shared/ui/Text';
+import { UiProvider } from '../shared/ui/UiProvider';
+import { AppFrame } from './AppFrame';
+import { PreferencesProvider } from './providers/PreferencesProvider';
+import { SessionGate } from './SessionGate';
 
 export function App({ services }: { services: DeviceServices }) {
   return (
     <DeviceServicesContext value={services}>
-      <Text variant="title">Mortise</Text>
+      <UiProvider>
+        <AppFrame>
+          <PreferencesProvider>
+            <SessionGate />
+          </PreferencesProvider>
+        </AppFrame>
+      </UiProvider>
     </DeviceServicesContext>
   );
 }

@@ -2,6 +2,7 @@ from marshmallow import fields, validate
 
 from mortise.core.fields import BoundedList, EnumField, InstantField, RateField
 from mortise.core.localization import Language
+from mortise.core.pagination import PageQuerySchema
 from mortise.core.schemas import CreationSchema, RecordSchema
 from mortise.models.companies import Role
 
@@ -18,6 +19,11 @@ class UserSchema(RecordSchema):
     display_name = fields.String()
     phone = fields.String()
     roles = fields.List(fields.String(validate=validate.OneOf([role.value for role in Role])))
+    active = fields.Boolean()
+
+
+class UserQuerySchema(PageQuerySchema):
+    role = EnumField(Role)
     active = fields.Boolean()
 
 

@@ -86,7 +86,7 @@ export function TextField({
             onBlur?.(event);
           }}
           className={clsx(
-            'min-w-0 flex-1 px-0 text-foreground outline-none',
+            'min-w-0 flex-1 px-0 text-foreground',
             isEmphasized && inputProps.value
               ? 'font-sans-semibold text-[17px]'
               : 'font-sans text-[15px]',

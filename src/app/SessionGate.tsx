@@ -1,0 +1,95 @@
+import { QueryClientProvider, useQuery } from '@tanstack/react-query';
+import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
+import { OnboardingScreen, SignInScreen } from '../features/auth';
+import { getErrorMessage } from '../shared/errors/errorMessages';
+import {
+  getSessionStore,
+  type Session,
+} from '../shared/infrastructure/session/SessionStore';
+import {
+  ME_QUERY,
+  MembershipContext,
+  SessionContext,
+} from '../shared/infrastructure/session/useSession';
+import { useDeviceServices } from '../shared/ports/DeviceServices';
+import { ErrorState } from '../shared/ui/ErrorState';
+import { Screen } from '../shared/ui/Screen';
+import { Spinner } from '../shared/ui/Spinner';
+import { useAppText } from './locales';
+import { MemberApp } from './MemberApp';
+import { useQueryManagers } from './providers/useQueryManagers';
+
+/** Shows sign-in, onboarding or the tabs, according to the session. */
+export function SessionGate() {
+  const store = getSessionStore(useDeviceServices());
+  const state = useSyncExternalStore(store.subscribe, store.getState);
+  const [restoreError, setRestoreError] = useState<unknown>();
+  const restoreSession = useCallback(
+    () => store.restoreSession().catch(setRestoreError),
+    [store],
+  );
+
+  useEffect(() => {
+    void restoreSession();
+  }, [restoreSession]);
+
+  switch (state.status) {
+    case 'loading':
+      return <StartScreen error={restoreError} onRetry={restoreSession} />;
+    case 'signedOut':
+      return (
+        <SignInScreen
+          initialServerUrl={state.serverUrl}
+          hasSessionExpired={state.hasExpired}
+        />
+      );
+    case 'signedIn':
+      return (
+        <SessionContext value={state.session}>
+          <QueryClientProvider client={state.session.queryClient}>
+            <MembershipGate session={state.session} />
+          </QueryClientProvider>
+        </SessionContext>
+      );
+  }
+}
+
+function MembershipGate({ session }: { session: Session }) {
+  const { data, error, refetch } = useQuery(ME_QUERY);
+  useQueryManagers(session.serverUrl);
+
+  if (!data) {
+    return <StartScreen error={error} onRetry={() => refetch()} />;
+  }
+  if (!data.membership) {
+    return <OnboardingScreen />;
+  }
+  return (
+    <MembershipContext value={data.membership}>
+      <MemberApp key={data.membership.user.id} />
+    </MembershipContext>
+  );
+}
+
+function StartScreen({
+  error,
+  onRetry,
+}: {
+  error: unknown;
+  onRetry: () => unknown;
+}) {
+  const t = useAppText();
+  return (
+    <Screen>
+      {error ? (
+        <ErrorState
+          title={t('startFailed')}
+          message={getErrorMessage(error)}
+          onRetry={onRetry}
+        />
+      ) : (
+        <Spinner className="flex-1 justify-center" />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,78 @@
+import { useEffect } from 'react';
+import { BackHandler, View } from 'react-native';
+import { formatPhone } from '../../../shared/domain/phones';
+import { Button } from '../../../shared/ui/Button';
+import { FooterBar } from '../../../shared/ui/FooterBar';
+import { FormTextField } from '../../../shared/ui/form/FormTextField';
+import { Screen } from '../../../shared/ui/Screen';
+import { useCodeForm } from '../hooks/useCodeForm';
+import type { CodeRequest } from '../hooks/useCodeRequest';
+import { useAuthText } from '../locales';
+import { AuthHeading } from './AuthHeading';
+
+interface Props {
+  request: CodeRequest;
+  onCodeRequested: (request: CodeRequest) => void;
+  onBack: () => void;
+}
+
+export function CodeStep({ request, onCodeRequested, onBack }: Props) {
+  const t = useAuthText();
+  const { control, submit, resendSeconds, resendCode } = useCodeForm(
+    request,
+    onCodeRequested,
+  );
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        onBack();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, [onBack]);
+
+  return (
+    <Screen
+      footer={
+        <FooterBar>
+          <Button label={t('code.submit')} onPress={submit} />
+        </FooterBar>
+      }
+    >
+      <AuthHeading
+        title={t('code.title')}
+        message={t(`code.${request.delivery}`, {
+          phone: formatPhone(request.phone),
+        })}
+      />
+      <FormTextField
+        control={control}
+        name="code"
+        label={t('code.label')}
+        keyboardType="number-pad"
+        autoComplete="one-time-code"
+        autoFocus
+        isEmphasized
+        onSubmitEditing={submit}
+      />
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <Button variant="text" label={t('code.changePhone')} onPress={onBack} />
+        {request.delivery === 'gateway' && (
+          <Button
+            variant="text"
+            label={
+              resendSeconds > 0
+                ? t('code.resendIn', { seconds: resendSeconds })
+                : t('code.resend')
+            }
+            isDisabled={resendSeconds > 0}
+            onPress={resendCode}
+          />
+        )}
+      </View>
+    </Screen>
+  );
+}

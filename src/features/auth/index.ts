@@ -1,0 +1,2 @@
+export { OnboardingScreen } from './screens/OnboardingScreen';
+export { SignInScreen } from './screens/SignInScreen';

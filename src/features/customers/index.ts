@@ -1,0 +1,18 @@
+import type { Feature } from '../../shared/navigation/types';
+import { CustomerFormScreen } from './screens/CustomerFormScreen';
+import { CustomerListScreen } from './screens/CustomerListScreen';
+import { ReassignmentScreen } from './screens/ReassignmentScreen';
+import { VisitDetailScreen } from './screens/VisitDetailScreen';
+import { VisitFormScreen } from './screens/VisitFormScreen';
+
+export { CustomerDetailScreen } from './screens/CustomerDetailScreen';
+
+export const customersFeature: Feature = {
+  tab: { name: 'customers', component: CustomerListScreen },
+  screens: {
+    CustomerForm: CustomerFormScreen,
+    CustomerReassignment: ReassignmentScreen,
+    VisitDetail: VisitDetailScreen,
+    VisitForm: VisitFormScreen,
+  },
+};

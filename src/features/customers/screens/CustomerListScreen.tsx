@@ -1,0 +1,113 @@
+import { useNavigation } from '@react-navigation/native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import Plus from 'lucide-react-native/icons/plus';
+import Users from 'lucide-react-native/icons/users';
+import { View } from 'react-native';
+import { QueryList } from '../../../shared/components/QueryList';
+import { useDisclosure } from '../../../shared/hooks/useDisclosure';
+import {
+  useIsAllowed,
+  useMembership,
+} from '../../../shared/infrastructure/session/useSession';
+import { useCommonText } from '../../../shared/locales';
+import { ActionSheet } from '../../../shared/ui/ActionSheet';
+import { EmptyState } from '../../../shared/ui/EmptyState';
+import { FilterChips } from '../../../shared/ui/FilterChips';
+import { IconButton } from '../../../shared/ui/IconButton';
+import { QuickActionButton } from '../../../shared/ui/QuickActionButton';
+import { Screen } from '../../../shared/ui/Screen';
+import { SearchField } from '../../../shared/ui/SearchField';
+import { TabHeader } from '../../../shared/ui/TabHeader';
+import { CustomerRow } from '../components/CustomerRow';
+import { useCustomerList } from '../hooks/useCustomerList';
+import { useCustomerText } from '../locales';
+
+export function CustomerListScreen() {
+  const t = useCustomerText();
+  const tCommon = useCommonText();
+  const navigation = useNavigation();
+  const { company } = useMembership();
+  const canCreate = useIsAllowed('create_customer');
+  const canReassign = useIsAllowed('reassign_customers');
+  const list = useCustomerList();
+  const menu = useDisclosure();
+  const hasActions = canCreate && !list.hasNoCustomers;
+
+  const addAction = {
+    icon: Plus,
+    label: t('list.add'),
+    onPress: () => navigation.navigate('CustomerForm'),
+  };
+  const importAction = {
+    icon: FileSpreadsheet,
+    label: t('list.import'),
+    onPress: () => navigation.navigate('Import', { target: 'customers' }),
+  };
+  const reassignAction = {
+    icon: Users,
+    label: t('list.reassign'),
+    onPress: () => navigation.navigate('CustomerReassignment'),
+  };
+
+  return (
+    <Screen
+      body="list"
+      header={
+        <>
+          <TabHeader
+            title={t('list.title')}
+            subtitle={
+              list.totalCount
+                ? t('list.count', { count: list.totalCount })
+                : company.name
+            }
+            trailing={
+              hasActions && (
+                <IconButton
+                  icon={Ellipsis}
+                  label={tCommon('moreActions')}
+                  onPress={menu.open}
+                />
+              )
+            }
+          />
+          {!list.hasNoCustomers && (
+            <View className="gap-2 px-5 pb-1">
+              <SearchField
+                placeholder={t('list.search')}
+                {...list.searchFieldProps}
+              />
+              <FilterChips {...list.filterProps} />
+            </View>
+          )}
+        </>
+      }
+      quickAction={hasActions && <QuickActionButton {...addAction} />}
+    >
+      <QueryList
+        query={list.query}
+        layout="grouped"
+        isFiltered={list.isFiltered}
+        hasQuickAction={hasActions}
+        onRefresh={list.refresh}
+        renderItem={customer => <CustomerRow customer={customer} />}
+        empty={
+          <EmptyState
+            illustration="house"
+            title={t(canCreate ? 'list.emptyTitle' : 'list.emptyReadOnlyTitle')}
+            message={t(
+              canCreate ? 'list.emptyMessage' : 'list.emptyReadOnlyMessage',
+            )}
+            actions={canCreate ? [addAction, importAction] : []}
+          />
+        }
+      />
+      <ActionSheet
+        {...menu.props}
+        title={t('list.title')}
+        actions={[importAction, canReassign && reassignAction]}
+      />
+    </Screen>
+  );
+}

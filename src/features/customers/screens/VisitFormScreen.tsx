@@ -1,0 +1,122 @@
+import { useQuery } from '@tanstack/react-query';
+import { View } from 'react-native';
+import { QueryScreen } from '../../../shared/components/QueryScreen';
+import { joinDetails } from '../../../shared/domain/text';
+import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
+import { useCommonText } from '../../../shared/locales';
+import type { ScreenProps } from '../../../shared/navigation/types';
+import { FormStaffField } from '../../../shared/pickers/FormStaffField';
+import {
+  getCustomerQuery,
+  getVisitQuery,
+} from '../../../shared/queries/customers';
+import { Button } from '../../../shared/ui/Button';
+import { FooterBar } from '../../../shared/ui/FooterBar';
+import { FormDateField } from '../../../shared/ui/form/FormDateField';
+import { FormTimeField } from '../../../shared/ui/form/FormTimeField';
+import { Notice } from '../../../shared/ui/Notice';
+import { Screen } from '../../../shared/ui/Screen';
+import { SectionLabel } from '../../../shared/ui/SectionLabel';
+import { StackHeader } from '../../../shared/ui/StackHeader';
+import { Text } from '../../../shared/ui/Text';
+import { VisitRows } from '../components/VisitRows';
+import type { Visit } from '../domain/visits';
+import { useVisitForm } from '../hooks/useVisitForm';
+import { useCustomerText } from '../locales';
+
+export function VisitFormScreen({
+  route: { params },
+}: ScreenProps<'VisitForm'>) {
+  return params.appointmentId ? (
+    <ExistingVisitForm appointmentId={params.appointmentId} />
+  ) : (
+    <VisitForm customerId={params.customerId} />
+  );
+}
+
+function ExistingVisitForm({ appointmentId }: { appointmentId: string }) {
+  const t = useCustomerText();
+  const query = useQuery(getVisitQuery(appointmentId));
+  return (
+    <QueryScreen query={query} title={t('visit.editTitle')}>
+      {visit => <VisitForm customerId={visit.customerId} visit={visit} />}
+    </QueryScreen>
+  );
+}
+
+function VisitForm({
+  customerId,
+  visit,
+}: {
+  customerId: string;
+  visit?: Visit;
+}) {
+  const t = useCustomerText();
+  const tCommon = useCommonText();
+  const { today, formatTime } = useCompanyDates();
+  const { data: customer } = useQuery(getCustomerQuery(customerId));
+  const { control, submit, otherVisits, clashingVisit } = useVisitForm(
+    customerId,
+    visit,
+  );
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          title={t(visit ? 'visit.editTitle' : 'visit.bookTitle')}
+          subtitle={joinDetails(customer?.name, customer?.address)}
+        />
+      }
+      footer={
+        <FooterBar>
+          <Button
+            label={visit ? tCommon('save') : t('visit.book')}
+            onPress={submit}
+          />
+        </FooterBar>
+      }
+    >
+      <FormStaffField control={control} name="designerId" role="designer" />
+      <View className="flex-row gap-3">
+        <FormDateField
+          control={control}
+          name="date"
+          label={t('visit.date')}
+          minDate={today}
+          className="flex-[3]"
+        />
+        <FormTimeField
+          control={control}
+          name="time"
+          label={t('visit.time')}
+          className="flex-[2]"
+        />
+      </View>
+      {clashingVisit && (
+        <Notice
+          tone="warning"
+          message={t('visit.clash', {
+            designer: clashingVisit.designer.displayName,
+            time: formatTime(clashingVisit.at),
+          })}
+        />
+      )}
+      {otherVisits && (
+        <>
+          <SectionLabel title={t('visit.sameDay')} />
+          {otherVisits.length > 0 ? (
+            <VisitRows
+              visits={otherVisits}
+              getSubtitle={other =>
+                joinDetails(other.customer.name, other.customer.address)
+              }
+            />
+          ) : (
+            <Text color="muted-foreground">{t('visit.noOtherVisits')}</Text>
+          )}
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+import type { Feature } from '../../shared/navigation/types';
+
+export const measurementsFeature: Feature = { screens: {} };

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { RECORD_APPEARANCE } from '../components/recordAppearance';
+import { joinDetails } from '../domain/text';
+import { useCompanyDates } from '../hooks/useCompanyDates';
+import { PressableArea } from '../ui/PressableArea';
+import { Text } from '../ui/Text';
+import { TimelineItem } from '../ui/TimelineItem';
+import { useActivityText } from './locales';
+import {
+  useActivityDescription,
+  type ActivityEntry,
+} from './useActivityDescription';
+
+interface Props {
+  entry: ActivityEntry;
+  isLast: boolean;
+  /** Replaces the date. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+export function ActivityItem({ entry, isLast, trailing, onPress }: Props) {
+  const t = useActivityText();
+  const { formatRelativeDate } = useCompanyDates();
+  const { title, details } = useActivityDescription(entry);
+  const text = entry.followUp?.text ?? entry.note;
+  const nextAt = entry.followUp?.nextAt;
+
+  return (
+    <PressableArea onPress={onPress}>
+      <TimelineItem
+        {...RECORD_APPEARANCE[entry.refKind]}
+        title={title}
+        subtitle={joinDetails(
+          entry.actor.displayName,
+          nextAt && t('nextFollowUp', { date: formatRelativeDate(nextAt) }),
+        )}
+        trailing={trailing ?? formatRelativeDate(entry.createdAt)}
+        isLast={isLast}
+      >
+        {Boolean(details) && <Text>{details}</Text>}
+        {Boolean(text) && <Text>{text}</Text>}
+      </TimelineItem>
+    </PressableArea>
+  );
+}

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ComponentProps } from 'react';
+import { getErrorMessage } from '../errors/errorMessages';
+import { hasErrorCode } from '../infrastructure/api/ApiError';
+import { useCommonText } from '../locales';
+import { ErrorState } from '../ui/ErrorState';
+import { Skeleton } from '../ui/Skeleton';
+
+export interface QueryState<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  refetch: () => unknown;
+}
+
+export type SkeletonShape = ComponentProps<typeof Skeleton>['shape'];
+
+function isInaccessible(error: Error | null): boolean {
+  return hasErrorCode(error, 'not_found') || hasErrorCode(error, 'forbidden');
+}
+
+/** Returns the data to show. Cached data survives a failed refetch, unless the record is gone. */
+export function getVisibleData<Data>({
+  data,
+  error,
+}: QueryState<Data>): Data | undefined {
+  return isInaccessible(error) ? undefined : data;
+}
+
+interface Props {
+  query: QueryState<unknown>;
+  skeleton?: SkeletonShape;
+}
+
+/** The loading, error, gone or forbidden state of a query that has no data to show. */
+export function QueryFallback({ query: { error, refetch }, skeleton }: Props) {
+  const t = useCommonText();
+  const navigation = useNavigation();
+  if (!error) {
+    return <Skeleton shape={skeleton} />;
+  }
+  if (isInaccessible(error)) {
+    return (
+      <ErrorState
+        illustration={hasErrorCode(error, 'forbidden') ? 'lock' : 'search'}
+        title={getErrorMessage(error)}
+        action={{ label: t('goBack'), onPress: () => navigation.goBack() }}
+      />
+    );
+  }
+  return (
+    <ErrorState
+      title={t('loadFailed')}
+      message={getErrorMessage(error)}
+      onRetry={() => refetch()}
+    />
+  );
+}

@@ -1,0 +1,112 @@
+import createClient from 'openapi-fetch';
+import { v4 as createUuid } from 'uuid';
+import type { DeviceServices } from '../../ports/DeviceServices';
+import type { Tokens } from '../../ports/storage';
+import { hasErrorCode, unwrapResult } from './ApiError';
+import { createPublicApi, sendRequest } from './createPublicApi';
+import type { paths } from './schema.generated';
+import type { Api } from './types';
+
+/** Authenticated HTTP to one server, with one token refresh shared by all requests. */
+export class ServerConnection {
+  readonly api: Api;
+  private readonly publicApi: Api;
+  private pendingRefresh: Promise<void> | null = null;
+  private isClosed = false;
+  /** Idempotency keys of the writes whose outcome is unknown, by method, URL and body. */
+  private readonly unsettledKeys = new Map<string, string>();
+
+  constructor(
+    private readonly services: DeviceServices,
+    readonly serverUrl: string,
+    private tokens: Tokens,
+    private readonly onSessionEnd: () => void,
+  ) {
+    this.publicApi = createPublicApi(services, serverUrl);
+    this.api = createClient<paths>({
+      baseUrl: serverUrl,
+      fetch: request =>
+        request.method === 'GET'
+          ? this.fetch(request)
+          : this.fetchIdempotently(request),
+    });
+  }
+
+  /** Calls `send` with the access token, and once more with a new token after a 401. */
+  async sendAuthorized<Result extends { status: number }>(
+    send: (accessToken: string) => Promise<Result>,
+  ): Promise<Result> {
+    const { accessToken } = this.tokens;
+    const result = await send(accessToken);
+    if (result.status !== 401) {
+      return result;
+    }
+    if (accessToken === this.tokens.accessToken) {
+      await this.refreshTokens();
+    }
+    return accessToken === this.tokens.accessToken
+      ? result
+      : send(this.tokens.accessToken);
+  }
+
+  fetch(request: Request): Promise<Response> {
+    return this.sendAuthorized(accessToken => {
+      const authorizedRequest = request.clone();
+      authorizedRequest.headers.set('Authorization', `Bearer ${accessToken}`);
+      return sendRequest(this.services, authorizedRequest);
+    });
+  }
+
+  /** Stops refreshing, and asks the server to revoke the session. Offline, it expires there. */
+  close(): void {
+    this.isClosed = true;
+    this.publicApi
+      .POST('/auth/sign-out', this.getRefreshOptions())
+      .catch(() => undefined);
+  }
+
+  /** Repeating a write whose response was lost reuses its key, so it has no second effect. */
+  private async fetchIdempotently(request: Request): Promise<Response> {
+    const signature = `${request.method} ${request.url} ${await request
+      .clone()
+      .text()}`;
+    const key = this.unsettledKeys.get(signature) ?? createUuid();
+    this.unsettledKeys.set(signature, key);
+    request.headers.set('Idempotency-Key', key);
+    const response = await this.fetch(request);
+    if (response.status < 500) {
+      this.unsettledKeys.delete(signature);
+    }
+    return response;
+  }
+
+  private refreshTokens(): Promise<void> {
+    this.pendingRefresh ??= this.requestNewTokens().finally(() => {
+      this.pendingRefresh = null;
+    });
+    return this.pendingRefresh;
+  }
+
+  private async requestNewTokens(): Promise<void> {
+    try {
+      const tokens = await unwrapResult(
+        this.publicApi.POST('/auth/refresh', this.getRefreshOptions()),
+      );
+      if (!this.isClosed) {
+        await this.services.tokenStore.writeTokens(this.serverUrl, tokens);
+        this.tokens = tokens;
+      }
+    } catch (error) {
+      if (!hasErrorCode(error, 'unauthorized')) {
+        throw error;
+      }
+      if (!this.isClosed) {
+        this.onSessionEnd();
+      }
+    }
+  }
+
+  private getRefreshOptions() {
+    return { headers: { Authorization: `Bearer ${this.tokens.refreshToken}` } };
+  }
+}

@@ -1,0 +1,3 @@
+export type BudgetsRoutes = {
+  BudgetEditor: { budgetId: string };
+};

@@ -1,0 +1,6 @@
+export type CatalogRoutes = {
+  PriceList: undefined;
+  StageTemplates: undefined;
+  ChecklistTemplates: undefined;
+  BudgetTemplates: undefined;
+};

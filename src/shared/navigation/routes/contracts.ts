@@ -1,0 +1,5 @@
+export type ContractsRoutes = {
+  ChangeOrderDetail: { changeOrderId: string };
+  InstalmentDetail: { instalmentId: string };
+  InstalmentSchedule: undefined;
+};

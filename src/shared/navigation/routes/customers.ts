@@ -1,0 +1,8 @@
+export type CustomersRoutes = {
+  CustomerDetail: { customerId: string };
+  CustomerForm: { customerId: string } | undefined;
+  CustomerReassignment: { ownerId?: string } | undefined;
+  FollowUpForm: { customerId: string; followUpId?: string };
+  VisitDetail: { appointmentId: string };
+  VisitForm: { customerId: string; appointmentId?: string };
+};

@@ -1,0 +1,3 @@
+export type DesignsRoutes = {
+  DesignDetail: { designId: string };
+};

@@ -1,0 +1,3 @@
+export type HandoverRoutes = {
+  WarrantyTicketDetail: { ticketId: string };
+};

@@ -1,0 +1,6 @@
+export type ImportsRoutes = {
+  Import:
+    | { target: 'prices' | 'customers' }
+    | { target: 'budget'; budgetId: string };
+  CompanyExport: undefined;
+};

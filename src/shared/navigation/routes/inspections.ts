@@ -1,0 +1,7 @@
+export type InspectionsRoutes = {
+  /** Without `projectId`, the inspector picks the project. */
+  InspectionForm: { projectId?: string } | undefined;
+  InspectionDetail: { inspectionId: string };
+  InspectionRequest: { requestId: string };
+  DefectDetail: { defectId: string };
+};

@@ -1,0 +1,3 @@
+export type ProgressRoutes = {
+  StageDetail: { stageId: string };
+};

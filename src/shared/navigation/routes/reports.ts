@@ -1,0 +1,3 @@
+export type ReportsRoutes = {
+  Reports: undefined;
+};

@@ -97,6 +97,8 @@ class ChangeOrderLine:
     id: UUID
     contract_line_id: UUID | None
     """The line of the contract's budget whose quantity this line revises."""
+    group_name: str = ""
+    """The room or group of that budget line."""
     category: str
     name: str
     unit: str
@@ -140,6 +142,10 @@ class ChangeOrder(ReviewableRecord, Agreement):
     """The change to the contract amount."""
 
     contract: Mapped[Contract] = relationship(init=False)
+
+    @property
+    def version_label(self) -> str:
+        return f"#{self.version}"
 
     @property
     def status(self) -> ChangeOrderStatus:

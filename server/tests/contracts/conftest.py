@@ -1,0 +1,14 @@
+import pytest
+
+from tests.contracts.job import Job
+
+
+@pytest.fixture
+def job(team):
+    return Job(team)
+
+
+@pytest.fixture
+def contract(job):
+    """The job's signed contract of 10,000.00, with no fee, tax or discount."""
+    return job.sign_contract()

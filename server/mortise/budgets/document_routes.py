@@ -3,21 +3,13 @@ from uuid import UUID
 from flask_smorest import Blueprint
 
 from mortise.budgets import schemas
-from mortise.budgets.documents import labels
-from mortise.budgets.documents.common import create_file_name
-from mortise.budgets.documents.quotation_pdf import render_quotation_pdf
-from mortise.budgets.documents.quotation_workbook import write_quotation_workbook
-from mortise.budgets.documents.take_off_pdf import render_take_off_pdf
+from mortise.budgets.documents.quotation_pdf import store_quotation_pdf
+from mortise.budgets.documents.quotation_workbook import store_quotation_workbook
+from mortise.budgets.documents.take_off_pdf import store_take_off_pdf
 from mortise.budgets.queries import get_budget_with_lines
 from mortise.budgets.take_off import TakeOffItem, calculate_take_off
 from mortise.media.schemas import MediaFileSchema
-from mortise.media.service import store_generated_file
 from mortise.models.media import Media
-
-QUOTATION_WRITERS = {
-    schemas.QuotationFormat.PDF: render_quotation_pdf,
-    schemas.QuotationFormat.XLSX: write_quotation_workbook,
-}
 
 blueprint = Blueprint("budget_documents", __name__)
 
@@ -27,8 +19,9 @@ blueprint = Blueprint("budget_documents", __name__)
 @blueprint.response(201, MediaFileSchema)
 def create_quotation(budget_id: UUID, file_format: schemas.QuotationFormat) -> Media:
     budget = get_budget_with_lines(budget_id)
-    content = QUOTATION_WRITERS[file_format](budget)
-    return store_generated_file(content, create_file_name(labels.QUOTATION, budget, file_format))
+    if file_format == schemas.QuotationFormat.XLSX:
+        return store_quotation_workbook(budget)
+    return store_quotation_pdf(budget)
 
 
 @blueprint.get("/budgets/<uuid:budget_id>/take-off")
@@ -40,6 +33,4 @@ def get_take_off(budget_id: UUID) -> dict[str, list[TakeOffItem]]:
 @blueprint.post("/budgets/<uuid:budget_id>/take-off-sheet")
 @blueprint.response(201, MediaFileSchema)
 def create_take_off_sheet(budget_id: UUID) -> Media:
-    budget = get_budget_with_lines(budget_id)
-    file_name = create_file_name(labels.TAKE_OFF, budget, "pdf")
-    return store_generated_file(render_take_off_pdf(budget), file_name)
+    return store_take_off_pdf(get_budget_with_lines(budget_id))

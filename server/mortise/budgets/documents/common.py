@@ -4,15 +4,16 @@ from collections.abc import Sequence
 
 from mortise.budgets.documents import labels
 from mortise.core.clock import get_local_date
-from mortise.media import storage
+from mortise.documents.service import store_company_pdf
 from mortise.models.budgets import Budget
+from mortise.models.media import Media
 from mortise.models.reviews import ReviewState
-from mortise.pdf import Block, Content, Document, Label, Letterhead, format_date, render_pdf
+from mortise.pdf import Block, Content, Label, format_date
 
 
-def create_file_name(title: Label, budget: Budget, extension: str) -> str:
-    translated_title = title.translate(budget.company.language)
-    return f"{translated_title} {budget.version_label} {budget.project.name}.{extension}"
+def format_subject(budget: Budget) -> str:
+    """Return the part of a file name that follows the document's title."""
+    return f"{budget.version_label} {budget.project.name}"
 
 
 def is_unapproved(budget: Budget) -> bool:
@@ -38,20 +39,13 @@ def list_project_facts(budget: Budget) -> list[tuple[Content, Content]]:
     ]
 
 
-def render_budget_pdf(title: Label, budget: Budget, blocks: Sequence[Block]) -> bytes:
-    company = budget.company
-    logo_path = (
-        storage.get_file_path(company.logo_key, storage.THUMBNAIL) if company.logo_key else None
-    )
-    return render_pdf(
-        Document(
-            title=title,
-            subtitle=format_version(budget),
-            letterhead=Letterhead(company.name, logo_path),
-            language=company.language,
-            blocks=blocks,
-            is_draft=is_unapproved(budget),
-        )
+def store_budget_pdf(title: Label, budget: Budget, blocks: Sequence[Block]) -> Media:
+    return store_company_pdf(
+        title,
+        format_subject(budget),
+        blocks,
+        subtitle=format_version(budget),
+        is_draft=is_unapproved(budget),
     )
 
 

@@ -2,9 +2,10 @@ from collections.abc import Iterator
 
 from mortise import pdf
 from mortise.budgets.documents import labels
-from mortise.budgets.documents.common import format_item_name, list_project_facts, render_budget_pdf
+from mortise.budgets.documents.common import format_item_name, list_project_facts, store_budget_pdf
 from mortise.budgets.documents.quotation import format_uppercase_total, list_sections, list_totals
 from mortise.models.budgets import Budget, BudgetLine
+from mortise.models.media import Media
 
 COLUMNS = [
     pdf.Column(labels.NUMBER, 6.5),
@@ -22,7 +23,7 @@ SIGNATURES = pdf.Signatures(
 )
 
 
-def render_quotation_pdf(budget: Budget) -> bytes:
+def store_quotation_pdf(budget: Budget) -> Media:
     blocks: list[pdf.Block] = [
         pdf.Facts(list_project_facts(budget)),
         pdf.Table(COLUMNS, list(_create_rows(budget))),
@@ -30,7 +31,7 @@ def render_quotation_pdf(budget: Budget) -> bytes:
     ]
     if terms := budget.company.quotation_terms:
         blocks += [pdf.Heading(labels.TERMS), pdf.Text(terms)]
-    return render_budget_pdf(labels.QUOTATION, budget, [*blocks, SIGNATURES])
+    return store_budget_pdf(labels.QUOTATION, budget, [*blocks, SIGNATURES])
 
 
 def _create_rows(budget: Budget) -> Iterator[pdf.Row]:

@@ -4,19 +4,22 @@ from functools import partial
 from mortise.budgets.documents import labels
 from mortise.budgets.documents.common import (
     format_item_name,
+    format_subject,
     format_version,
     is_unapproved,
     list_project_facts,
 )
 from mortise.budgets.documents.quotation import format_uppercase_total, list_sections, list_totals
+from mortise.media.service import store_generated_file
 from mortise.models.budgets import Budget
+from mortise.models.media import Media
 from mortise.pdf.labels import translate_content
 from mortise.spreadsheets.writer import MONEY_FORMAT, BoldRow, Column, Row, Sheet, write_workbook
 
 QUANTITY_FORMAT = "#,##0.00#"
 
 
-def write_quotation_workbook(budget: Budget) -> bytes:
+def store_quotation_workbook(budget: Budget) -> Media:
     translate = partial(translate_content, language=budget.company.language)
     columns = [
         Column(translate(labels.NUMBER), 6),
@@ -29,7 +32,9 @@ def write_quotation_workbook(budget: Budget) -> bytes:
     ]
     rows = [*_create_line_rows(budget), *_create_closing_rows(budget)]
     title_rows = list(_create_title_rows(budget))
-    return write_workbook([Sheet(translate(labels.QUOTATION), columns, rows, title_rows)])
+    title = translate(labels.QUOTATION)
+    content = write_workbook([Sheet(title, columns, rows, title_rows)])
+    return store_generated_file(content, f"{title} {format_subject(budget)}.xlsx")
 
 
 def _create_title_rows(budget: Budget) -> Iterator[Row]:

@@ -3,10 +3,11 @@ from itertools import groupby
 
 from mortise import pdf
 from mortise.budgets.documents import labels
-from mortise.budgets.documents.common import format_item_name, list_project_facts, render_budget_pdf
+from mortise.budgets.documents.common import format_item_name, list_project_facts, store_budget_pdf
 from mortise.budgets.take_off import TakeOffItem, calculate_take_off
 from mortise.core.localization import Language
 from mortise.models.budgets import Budget
+from mortise.models.media import Media
 
 COLUMNS = [
     pdf.Column(labels.ITEM, 40),
@@ -16,11 +17,11 @@ COLUMNS = [
 ]
 
 
-def render_take_off_pdf(budget: Budget) -> bytes:
+def store_take_off_pdf(budget: Budget) -> Media:
     """The sheet has no prices and no customer phone, so that it can go to a supplier."""
     facts = [fact for fact in list_project_facts(budget) if fact[0] != labels.PHONE]
     table = pdf.Table(COLUMNS, list(_create_rows(budget)))
-    return render_budget_pdf(labels.TAKE_OFF, budget, [pdf.Facts(facts), table])
+    return store_budget_pdf(labels.TAKE_OFF, budget, [pdf.Facts(facts), table])
 
 
 def _create_rows(budget: Budget) -> Iterator[pdf.Row]:

@@ -850,6 +850,29 @@ def upgrade() -> None:
         postgresql_where=sa.text("state = 'draft'"),
     )
     op.create_table(
+        "handover",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("handed_over_on", sa.Date(), nullable=False),
+        sa.Column("warranty_ends_on", sa.Date(), nullable=False),
+        sa.Column("waterproofing_warranty_ends_on", sa.Date(), nullable=False),
+        sa.Column("customer_signature", postgresql.JSONB(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["user.id"], name=op.f("fk_handover_author_id")),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["company.id"], name=op.f("fk_handover_company_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["project.id"], name=op.f("fk_handover_project_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_handover")),
+        sa.UniqueConstraint("project_id", name=op.f("uq_handover_project_id")),
+    )
+    op.create_table(
         "measurement",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -1102,10 +1125,15 @@ def upgrade() -> None:
         sa.Column("project_id", sa.Uuid(), nullable=False),
         sa.Column("inspector_id", sa.Uuid(), nullable=False),
         sa.Column("stage_id", sa.Uuid(), nullable=True),
+        sa.Column("template_id", sa.Uuid(), nullable=True),
+        sa.Column("template_name", sa.Text(), nullable=False),
+        sa.Column("results", postgresql.JSONB(), nullable=False),
         sa.Column("at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("score", sa.Numeric(precision=5, scale=2), nullable=True),
         sa.Column("has_critical_failure", sa.Boolean(), nullable=False),
+        sa.Column("customer_signature", postgresql.JSONB(), nullable=True),
         sa.Column("voided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("void_reason", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -1126,6 +1154,12 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["stage_id"], ["stage.id"], name=op.f("fk_inspection_stage_id"), ondelete="SET NULL"
         ),
+        sa.ForeignKeyConstraint(
+            ["template_id"],
+            ["checklist_template.id"],
+            name=op.f("fk_inspection_template_id"),
+            ondelete="SET NULL",
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_inspection")),
     )
     op.create_index(
@@ -1141,6 +1175,7 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_inspection_stage_id"), "inspection", ["stage_id"], unique=False)
+    op.create_index(op.f("ix_inspection_template_id"), "inspection", ["template_id"], unique=False)
     op.create_table(
         "site_log",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1165,6 +1200,80 @@ def upgrade() -> None:
         op.f("ix_site_log_stage_id_created_at_id"),
         "site_log",
         ["stage_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "warranty_ticket",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("handover_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("assignee_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "general", "waterproofing", name="warrantycategory", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("photos", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("reported_on", sa.Date(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("open", "resolved", name="warrantyticketstate", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("resolution_note", sa.Text(), nullable=False),
+        sa.Column("resolution_photos", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["assignee_id"], ["user.id"], name=op.f("fk_warranty_ticket_assignee_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["user.id"], name=op.f("fk_warranty_ticket_author_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_warranty_ticket_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["handover_id"],
+            ["handover.id"],
+            name=op.f("fk_warranty_ticket_handover_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["project.id"],
+            name=op.f("fk_warranty_ticket_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_warranty_ticket")),
+    )
+    op.create_index(
+        op.f("ix_warranty_ticket_assignee_id"), "warranty_ticket", ["assignee_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_warranty_ticket_company_id_state_due_date_id"),
+        "warranty_ticket",
+        ["company_id", "state", "due_date", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_warranty_ticket_handover_id"), "warranty_ticket", ["handover_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_warranty_ticket_project_id_created_at_id"),
+        "warranty_ticket",
+        ["project_id", "created_at", "id"],
         unique=False,
     )
     op.create_table(
@@ -1259,8 +1368,11 @@ def upgrade() -> None:
         sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("inspection_id", sa.Uuid(), nullable=False),
         sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("item_id", sa.Uuid(), nullable=True),
         sa.Column("item_text", sa.Text(), nullable=False),
+        sa.Column("is_critical", sa.Boolean(), nullable=False),
         sa.Column("photo", sa.Text(), nullable=False),
+        sa.Column("annotation", postgresql.JSONB(), nullable=True),
         sa.Column("note", sa.Text(), nullable=False),
         sa.Column("due_date", sa.Date(), nullable=False),
         sa.Column("fix_photo", sa.Text(), nullable=True),
@@ -1277,6 +1389,7 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("events", postgresql.JSONB(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -1301,6 +1414,81 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_defect_inspection_id"), "defect", ["inspection_id"], unique=False)
     op.create_index(op.f("ix_defect_project_id"), "defect", ["project_id"], unique=False)
+    op.create_table(
+        "inspection_request",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("stage_id", sa.Uuid(), nullable=True),
+        sa.Column("requester_id", sa.Uuid(), nullable=False),
+        sa.Column("inspector_id", sa.Uuid(), nullable=True),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "open",
+                "done",
+                "cancelled",
+                name="inspectionrequeststate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("inspection_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_inspection_request_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["inspection_id"],
+            ["inspection.id"],
+            name=op.f("fk_inspection_request_inspection_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["inspector_id"], ["user.id"], name=op.f("fk_inspection_request_inspector_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["project.id"],
+            name=op.f("fk_inspection_request_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["requester_id"], ["user.id"], name=op.f("fk_inspection_request_requester_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["stage_id"],
+            ["stage.id"],
+            name=op.f("fk_inspection_request_stage_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_inspection_request")),
+    )
+    op.create_index(
+        op.f("ix_inspection_request_company_id_state_due_date_id"),
+        "inspection_request",
+        ["company_id", "state", "due_date", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_inspection_request_inspection_id"),
+        "inspection_request",
+        ["inspection_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_inspection_request_project_id"), "inspection_request", ["project_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_inspection_request_stage_id"), "inspection_request", ["stage_id"], unique=False
+    )
     op.create_table(
         "instalment",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1389,6 +1577,13 @@ def downgrade() -> None:
         postgresql_where=sa.text("needs_stage"),
     )
     op.drop_table("instalment")
+    op.drop_index(op.f("ix_inspection_request_stage_id"), table_name="inspection_request")
+    op.drop_index(op.f("ix_inspection_request_project_id"), table_name="inspection_request")
+    op.drop_index(op.f("ix_inspection_request_inspection_id"), table_name="inspection_request")
+    op.drop_index(
+        op.f("ix_inspection_request_company_id_state_due_date_id"), table_name="inspection_request"
+    )
+    op.drop_table("inspection_request")
     op.drop_index(op.f("ix_defect_project_id"), table_name="defect")
     op.drop_index(op.f("ix_defect_inspection_id"), table_name="defect")
     op.drop_index(op.f("ix_defect_company_id_state_due_date_id"), table_name="defect")
@@ -1405,8 +1600,16 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_change_order_contract_id"), table_name="change_order")
     op.drop_table("change_order")
+    op.drop_index(op.f("ix_warranty_ticket_project_id_created_at_id"), table_name="warranty_ticket")
+    op.drop_index(op.f("ix_warranty_ticket_handover_id"), table_name="warranty_ticket")
+    op.drop_index(
+        op.f("ix_warranty_ticket_company_id_state_due_date_id"), table_name="warranty_ticket"
+    )
+    op.drop_index(op.f("ix_warranty_ticket_assignee_id"), table_name="warranty_ticket")
+    op.drop_table("warranty_ticket")
     op.drop_index(op.f("ix_site_log_stage_id_created_at_id"), table_name="site_log")
     op.drop_table("site_log")
+    op.drop_index(op.f("ix_inspection_template_id"), table_name="inspection")
     op.drop_index(op.f("ix_inspection_stage_id"), table_name="inspection")
     op.drop_index(op.f("ix_inspection_project_id_at_id"), table_name="inspection")
     op.drop_index(op.f("ix_inspection_company_id_at_id"), table_name="inspection")
@@ -1438,6 +1641,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_measurement_customer_id"), table_name="measurement")
     op.drop_index(op.f("ix_measurement_appointment_id"), table_name="measurement")
     op.drop_table("measurement")
+    op.drop_table("handover")
     op.drop_index(
         "uq_design_draft", table_name="design", postgresql_where=sa.text("state = 'draft'")
     )

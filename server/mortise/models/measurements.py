@@ -4,9 +4,10 @@ from decimal import Decimal
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from mortise.core.clock import get_current_time
 from mortise.core.database import CompanyRecord, TypedJson
 from mortise.models.companies import User
 from mortise.models.customers import Customer
@@ -78,10 +79,11 @@ class Room:
 
 class Measurement(CompanyRecord):
     __tablename__ = "measurement"
+    __table_args__ = (Index(None, "company_id", "created_at", "id"), Index(None, "customer_id"))
 
-    customer_id: Mapped[UUID] = mapped_column(
-        ForeignKey("customer.id", ondelete="CASCADE"), index=True
-    )
+    updated_at: Mapped[datetime] = mapped_column(init=False, default_factory=get_current_time)
+    """Changes with the content only, so linking a project never conflicts with an offline edit."""
+    customer_id: Mapped[UUID] = mapped_column(ForeignKey("customer.id", ondelete="CASCADE"))
     author_id: Mapped[UUID] = mapped_column(ForeignKey("user.id"))
     project_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("project.id", ondelete="SET NULL"), unique=True, default=None

@@ -1,0 +1,15 @@
+from enum import StrEnum, auto
+
+from mortise.accounts.policy import CompanyAction, get_company_actions
+from mortise.models.companies import User
+from mortise.models.measurements import Measurement
+
+
+class MeasurementAction(StrEnum):
+    EDIT = auto()
+    """Change or submit it, and delete it before submission."""
+
+
+def get_measurement_actions(user: User, measurement: Measurement) -> set[MeasurementAction]:
+    can_measure = CompanyAction.MEASURE in get_company_actions(user)
+    return {MeasurementAction.EDIT} if can_measure else set()

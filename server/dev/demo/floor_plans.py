@@ -64,6 +64,6 @@ def _render_floor_plan(has_open_kitchen: bool, image_format: str) -> bytes:
         draw.rectangle(box, "white", "#2563EB", 3)
     font = ImageFont.load_default(24)
     for name, (left, top, right, bottom), _ in ROOMS:
-        y = (top + bottom) / 2 if bottom - top < 250 else bottom - 55
+        y = (top + bottom) // 2 if bottom - top < 250 else bottom - 55
         draw.text(((left + right) / 2, y), name, WALL_COLOR, font, anchor="mm")
     return encode_image(image, image_format)

@@ -57,8 +57,9 @@ class RoomInputSchema(CamelCaseSchema):
 
     @post_load
     def create_room(self, values: dict[str, Any], **_: Any) -> Room:
-        list_names = ("openings", "floor_adjustments", "photos")
-        room = Room(**values | {name: tuple(values.get(name, ())) for name in list_names})
+        for name in ("openings", "floor_adjustments", "photos"):
+            values[name] = tuple(values.get(name, ()))
+        room = Room(**values)
         if calculate_exact_wall_area(room) < 0:
             message = "The area of openings exceeds the gross wall area."
             raise ValidationError([FieldMessage("openings_exceed_wall", message)], "openings")

@@ -876,6 +876,7 @@ def upgrade() -> None:
         "measurement",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("customer_id", sa.Uuid(), nullable=False),
         sa.Column("author_id", sa.Uuid(), nullable=False),
         sa.Column("project_id", sa.Uuid(), nullable=True),
@@ -884,7 +885,6 @@ def upgrade() -> None:
         sa.Column("photos", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["appointment_id"],
             ["appointment.id"],
@@ -915,6 +915,12 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_measurement_appointment_id"), "measurement", ["appointment_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_measurement_company_id_created_at_id"),
+        "measurement",
+        ["company_id", "created_at", "id"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_measurement_customer_id"), "measurement", ["customer_id"], unique=False
@@ -1639,6 +1645,7 @@ def downgrade() -> None:
     )
     op.drop_table("media")
     op.drop_index(op.f("ix_measurement_customer_id"), table_name="measurement")
+    op.drop_index(op.f("ix_measurement_company_id_created_at_id"), table_name="measurement")
     op.drop_index(op.f("ix_measurement_appointment_id"), table_name="measurement")
     op.drop_table("measurement")
     op.drop_table("handover")

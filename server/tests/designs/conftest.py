@@ -1,0 +1,6 @@
+import pytest
+
+
+@pytest.fixture
+def project(team):
+    return team.create_project()

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from decimal import Decimal
 
-from reportlab.platypus import Flowable
+from reportlab.platypus import Flowable, KeepTogether, Spacer
 
 from mortise.accounts.authentication import get_current_user
 from mortise.core.clock import get_local_date
@@ -33,9 +33,9 @@ from mortise.pdf import (
     format_date,
     format_number,
 )
-from mortise.pdf.grid import ALL_CELLS, create_grid, split_into_rows
+from mortise.pdf.grid import create_grid, split_into_rows
 from mortise.pdf.text import create_paragraph
-from mortise.pdf.theme import CONTENT_WIDTH, SMALL_SIZE
+from mortise.pdf.theme import BLOCK_GAP, CONTENT_WIDTH, SMALL_SIZE
 from mortise.quantities.formulas import calculate_base_quantity
 
 SKETCH_COLUMN_COUNT = 3
@@ -98,18 +98,31 @@ class RoomSketches:
 
     def create_flowables(self, language: Language) -> list[Flowable]:
         column_width = CONTENT_WIDTH / SKETCH_COLUMN_COUNT
-        cells = [
+        sketches = [
             [
                 create_paragraph(room.name, is_bold=True),
                 draw_room(room, column_width, SKETCH_HEIGHT),
-                create_paragraph(_describe_room(room, language), size=SMALL_SIZE, tone=Tone.MUTED),
             ]
+            for room in self.rooms
+        ]
+        details = [
+            create_paragraph(_describe_room(room, language), size=SMALL_SIZE, tone=Tone.MUTED)
             for room in self.rooms
         ]
         widths = [column_width] * SKETCH_COLUMN_COUNT
         return [
-            create_grid([row], widths, ("BOTTOMPADDING", *ALL_CELLS, 16), splitInRow=SKETCH_HEIGHT)
-            for row in split_into_rows(cells, SKETCH_COLUMN_COUNT)
+            KeepTogether(
+                [
+                    create_grid([sketch_row], widths),
+                    create_grid([detail_row], widths, splitInRow=1),
+                    Spacer(0, BLOCK_GAP),
+                ]
+            )
+            for sketch_row, detail_row in zip(
+                split_into_rows(sketches, SKETCH_COLUMN_COUNT),
+                split_into_rows(details, SKETCH_COLUMN_COUNT),
+                strict=True,
+            )
         ]
 
 

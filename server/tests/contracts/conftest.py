@@ -1,10 +1,12 @@
 import pytest
 
 from tests.contracts.job import Job
+from tests.support.factories import update_record
 
 
 @pytest.fixture
 def job(team):
+    update_record(team.company, language="en")
     return Job(team)
 
 

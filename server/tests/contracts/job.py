@@ -7,6 +7,7 @@ from mortise.budgets.arithmetic import calculate_totals
 from mortise.models.budgets import Budget, BudgetLine
 from tests.support.api import read_body
 from tests.support.factories import RecordFactory
+from tests.support.pdf import read_pdf_pages
 
 SIGNATURE = [[[0.1, 0.6], [0.3, 0.2], [0.5, 0.8]], [[0.6, 0.5], [0.9, 0.5]]]
 
@@ -21,6 +22,11 @@ class ApprovedBudgetFactory(RecordFactory):
 def create_line(qty, unit_price, **values):
     line = {"id": uuid4(), "name": "Extra socket", "unit": "piece"}
     return line | {"qty": str(qty), "unitPrice": str(unit_price)} | values
+
+
+def read_document_text(member, path):
+    media = read_body(member.post(path))
+    return " ".join(" ".join(read_pdf_pages(member.get(media["url"]).data)).split())
 
 
 class Job:
@@ -58,6 +64,10 @@ class Job:
 
     def get_ledger(self):
         return read_body(self.team.admin.get(f"/projects/{self.project.id}/ledger"))
+
+    def read_settlement_text(self, member=None):
+        path = f"/projects/{self.project.id}/settlement-statement"
+        return read_document_text(member or self.team.admin, path)
 
     def list_instalment_values(self, key):
         return [instalment[key] for instalment in self.get_ledger()["instalments"]]

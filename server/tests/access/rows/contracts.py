@@ -18,6 +18,7 @@ def create_signed_job(team, project):
 
 
 @define_access("GET /projects/<project_id>/ledger", EVERYONE)
+@define_access("POST /projects/<project_id>/settlement-statement", EVERYONE)
 @define_access("GET /projects/<project_id>/cost-summary", COST_READERS)
 def address_project(team, project, member):
     create_signed_job(team, project)
@@ -87,6 +88,7 @@ def create_change_order(team, project, member):
 
 
 @define_access("GET /change-orders/<change_order_id>", EVERYONE)
+@define_access("POST /change-orders/<change_order_id>/document", EVERYONE)
 @define_access("PATCH /change-orders/<change_order_id>", CHANGE_EDITORS)
 @define_access("DELETE /change-orders/<change_order_id>", CHANGE_EDITORS)
 @define_access("POST /change-orders/<change_order_id>/submit", CHANGE_EDITORS)

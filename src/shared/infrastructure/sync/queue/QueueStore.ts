@@ -2,9 +2,12 @@ import type { KeyValueStore } from '../../../ports/storage';
 import type { Unsubscribe } from '../../../ports/system';
 import {
   conflictCopySchema,
+  draftSchema,
   entrySchema,
+  FORMAT_VERSION,
   receiptSchema,
   type ConflictCopy,
+  type Draft,
   type Entry,
   type Receipt,
   type StoredWrite,
@@ -36,8 +39,9 @@ export class QueueStore {
   readonly entries: StoredCollection<Entry>;
   readonly conflictCopies: StoredCollection<ConflictCopy>;
   readonly receipts: StoredCollection<Receipt>;
+  private readonly drafts: StoredCollection<Draft>;
   private readonly listeners = new Set<() => void>();
-  private lastMutation: Promise<unknown> = Promise.resolve();
+  private lastTask: Promise<unknown> = Promise.resolve();
   private snapshot: QueueSnapshot = {
     isLoaded: false,
     entries: [],
@@ -63,6 +67,7 @@ export class QueueStore {
       getKeyPrefix(scope, 'receipt'),
       receiptSchema,
     );
+    this.drafts = new StoredCollection(keyValueStore, getKeyPrefix(scope, 'draft'), draftSchema);
   }
 
   getSnapshot = (): QueueSnapshot => this.snapshot;
@@ -74,22 +79,13 @@ export class QueueStore {
 
   /** Runs `mutation` on the loaded collections, after all earlier mutations, and publishes the result. */
   runMutation<Result>(mutation: () => Promise<Result>): Promise<Result> {
-    const result = this.lastMutation.then(async () => {
-      if (!this.snapshot.isLoaded) {
-        await this.loadCollections();
-      }
-      try {
-        return await mutation();
-      } finally {
-        this.publishCollections();
-      }
-    });
-    this.lastMutation = result.catch(() => undefined);
-    return result;
+    return this.runExclusively(() =>
+      mutation().finally(() => this.publishCollections()),
+    );
   }
 
   ensureLoaded(): Promise<void> {
-    return this.runMutation(async () => undefined);
+    return this.runExclusively(async () => undefined);
   }
 
   /** Saves the fields that `getChanges` returns, unless the entry no longer exists. */
@@ -110,10 +106,35 @@ export class QueueStore {
     this.publishChanges({ activity });
   }
 
+  getDraft(draftKey: string): unknown {
+    return this.drafts.getItem(draftKey)?.value;
+  }
+
+  saveDraft(draftKey: string, value: unknown): Promise<void> {
+    return this.runExclusively(() =>
+      this.drafts.saveItem({ formatVersion: FORMAT_VERSION, id: draftKey, value }),
+    );
+  }
+
+  deleteDraft(draftKey: string): Promise<void> {
+    return this.runExclusively(() => this.drafts.deleteItem(draftKey));
+  }
+
+  private runExclusively<Result>(task: () => Promise<Result>): Promise<Result> {
+    const result = this.lastTask.then(async () => {
+      if (!this.snapshot.isLoaded) {
+        await this.loadCollections();
+      }
+      return task();
+    });
+    this.lastTask = result.catch(() => undefined);
+    return result;
+  }
+
   private async loadCollections(): Promise<void> {
     const storageKeys = await this.keyValueStore.getAllKeys();
     await Promise.all(
-      [this.entries, this.conflictCopies, this.receipts].map(collection =>
+      [this.entries, this.conflictCopies, this.receipts, this.drafts].map(collection =>
         collection.loadItems(storageKeys),
       ),
     );
@@ -124,6 +145,7 @@ export class QueueStore {
         .filter(receipt => receipt.acknowledgedAtMs < cutoffMs)
         .map(receipt => this.receipts.deleteItem(receipt.id)),
     );
+    this.publishCollections();
   }
 
   private publishCollections(): void {

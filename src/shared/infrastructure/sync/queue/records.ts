@@ -67,6 +67,14 @@ export const receiptSchema = writeSchema.extend({
   acknowledgedAtMs: z.number(),
 });
 
+/** The state of a form that was not submitted. Its `id` is the form's draft key. */
+export const draftSchema = z.object({
+  formatVersion: z.literal(FORMAT_VERSION),
+  id: z.string(),
+  value: z.unknown(),
+});
+
+export type Draft = z.infer<typeof draftSchema>;
 export type StoredWrite = z.infer<typeof writeSchema>;
 export type Failure = z.infer<typeof failureSchema>;
 export type Entry = z.infer<typeof entrySchema>;

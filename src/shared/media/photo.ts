@@ -1,4 +1,4 @@
-/** A photo in the FileStore. It is uploaded with `key` as its id, so `key` is also its media key. */
+/** A photo in the FileStore. `key` is the media key that its upload will get. */
 export interface LocalPhoto {
   key: string;
   fileName: string;

@@ -1,11 +1,10 @@
-import type { ReactNode } from 'react';
-import type { MemberContext } from '../../shared/infrastructure/session/useSession';
+import { DocumentViewerScreen } from '../../shared/media/DocumentViewerScreen';
 import type { Feature } from '../../shared/navigation/types';
 
-export const syncFeature: Feature = { screens: {} };
+export { drainSyncQueue } from '../../shared/infrastructure/sync/memberQueue';
+export { SyncBanner } from './components/SyncBanner';
+export { SyncProvider } from './components/SyncProvider';
 
-export const SyncProvider = ({ children }: { children: ReactNode }) => children;
-export const drainSyncQueue: (
-  context: MemberContext,
-) => Promise<void> = async () => {};
-export const SyncBanner = () => null;
+export const syncFeature: Feature = {
+  screens: { DocumentViewer: DocumentViewerScreen },
+};

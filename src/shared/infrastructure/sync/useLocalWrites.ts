@@ -40,6 +40,14 @@ export function useLocalWrite<Kind extends QueuedKind>(
   );
 }
 
+/** Returns the write of record `id` that is waiting in the queue or was refused, if any. */
+export function useQueuedWrite<Kind extends QueuedKind>(
+  kind: Kind,
+  id: string | undefined,
+): LocalWrite<Kind> | undefined {
+  return useLocalWrites(kind, [], Infinity).find(write => write.id === id);
+}
+
 interface OverlayOptions<Kind extends QueuedKind, Item> {
   /** The server's items, already mapped to what a row needs. */
   items: readonly Item[];

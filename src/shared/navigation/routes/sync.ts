@@ -1,3 +1,5 @@
 export type SyncRoutes = {
   Sync: undefined;
+  ConflictCopy: { copyId: string };
+  DocumentViewer: { mediaKey: string; title?: string };
 };

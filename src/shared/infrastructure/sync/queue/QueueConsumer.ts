@@ -1,8 +1,9 @@
 import { findLocalPhotos } from '../../../media/photo';
+import type { Unsubscribe } from '../../../ports/system';
 import { EntrySender } from './EntrySender';
 import { deleteUnreferencedFiles, type QueueServices } from './photoFiles';
 import type { QueueStore } from './QueueStore';
-import type { Entry } from './records';
+import type { Entry, QueuedKind } from './records';
 import type { SyncTransport } from './transport';
 
 const INITIAL_RETRY_DELAY_MS = 2_000;
@@ -22,6 +23,7 @@ export class QueueConsumer {
   private readonly sender: EntrySender;
   private readonly transports = new Set<SyncTransport>();
   private readonly failureCountsByEntryId = new Map<string, number>();
+  private readonly outcomeListeners = new Set<(kind: QueuedKind) => void>();
   private consecutiveFailureCount = 0;
   private activeDrain: Promise<void> | null = null;
   private isDrainRequested = false;
@@ -46,6 +48,12 @@ export class QueueConsumer {
     if (this.transports.size === 0) {
       clearTimeout(this.retryTimer);
     }
+  }
+
+  /** Calls `listener` after the server's decision about a write is stored. */
+  subscribeToOutcomes(listener: (kind: QueuedKind) => void): Unsubscribe {
+    this.outcomeListeners.add(listener);
+    return () => this.outcomeListeners.delete(listener);
   }
 
   /** Resolves when nothing is left to send or an attempt has failed. Concurrent callers share one run. */
@@ -92,6 +100,7 @@ export class QueueConsumer {
     }
     this.failureCountsByEntryId.delete(entry.id);
     this.consecutiveFailureCount = 0;
+    this.outcomeListeners.forEach(listener => listener(entry.kind));
   }
 
   /** Prefers the fewest failures, so that an entry that always fails blocks no other. */

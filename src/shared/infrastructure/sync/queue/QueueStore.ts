@@ -1,3 +1,4 @@
+import { findLocalPhotos } from '../../../media/photo';
 import type { KeyValueStore } from '../../../ports/storage';
 import type { Unsubscribe } from '../../../ports/system';
 import {
@@ -30,6 +31,8 @@ export interface QueueSnapshot {
   conflictCopies: ConflictCopy[];
   receipts: Receipt[];
   unreadableIds: string[];
+  /** Keys of the local photos in `entries`. */
+  queuedPhotoKeys: ReadonlySet<string>;
   /** The entry that is being sent. */
   activity: Activity | null;
 }
@@ -48,6 +51,7 @@ export class QueueStore {
     conflictCopies: [],
     receipts: [],
     unreadableIds: [],
+    queuedPhotoKeys: new Set(),
     activity: null,
   };
 
@@ -149,9 +153,12 @@ export class QueueStore {
   }
 
   private publishCollections(): void {
+    const entries = sortByCaptureTime(this.entries.listItems());
+    const photos = findLocalPhotos(entries.map(entry => entry.body));
     this.publishChanges({
       isLoaded: true,
-      entries: sortByCaptureTime(this.entries.listItems()),
+      entries,
+      queuedPhotoKeys: new Set(photos.map(photo => photo.key)),
       conflictCopies: sortByCaptureTime(this.conflictCopies.listItems()),
       receipts: this.receipts.listItems(),
       unreadableIds: [

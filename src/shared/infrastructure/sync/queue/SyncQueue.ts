@@ -125,7 +125,7 @@ function hasSameBody(
   );
 }
 
-const queuesByStore = new WeakMap<object, Map<string, SyncQueue>>();
+const queuesByServices = new WeakMap<QueueServices, Map<string, SyncQueue>>();
 
 /** Returns the one queue of `scope` in this process, which the screens and the background task share. */
 export function getSyncQueue(
@@ -133,8 +133,8 @@ export function getSyncQueue(
   scope: SyncScope,
 ): SyncQueue {
   const queues =
-    queuesByStore.get(services.keyValueStore) ?? new Map<string, SyncQueue>();
-  queuesByStore.set(services.keyValueStore, queues);
+    queuesByServices.get(services) ?? new Map<string, SyncQueue>();
+  queuesByServices.set(services, queues);
   const scopeKey = [scope.serverUrl, scope.companyId, scope.userId].join(' ');
   const queue = queues.get(scopeKey) ?? new SyncQueue(services, scope);
   queues.set(scopeKey, queue);

@@ -33,6 +33,8 @@ const failureSchema = z.object({
   /** Null when the failure was detected on the device. */
   status: z.number().nullable(),
   code: z.string(),
+  /** Values for the translation of `code`. */
+  details: z.record(z.string(), z.string()).optional(),
 });
 
 /** The unacknowledged changes of one record. */

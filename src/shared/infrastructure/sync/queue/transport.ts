@@ -23,12 +23,12 @@ export interface SyncTransport {
   ): Promise<TransportResponse>;
 }
 
-export const COLLECTION_PATHS: Record<QueuedKind, string> = {
+export const COLLECTION_PATHS = {
   followUp: '/follow-ups',
   siteLog: '/site-logs',
   inspection: '/inspections',
   measurement: '/measurements',
-};
+} as const satisfies Record<QueuedKind, string>;
 
 export type Outcome =
   | { type: 'accepted'; updatedAt: string | null }
@@ -43,6 +43,8 @@ const responseBodySchema = z.object({
   key: z.string().optional(),
   updatedAt: z.string().optional(),
   code: z.string().optional(),
+  details: z.record(z.string(), z.string()).optional(),
+  fieldErrors: z.array(z.object({ limit: z.string().nullish() })).optional(),
   currentRecord: z.looseObject({ updatedAt: z.string() }).nullish(),
 });
 
@@ -57,9 +59,9 @@ export function parseOutcome(
   const { status } = response;
   if (status === 413) {
     // A reverse proxy answers this one in HTML, and a repetition cannot succeed.
-    return { type: 'rejected', failure: { status, code: 'file_too_large' } };
+    return { type: 'rejected', failure: { status, code: 'request_too_large' } };
   }
-  const { id, key, updatedAt, code, currentRecord } = responseBodySchema.parse(
+  const { id, key, updatedAt, code, details, fieldErrors, currentRecord } = responseBodySchema.parse(
     JSON.parse(response.body),
   );
   if (status < 300 && (id ?? key) === expectedId) {
@@ -70,7 +72,9 @@ export function parseOutcome(
   }
   const isClientError = status >= 400 && status < 500;
   if (code && isClientError && !RETRYABLE_CLIENT_STATUSES.includes(status)) {
-    return { type: 'rejected', failure: { status, code } };
+    const limit = fieldErrors?.[0]?.limit;
+    const failure = { status, code, details: limit ? { limit, ...details } : details };
+    return { type: 'rejected', failure };
   }
   throw new Error(
     `Response with status=${status} does not decide id=${expectedId}.`,

@@ -123,6 +123,6 @@ test('simultaneous triggers send an entry once', async () => {
 
 test('the screens and the background task get the same queue', () => {
   expect(getSyncQueue(phone.services, SCOPE)).toBe(
-    getSyncQueue({ ...phone.services }, { ...SCOPE }),
+    getSyncQueue(phone.services, { ...SCOPE }),
   );
 });

@@ -1,0 +1,37 @@
+import type { Photo } from '../../media/photo';
+import type { paths } from '../api/schema.generated';
+import type { RecordKind } from '../api/types';
+import type { JsonObject, QueuedKind } from './queue/records';
+import type { COLLECTION_PATHS } from './queue/transport';
+
+export const RECORD_KINDS = {
+  followUp: 'follow_up',
+  siteLog: 'site_log',
+  inspection: 'inspection',
+  measurement: 'measurement',
+} as const satisfies Record<QueuedKind, RecordKind>;
+
+type CreationBody<Path extends string> = paths extends Record<
+  Path,
+  { post: { requestBody: { content: { 'application/json': infer Body } } } }
+>
+  ? Omit<Body, 'id' | 'capturedAt'>
+  : JsonObject;
+
+/** `Value` with photos in place of the media keys in its `photo` and `photos` fields. */
+type WithPhotos<Value> = Value extends (infer Item)[]
+  ? WithPhotos<Item>[]
+  : Value extends object
+  ? {
+      [Name in keyof Value]: Name extends 'photos'
+        ? Photo[]
+        : Name extends 'photo'
+        ? Photo | Exclude<Value[Name], string>
+        : WithPhotos<Value[Name]>;
+    }
+  : Value;
+
+/** The API's body for `Kind`, without the fields that the queue adds. */
+export type QueuedBody<Kind extends QueuedKind> = WithPhotos<
+  CreationBody<(typeof COLLECTION_PATHS)[Kind]>
+>;

@@ -1,0 +1,20 @@
+import type { ServerConnection } from '../infrastructure/api/ServerConnection';
+import type { FileStore, UploadRequest, UploadResponse } from '../ports/files';
+
+const IMAGE_TIMEOUT_MS = 2 * 60_000;
+const PDF_TIMEOUT_MS = 10 * 60_000;
+
+export function sendUpload(
+  fileStore: FileStore,
+  connection: ServerConnection,
+  upload: Pick<UploadRequest, 'fileName' | 'mimeType' | 'fields' | 'onProgress'>,
+): Promise<UploadResponse> {
+  return connection.sendAuthorized(accessToken =>
+    fileStore.uploadFile({
+      ...upload,
+      url: `${connection.serverUrl}/media`,
+      headers: { Authorization: `Bearer ${accessToken}` },
+      timeoutMs: upload.mimeType === 'application/pdf' ? PDF_TIMEOUT_MS : IMAGE_TIMEOUT_MS,
+    }),
+  );
+}

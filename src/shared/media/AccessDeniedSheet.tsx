@@ -27,7 +27,11 @@ export function AccessDeniedSheet({ source, onClose, onChooseLibrary }: Props) {
   }
 
   return (
-    <Sheet isOpen={source !== null} onClose={onClose} title={t(`${textGroup}.title`)}>
+    <Sheet
+      isOpen={source !== null}
+      onClose={onClose}
+      title={t(`${textGroup}.title`)}
+    >
       <Text color="muted-foreground">{t(`${textGroup}.message`)}</Text>
       {source !== 'library' && (
         <Button

@@ -20,7 +20,9 @@ export function DocumentPreview({ file, onReload }: Props) {
   const { serverUrl } = useSession();
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
   const [isReloading, setIsReloading] = useState(false);
-  const pageUrls = file.mimeType.startsWith('image/') ? [file.url] : file.pageUrls;
+  const pageUrls = file.mimeType.startsWith('image/')
+    ? [file.url]
+    : file.pageUrls;
 
   /** If the URLs had expired, the new ones differ from `failedUrl` and load by themselves. */
   async function handleError() {
@@ -33,7 +35,11 @@ export function DocumentPreview({ file, onReload }: Props) {
   if (pageUrls.length === 0) {
     return (
       <ScrollBody>
-        <EmptyState illustration="clipboard" title={file.fileName} message={t('viewer.noPreview')} />
+        <EmptyState
+          illustration="clipboard"
+          title={file.fileName}
+          message={t('viewer.noPreview')}
+        />
       </ScrollBody>
     );
   }
@@ -51,5 +57,10 @@ export function DocumentPreview({ file, onReload }: Props) {
       </ScrollBody>
     );
   }
-  return <PdfViewer pageUrls={pageUrls.map(url => serverUrl + url)} onError={handleError} />;
+  return (
+    <PdfViewer
+      pageUrls={pageUrls.map(url => serverUrl + url)}
+      onError={handleError}
+    />
+  );
 }

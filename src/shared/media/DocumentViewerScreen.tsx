@@ -22,7 +22,9 @@ export function DocumentViewerScreen({ route }: ScreenProps<'DocumentViewer'>) {
   const showError = useErrorToast();
   const { fileSharer } = useDeviceServices();
   const { serverUrl } = useSession();
-  const query = useQuery(createQuery('/media/{key}', { path: { key: mediaKey } }));
+  const query = useQuery(
+    createQuery('/media/{key}', { path: { key: mediaKey } }),
+  );
 
   async function shareFile() {
     try {
@@ -30,7 +32,11 @@ export function DocumentViewerScreen({ route }: ScreenProps<'DocumentViewer'>) {
       const { data } = await query.refetch({ throwOnError: true });
       if (data) {
         const { url, fileName, mimeType } = data;
-        await fileSharer.shareFile({ url: serverUrl + url, fileName, mimeType });
+        await fileSharer.shareFile({
+          url: serverUrl + url,
+          fileName,
+          mimeType,
+        });
       }
     } catch (error) {
       if (error instanceof ApiError) {
@@ -58,7 +64,11 @@ export function DocumentViewerScreen({ route }: ScreenProps<'DocumentViewer'>) {
           }
           footer={
             <FooterBar>
-              <Button icon={Share2} label={t('viewer.share')} onPress={shareFile} />
+              <Button
+                icon={Share2}
+                label={t('viewer.share')}
+                onPress={shareFile}
+              />
             </FooterBar>
           }
         >

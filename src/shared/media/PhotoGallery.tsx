@@ -4,7 +4,8 @@ import { PhotoStrip } from '../ui/PhotoStrip';
 import { isLocalPhoto, type Photo } from './photo';
 import { usePhotoSources } from './usePhotoSource';
 
-interface Props extends Omit<ComponentProps<typeof PhotoStrip>, 'items' | 'onImageError'> {
+interface Props
+  extends Omit<ComponentProps<typeof PhotoStrip>, 'items' | 'onImageError'> {
   photos: readonly Photo[];
 }
 

@@ -7,14 +7,20 @@ const PDF_TIMEOUT_MS = 10 * 60_000;
 export function sendUpload(
   fileStore: FileStore,
   connection: ServerConnection,
-  upload: Pick<UploadRequest, 'fileName' | 'mimeType' | 'fields' | 'onProgress'>,
+  upload: Pick<
+    UploadRequest,
+    'fileName' | 'mimeType' | 'fields' | 'onProgress'
+  >,
 ): Promise<UploadResponse> {
   return connection.sendAuthorized(accessToken =>
     fileStore.uploadFile({
       ...upload,
       url: `${connection.serverUrl}/media`,
       headers: { Authorization: `Bearer ${accessToken}` },
-      timeoutMs: upload.mimeType === 'application/pdf' ? PDF_TIMEOUT_MS : IMAGE_TIMEOUT_MS,
+      timeoutMs:
+        upload.mimeType === 'application/pdf'
+          ? PDF_TIMEOUT_MS
+          : IMAGE_TIMEOUT_MS,
     }),
   );
 }

@@ -40,11 +40,19 @@ export function useMediaUpload() {
     ): Promise<MediaFile> {
       const fileName = `${PHOTO_FILE_PREFIX}${createUuid()}`;
       await fileStore.copyFile(uri, fileName).catch(cause => {
-        throw new ApiError(0, { code: 'file_copy_failed', message: String(cause) });
+        throw new ApiError(0, {
+          code: 'file_copy_failed',
+          message: String(cause),
+        });
       });
       const fields = { fileName: name };
       return unwrapUpload(
-        sendUpload(fileStore, connection, { fileName, mimeType, fields, onProgress }),
+        sendUpload(fileStore, connection, {
+          fileName,
+          mimeType,
+          fields,
+          onProgress,
+        }),
       ).finally(() => fileStore.deleteFile(fileName));
     }
 
@@ -52,7 +60,9 @@ export function useMediaUpload() {
   }, [fileStore, connection]);
 }
 
-async function unwrapUpload(upload: Promise<UploadResponse>): Promise<MediaFile> {
+async function unwrapUpload(
+  upload: Promise<UploadResponse>,
+): Promise<MediaFile> {
   const { status, body } = await upload.catch(cause => {
     throw new ApiError(0, { code: 'network', message: String(cause) });
   });

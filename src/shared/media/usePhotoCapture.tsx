@@ -32,7 +32,9 @@ export function usePhotoCapture({ maxCount, onCapture }: Options) {
     const result = await (source === 'camera'
       ? photoPicker.takePhoto()
       : photoPicker.pickPhotos(maxCount)
-    ).catch(() => showToast({ message: t('pickerFailed'), tone: 'destructive' }));
+    ).catch(() =>
+      showToast({ message: t('pickerFailed'), tone: 'destructive' }),
+    );
     if (result?.status === 'denied') {
       setDeniedSource(source);
     }
@@ -60,8 +62,16 @@ export function usePhotoCapture({ maxCount, onCapture }: Options) {
         onClose={() => setIsChoosingSource(false)}
         title={t('addPhoto')}
         actions={[
-          { icon: Camera, label: t('takePhoto'), onPress: () => capturePhotos('camera') },
-          { icon: Images, label: t('chooseFromLibrary'), onPress: () => capturePhotos('library') },
+          {
+            icon: Camera,
+            label: t('takePhoto'),
+            onPress: () => capturePhotos('camera'),
+          },
+          {
+            icon: Images,
+            label: t('chooseFromLibrary'),
+            onPress: () => capturePhotos('library'),
+          },
         ]}
       />
       <AccessDeniedSheet
@@ -71,5 +81,8 @@ export function usePhotoCapture({ maxCount, onCapture }: Options) {
       />
     </>
   );
-  return { openPhotoSources: () => setIsChoosingSource(true), photoSourceSheets };
+  return {
+    openPhotoSources: () => setIsChoosingSource(true),
+    photoSourceSheets,
+  };
 }

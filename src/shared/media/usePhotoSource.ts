@@ -13,7 +13,9 @@ const MIN_RENEWAL_INTERVAL_MS = 30_000;
 export function usePhotoSources() {
   const { fileStore } = useDeviceServices();
   const { connection, serverUrl } = useSession();
-  const [renewedPhotos, setRenewedPhotos] = useState<Record<string, ServerPhoto>>({});
+  const [renewedPhotos, setRenewedPhotos] = useState<
+    Record<string, ServerPhoto>
+  >({});
   const renewalTimesByKey = useRef(new Map<string, number>()).current;
   const failedKeys = useRef(new Set<string>()).current;
 
@@ -29,7 +31,10 @@ export function usePhotoSources() {
         // After a network error the server returns the same URL, which Image would not load again.
         const url = `${media.url}?renewedAt=${renewedAtMs}`;
         const thumbnailUrl = `${media.thumbnailUrl}?renewedAt=${renewedAtMs}`;
-        setRenewedPhotos(photos => ({ ...photos, [key]: { key, url, thumbnailUrl } }));
+        setRenewedPhotos(photos => ({
+          ...photos,
+          [key]: { key, url, thumbnailUrl },
+        }));
       } catch {
         failedKeys.add(key);
       }
@@ -49,9 +54,14 @@ export function usePhotoSources() {
 
   function getSource(originalPhoto: Photo): DisplayedPhoto {
     const id = originalPhoto.key;
-    const photo: Photo = id in renewedPhotos ? renewedPhotos[id] : originalPhoto;
+    const photo: Photo =
+      id in renewedPhotos ? renewedPhotos[id] : originalPhoto;
     if (isServerPhoto(photo)) {
-      return { id, uri: serverUrl + photo.url, thumbnailUri: serverUrl + photo.thumbnailUrl };
+      return {
+        id,
+        uri: serverUrl + photo.url,
+        thumbnailUri: serverUrl + photo.thumbnailUrl,
+      };
     }
     const uri = fileStore.getFileUri(photo.fileName);
     return { id, uri, thumbnailUri: uri };
@@ -59,7 +69,10 @@ export function usePhotoSources() {
 
   /** Also covers a local photo whose file was deleted after its delivery. */
   function renewSource(key: string): void {
-    if (Date.now() - (renewalTimesByKey.get(key) ?? 0) >= MIN_RENEWAL_INTERVAL_MS) {
+    if (
+      Date.now() - (renewalTimesByKey.get(key) ?? 0) >=
+      MIN_RENEWAL_INTERVAL_MS
+    ) {
       void requestUrls(key);
     }
   }

@@ -22,7 +22,9 @@ export function SyncBanner() {
 
   const parts = [
     !isOnline && t('banner.offline'),
-    pendingCount > 0 && (isSlow || !isOnline) && t('banner.pending', { count: pendingCount }),
+    pendingCount > 0 &&
+      (isSlow || !isOnline) &&
+      t('banner.pending', { count: pendingCount }),
     failedCount > 0 && t('banner.failed', { count: failedCount }),
     conflictCount > 0 && t('banner.conflicts', { count: conflictCount }),
   ].filter(Boolean);

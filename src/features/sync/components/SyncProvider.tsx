@@ -1,5 +1,8 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { useMembership, useSession } from '../../../shared/infrastructure/session/useSession';
+import {
+  useMembership,
+  useSession,
+} from '../../../shared/infrastructure/session/useSession';
 import { getMemberQueue } from '../../../shared/infrastructure/sync/memberQueue';
 import { deleteOrphanedPhotoFiles } from '../../../shared/infrastructure/sync/queue/photoFiles';
 import { SyncQueueContext } from '../../../shared/infrastructure/sync/SyncContext';
@@ -25,5 +28,7 @@ export function SyncProvider({ children }: { children: ReactNode }) {
     ]).then(() => setIsStarted(true));
   }, [queue, services]);
 
-  return <SyncQueueContext value={queue}>{isStarted && children}</SyncQueueContext>;
+  return (
+    <SyncQueueContext value={queue}>{isStarted && children}</SyncQueueContext>
+  );
 }

@@ -11,11 +11,18 @@ export function useQueueTriggers(queue: SyncQueue): void {
   const services = useDeviceServices();
   const session = useSession();
 
-  useEffect(() => connectQueue(queue, { services, session }), [queue, services, session]);
+  useEffect(
+    () => connectQueue(queue, { services, session }),
+    [queue, services, session],
+  );
 
   useOnAppActive(
     useCallback(
-      () => Promise.allSettled([queue.consumer.drainQueue(), measureClockOffset(services, session)]),
+      () =>
+        Promise.allSettled([
+          queue.consumer.drainQueue(),
+          measureClockOffset(services, session),
+        ]),
       [queue, services, session],
     ),
   );

@@ -8,4 +8,7 @@ declare global {
   }
 }
 
-export const useSyncScreenText = createTranslationHook('syncScreen', { en, zh });
+export const useSyncScreenText = createTranslationHook('syncScreen', {
+  en,
+  zh,
+});

@@ -6,7 +6,11 @@ import { useSyncText } from './locales';
 import { useQueueState } from './SyncContext';
 
 /** One note for each conflict copy of a record. */
-export function ConflictCopyNotice({ recordId }: { recordId: string | undefined }) {
+export function ConflictCopyNotice({
+  recordId,
+}: {
+  recordId: string | undefined;
+}) {
   const t = useSyncText();
   const navigation = useNavigation();
   const { formatDateTime } = useCompanyDates();
@@ -17,11 +21,14 @@ export function ConflictCopyNotice({ recordId }: { recordId: string | undefined 
         key={copy.id}
         tone="violet"
         icon={GitCompare}
-        title={t('conflictCopy.title', { time: formatDateTime(copy.capturedAt) })}
+        title={t('conflictCopy.title', {
+          time: formatDateTime(copy.capturedAt),
+        })}
         message={t('conflictCopy.message')}
         action={{
           label: t('conflictCopy.action'),
-          onPress: () => navigation.navigate('ConflictCopy', { copyId: copy.id }),
+          onPress: () =>
+            navigation.navigate('ConflictCopy', { copyId: copy.id }),
         }}
       />
     ));

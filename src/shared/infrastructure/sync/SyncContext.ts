@@ -17,5 +17,8 @@ export function useQueueState<Field extends keyof QueueSnapshot>(
   field: Field,
 ): QueueSnapshot[Field] {
   const { store } = useSyncQueue();
-  return useSyncExternalStore(store.subscribe, () => store.getSnapshot()[field]);
+  return useSyncExternalStore(
+    store.subscribe,
+    () => store.getSnapshot()[field],
+  );
 }

@@ -14,7 +14,8 @@ export async function measureClockOffset(
   { connection, serverUrl }: Pick<Session, 'connection' | 'serverUrl'>,
 ): Promise<void> {
   const { data, response } = await connection.api.GET('/health');
-  const serverTime = data?.service === 'mortise' && response.headers.get('Date');
+  const serverTime =
+    data?.service === 'mortise' && response.headers.get('Date');
   if (serverTime) {
     const offsetMs = Date.parse(serverTime) - Date.now();
     await keyValueStore.setItem(
@@ -29,6 +30,8 @@ export async function getServerTime(
   { keyValueStore }: DeviceServices,
   serverUrl: string,
 ): Promise<Date> {
-  const offsetMs = Number(await keyValueStore.getItem(getStorageKey(serverUrl)));
+  const offsetMs = Number(
+    await keyValueStore.getItem(getStorageKey(serverUrl)),
+  );
   return new Date(Date.now() + offsetMs);
 }

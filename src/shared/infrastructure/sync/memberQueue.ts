@@ -7,7 +7,11 @@ import type { SyncTransport } from './queue/transport';
 
 type Context = Pick<MemberContext, 'services' | 'session'>;
 
-export function getMemberQueue({ services, session, membership }: MemberContext): SyncQueue {
+export function getMemberQueue({
+  services,
+  session,
+  membership,
+}: MemberContext): SyncQueue {
   return getSyncQueue(services, {
     serverUrl: session.serverUrl,
     companyId: membership.company.id,
@@ -37,7 +41,10 @@ function createTransport({ services, session }: Context): SyncTransport {
       const response = await connection.fetch(
         new Request(serverUrl + path, {
           method,
-          headers: { 'Content-Type': 'application/json', 'Idempotency-Key': idempotencyKey },
+          headers: {
+            'Content-Type': 'application/json',
+            'Idempotency-Key': idempotencyKey,
+          },
           body: json,
         }),
       );

@@ -23,7 +23,9 @@ function useDraftStorage<Value>(draftKey: string) {
     (value: Value) =>
       store
         .saveDraft(draftKey, value)
-        .catch(() => showToast({ message: t('storageFull'), tone: 'destructive' })),
+        .catch(() =>
+          showToast({ message: t('storageFull'), tone: 'destructive' }),
+        ),
     [store, draftKey, showToast, t],
   );
   const clearDraft = useCallback(
@@ -60,7 +62,11 @@ export function useDraft<Value extends object>(
 /** Restores the values of `form` when it mounts, and stores them as JSON on each change. */
 export function useFormDraft<Values extends FieldValues>(
   draftKey: string,
-  { reset, watch, getValues }: Pick<UseFormReturn<Values>, 'reset' | 'watch' | 'getValues'>,
+  {
+    reset,
+    watch,
+    getValues,
+  }: Pick<UseFormReturn<Values>, 'reset' | 'watch' | 'getValues'>,
 ): DraftControls {
   const { restoredValue, saveDraft, clearDraft } =
     useDraftStorage<Values>(draftKey);

@@ -33,7 +33,15 @@ export function useEnqueueWrite() {
     async function enqueueWrite<Kind extends QueuedKind>(
       options: WriteOptions<Kind>,
     ): Promise<boolean> {
-      const { kind, id, body, updatedAt, title, subtitle = '', editRoute } = options;
+      const {
+        kind,
+        id,
+        body,
+        updatedAt,
+        title,
+        subtitle = '',
+        editRoute,
+      } = options;
       try {
         await queue.enqueueWrite({
           kind,

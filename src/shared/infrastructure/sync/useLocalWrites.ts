@@ -58,7 +58,10 @@ interface OverlayOptions<Kind extends QueuedKind, Item> {
 }
 
 /** Returns `items` with local edits applied, after the local records that the server's list lacks. */
-export function useOverlaidList<Kind extends QueuedKind, Item extends ServerItem>(
+export function useOverlaidList<
+  Kind extends QueuedKind,
+  Item extends ServerItem,
+>(
   kind: Kind,
   { items, dataUpdatedAt, isInList, createItem }: OverlayOptions<Kind, Item>,
 ): (Item & { syncStatus: SyncStatus })[] {

@@ -21,9 +21,11 @@ export const en = {
     share: 'Share',
     pageCount_one: '{{count}} page',
     pageCount_other: '{{count}} pages',
-    shareFailed: 'The file couldn’t be shared. Check your connection and try again.',
+    shareFailed:
+      'The file couldn’t be shared. Check your connection and try again.',
     loadFailedTitle: 'This file didn’t load',
     loadFailedMessage: 'Check your connection and try again.',
-    noPreview: 'Your file is ready. Share it to open it in another app, or to send it to someone.',
+    noPreview:
+      'Your file is ready. Share it to open it in another app, or to send it to someone.',
   },
 };

@@ -5,7 +5,8 @@ export const zh = {
   openSettings: '打开设置',
   cameraDenied: {
     title: '未开启相机权限',
-    message: '榫卯需要使用相机拍摄房间、施工现场和整改项。请在设置中允许，或从相册选择已有照片。',
+    message:
+      '榫卯需要使用相机拍摄房间、施工现场和整改项。请在设置中允许，或从相册选择已有照片。',
   },
   libraryDenied: {
     title: '未开启相册权限',

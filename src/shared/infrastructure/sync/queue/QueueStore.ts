@@ -71,7 +71,11 @@ export class QueueStore {
       getKeyPrefix(scope, 'receipt'),
       receiptSchema,
     );
-    this.drafts = new StoredCollection(keyValueStore, getKeyPrefix(scope, 'draft'), draftSchema);
+    this.drafts = new StoredCollection(
+      keyValueStore,
+      getKeyPrefix(scope, 'draft'),
+      draftSchema,
+    );
   }
 
   getSnapshot = (): QueueSnapshot => this.snapshot;
@@ -116,7 +120,11 @@ export class QueueStore {
 
   saveDraft(draftKey: string, value: unknown): Promise<void> {
     return this.runExclusively(() =>
-      this.drafts.saveItem({ formatVersion: FORMAT_VERSION, id: draftKey, value }),
+      this.drafts.saveItem({
+        formatVersion: FORMAT_VERSION,
+        id: draftKey,
+        value,
+      }),
     );
   }
 
@@ -138,8 +146,8 @@ export class QueueStore {
   private async loadCollections(): Promise<void> {
     const storageKeys = await this.keyValueStore.getAllKeys();
     await Promise.all(
-      [this.entries, this.conflictCopies, this.receipts, this.drafts].map(collection =>
-        collection.loadItems(storageKeys),
+      [this.entries, this.conflictCopies, this.receipts, this.drafts].map(
+        collection => collection.loadItems(storageKeys),
       ),
     );
     const cutoffMs = Date.now() - RECEIPT_LIFETIME_MS;

@@ -132,8 +132,7 @@ export function getSyncQueue(
   services: QueueServices,
   scope: SyncScope,
 ): SyncQueue {
-  const queues =
-    queuesByServices.get(services) ?? new Map<string, SyncQueue>();
+  const queues = queuesByServices.get(services) ?? new Map<string, SyncQueue>();
   queuesByServices.set(services, queues);
   const scopeKey = [scope.serverUrl, scope.companyId, scope.userId].join(' ');
   const queue = queues.get(scopeKey) ?? new SyncQueue(services, scope);

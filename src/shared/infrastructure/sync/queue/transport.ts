@@ -61,9 +61,8 @@ export function parseOutcome(
     // A reverse proxy answers this one in HTML, and a repetition cannot succeed.
     return { type: 'rejected', failure: { status, code: 'request_too_large' } };
   }
-  const { id, key, updatedAt, code, details, fieldErrors, currentRecord } = responseBodySchema.parse(
-    JSON.parse(response.body),
-  );
+  const { id, key, updatedAt, code, details, fieldErrors, currentRecord } =
+    responseBodySchema.parse(JSON.parse(response.body));
   if (status < 300 && (id ?? key) === expectedId) {
     return { type: 'accepted', updatedAt: updatedAt ?? null };
   }
@@ -73,7 +72,11 @@ export function parseOutcome(
   const isClientError = status >= 400 && status < 500;
   if (code && isClientError && !RETRYABLE_CLIENT_STATUSES.includes(status)) {
     const limit = fieldErrors?.[0]?.limit;
-    const failure = { status, code, details: limit ? { limit, ...details } : details };
+    const failure = {
+      status,
+      code,
+      details: limit ? { limit, ...details } : details,
+    };
     return { type: 'rejected', failure };
   }
   throw new Error(

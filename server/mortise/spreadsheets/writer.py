@@ -97,11 +97,13 @@ def _create_cells(worksheet: Any, row: Row) -> list[Cell]:
 
 
 def _create_cell(worksheet: Any, value: CellValue) -> Cell:
-    if isinstance(value, datetime):
-        return WriteOnlyCell(worksheet, value.replace(tzinfo=None, microsecond=0))
-    if not isinstance(value, str):
-        return WriteOnlyCell(worksheet, value)
-    # XML cannot hold control characters. openpyxl would type "=A1" as a formula.
-    cell = WriteOnlyCell(worksheet, ILLEGAL_CHARACTERS_RE.sub(" ", value))
-    cell.data_type = "s"
+    cell = WriteOnlyCell(worksheet)
+    if isinstance(value, str):
+        # XML cannot hold control characters. openpyxl would type "=A1" as a formula.
+        cell.value = ILLEGAL_CHARACTERS_RE.sub(" ", value)
+        cell.data_type = "s"
+    elif isinstance(value, datetime):
+        cell.value = value.replace(tzinfo=None, microsecond=0)
+    else:
+        cell.value = value
     return cell

@@ -1183,6 +1183,51 @@ def upgrade() -> None:
     op.create_index(op.f("ix_inspection_stage_id"), "inspection", ["stage_id"], unique=False)
     op.create_index(op.f("ix_inspection_template_id"), "inspection", ["template_id"], unique=False)
     op.create_table(
+        "pending_import",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "price_list", "budget", "customers", name="importkind", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("uploader_id", sa.Uuid(), nullable=False),
+        sa.Column("budget_id", sa.Uuid(), nullable=True),
+        sa.Column("encoded_sheets", sa.LargeBinary(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["budget_id"],
+            ["budget.id"],
+            name=op.f("fk_pending_import_budget_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_pending_import_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["uploader_id"],
+            ["user.id"],
+            name=op.f("fk_pending_import_uploader_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_import")),
+    )
+    op.create_index(
+        op.f("ix_pending_import_budget_id"), "pending_import", ["budget_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_pending_import_company_id_created_at"),
+        "pending_import",
+        ["company_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
         "site_log",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -1615,6 +1660,9 @@ def downgrade() -> None:
     op.drop_table("warranty_ticket")
     op.drop_index(op.f("ix_site_log_stage_id_created_at_id"), table_name="site_log")
     op.drop_table("site_log")
+    op.drop_index(op.f("ix_pending_import_company_id_created_at"), table_name="pending_import")
+    op.drop_index(op.f("ix_pending_import_budget_id"), table_name="pending_import")
+    op.drop_table("pending_import")
     op.drop_index(op.f("ix_inspection_template_id"), table_name="inspection")
     op.drop_index(op.f("ix_inspection_stage_id"), table_name="inspection")
     op.drop_index(op.f("ix_inspection_project_id_at_id"), table_name="inspection")

@@ -1,0 +1,27 @@
+from decimal import Decimal
+from io import BytesIO
+
+import pytest
+from openpyxl import load_workbook
+
+from mortise.spreadsheets.writer import Column, Sheet, write_workbook
+
+
+def write_cell(value):
+    content = write_workbook([Sheet("Sheet", [Column("Title")], [[value]])])
+    return load_workbook(BytesIO(content)).active["A2"]
+
+
+@pytest.mark.parametrize("text", ["=SUM(A1:A9)", "+2间卧室要改", "#REF!", "<b>bold</b>", "007"])
+def test_text_stays_text(text):
+    cell = write_cell(text)
+
+    assert (cell.data_type, cell.value) == ("s", text)
+
+
+def test_control_character_becomes_a_space():
+    assert write_cell("first\x0bsecond").value == "first second"
+
+
+def test_decimal_is_a_number():
+    assert write_cell(Decimal("80.50")).value == 80.5

@@ -1,0 +1,11 @@
+export const en = {
+  title: 'Price list',
+  search: 'Search items or categories',
+  categories: 'Categories',
+  add_one: 'Add {{count}} item',
+  add_other: 'Add {{count}} items',
+  selectItems: 'Select items',
+  perUnit: 'per {{unit}}',
+  emptyTitle: 'The price list is empty',
+  emptyMessage: 'An admin adds or imports prices under Me.',
+};

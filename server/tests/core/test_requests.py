@@ -1,0 +1,40 @@
+import pytest
+
+from tests.support.api import read_body, read_error, read_field_errors
+
+
+def test_pages_hold_every_record_once(team):
+    expected_ids = [str(team.create_customer().id) for _ in range(5)][::-1]
+
+    page = read_body(team.sales.get("/customers", limit=2))
+    listed_ids = [item["id"] for item in page["items"]]
+    while page["nextCursor"]:
+        page = read_body(team.sales.get("/customers", limit=2, cursor=page["nextCursor"]))
+        listed_ids += [item["id"] for item in page["items"]]
+
+    assert listed_ids == expected_ids
+
+
+def test_invalid_cursor_is_a_field_error(team):
+    assert read_field_errors(team.sales.get("/customers", cursor="x")) == {"cursor": "invalid"}
+
+
+@pytest.mark.parametrize(("limit", "expected_status"), [(100, 200), (101, 422)])
+def test_page_size_is_limited_to_100(team, limit, expected_status):
+    assert team.sales.get("/customers", limit=limit).status_code == expected_status
+
+
+def test_oversized_json_body_names_the_limit(team):
+    response = team.sales.post("/customers", {"notes": "x" * 5 * 2**20})
+
+    assert (response.status_code, response.json["details"]) == (413, {"limitMb": "5"})
+
+
+def test_malformed_json_is_a_bad_request(team):
+    response = team.sales.request("POST", "/customers", data="{", content_type="application/json")
+
+    assert read_error(response) == (400, "bad_request")
+
+
+def test_unknown_route_has_the_error_format(team):
+    assert read_error(team.sales.get("/unknown")) == (404, "not_found")

@@ -4,6 +4,8 @@ import 'react-native-gesture-handler';
 import { AppRegistry } from 'react-native';
 import { name as appName } from './app.json';
 import { App } from './src/app/App';
+import { runBackgroundTask } from './src/app/bootstrap/runBackgroundTask';
+import { registerHeadlessTask } from './src/shared/infrastructure/device/backgroundScheduler';
 import { createDeviceServices } from './src/shared/infrastructure/device/createDeviceServices';
 
 const services = createDeviceServices();
@@ -13,3 +15,4 @@ function Root() {
 }
 
 AppRegistry.registerComponent(appName, () => Root);
+registerHeadlessTask(() => runBackgroundTask(services));

@@ -20,6 +20,7 @@ class CompanyAction(StrEnum):
     REASSIGN_CUSTOMERS = auto()
     MEASURE = auto()
     REVIEW = auto()
+    RUN_SITES = auto()
     INSPECT = auto()
     MANAGE_STAFF = auto()
     MANAGE_CATALOG = auto()
@@ -40,6 +41,7 @@ _ROLES_BY_ACTION = {
     CompanyAction.REASSIGN_CUSTOMERS: (Role.ADMIN,),
     CompanyAction.MEASURE: (Role.ADMIN, Role.DESIGNER),
     CompanyAction.REVIEW: (Role.REVIEWER,),
+    CompanyAction.RUN_SITES: (Role.ADMIN, Role.PM),
     CompanyAction.INSPECT: (Role.ADMIN, Role.INSPECTOR),
     CompanyAction.MANAGE_STAFF: (Role.ADMIN,),
     CompanyAction.MANAGE_CATALOG: (Role.ADMIN,),

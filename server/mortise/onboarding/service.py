@@ -8,6 +8,7 @@ from sqlalchemy import select
 from mortise.accounts.authentication import set_current_user
 from mortise.accounts.sign_in_codes import InvalidCodeError
 from mortise.catalog.starter_data import create_starter_data
+from mortise.contracts.schedule import get_or_create_schedule
 from mortise.core.clock import get_current_time
 from mortise.core.company_scope import set_company_scope
 from mortise.core.errors import ConflictError
@@ -30,6 +31,7 @@ def create_company(
     company = add_record(Company(name=name, language=language))
     founder = add_member(company.id, account_id, display_name, sort_roles([Role.ADMIN, *roles]))
     create_starter_data(company)
+    get_or_create_schedule()
     return founder
 
 

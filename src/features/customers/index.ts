@@ -1,6 +1,7 @@
 import type { Feature } from '../../shared/navigation/types';
 import { CustomerFormScreen } from './screens/CustomerFormScreen';
 import { CustomerListScreen } from './screens/CustomerListScreen';
+import { FollowUpFormScreen } from './screens/FollowUpFormScreen';
 import { ReassignmentScreen } from './screens/ReassignmentScreen';
 import { VisitDetailScreen } from './screens/VisitDetailScreen';
 import { VisitFormScreen } from './screens/VisitFormScreen';
@@ -12,6 +13,7 @@ export const customersFeature: Feature = {
   screens: {
     CustomerForm: CustomerFormScreen,
     CustomerReassignment: ReassignmentScreen,
+    FollowUpForm: FollowUpFormScreen,
     VisitDetail: VisitDetailScreen,
     VisitForm: VisitFormScreen,
   },

@@ -4,10 +4,15 @@ import { EmptyState } from '../ui/EmptyState';
 import { PagedList, type PagedListProps } from '../ui/PagedList';
 import { getVisibleData, QueryFallback } from './QueryFallback';
 
+type ItemSource<Item> =
+  | { query: UseInfiniteQueryResult<readonly Item[]>; items?: undefined }
+  // `items` replaces the query's own, such as with pending records added.
+  | {
+      query: UseInfiniteQueryResult<readonly unknown[]>;
+      items: readonly Item[];
+    };
+
 interface Props<Item> extends Omit<PagedListProps<Item>, 'items' | 'getKey'> {
-  query: UseInfiniteQueryResult<readonly Item[]>;
-  /** Replaces the query's items, such as with pending records added. */
-  items?: readonly Item[];
   /** While a search or filter is set, an empty list shows "No results" instead of `empty`. */
   isFiltered?: boolean;
 }
@@ -19,9 +24,9 @@ export function QueryList<Item extends { id: string }>({
   isFiltered,
   empty,
   ...listProps
-}: Props<Item>) {
+}: Props<Item> & ItemSource<Item>) {
   const t = useCommonText();
-  const data = getVisibleData(query);
+  const data = getVisibleData<readonly unknown[]>(query);
 
   function renderEmptyState() {
     if (!data) {
@@ -51,7 +56,7 @@ export function QueryList<Item extends { id: string }>({
 
   return (
     <PagedList
-      items={items ?? data ?? []}
+      items={items ?? (data as readonly Item[] | undefined) ?? []}
       getKey={getId}
       empty={renderEmptyState()}
       onRefresh={() => query.refetch()}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { ActivityItem } from '../../../shared/activity/ActivityItem';
 import { QueryList } from '../../../shared/components/QueryList';
 import { QueryScreen } from '../../../shared/components/QueryScreen';
+import { SyncStatusBadge } from '../../../shared/infrastructure/sync/SyncStatusBadge';
 import { Button } from '../../../shared/ui/Button';
 import { FooterBar } from '../../../shared/ui/FooterBar';
 import { Notice } from '../../../shared/ui/Notice';
@@ -47,7 +48,7 @@ interface DetailProps {
 function CustomerDetail({ customer, detail, children }: DetailProps) {
   const t = useCustomerText();
   const { convertToProject, restoreCustomer } = useCustomerActions(customer);
-  const { timelineQuery, visits, refresh } = detail;
+  const { timeline, visits, refresh } = detail;
   const { allowedActions, archivedAt } = customer;
   const restoreAction = {
     label: t('detail.restore'),
@@ -78,7 +79,8 @@ function CustomerDetail({ customer, detail, children }: DetailProps) {
       }
     >
       <QueryList
-        query={timelineQuery}
+        query={timeline.query}
+        items={timeline.entries}
         layout="plain"
         onRefresh={refresh}
         header={
@@ -110,7 +112,12 @@ function CustomerDetail({ customer, detail, children }: DetailProps) {
         renderItem={(entry, index) => (
           <ActivityItem
             entry={entry}
-            isLast={index + 1 === timelineQuery.data?.length}
+            isLast={index + 1 === timeline.entries.length}
+            trailing={
+              entry.syncStatus === 'synced' ? undefined : (
+                <SyncStatusBadge status={entry.syncStatus} />
+              )
+            }
           />
         )}
       />

@@ -1,0 +1,160 @@
+"""Reviews, stages, site quality and instalments. A cancelled project has no tasks."""
+
+from collections.abc import Iterator
+
+from sqlalchemy import (
+    ColumnElement,
+    and_,
+    or_,
+    select,
+    true,
+)
+from sqlalchemy.orm import aliased
+
+from mortise.models.budgets import Budget
+from mortise.models.companies import Role, User
+from mortise.models.contracts import ChangeOrder
+from mortise.models.customers import (
+    Customer,
+)
+from mortise.models.designs import Design
+from mortise.models.handovers import WarrantyTicket, WarrantyTicketState
+from mortise.models.inspections import (
+    Defect,
+    DefectState,
+    Inspection,
+    InspectionRequest,
+    InspectionRequestState,
+)
+from mortise.models.instalments import Instalment
+from mortise.models.projects import Project
+from mortise.models.reviews import ReviewableRecord, ReviewState
+from mortise.models.stages import Stage, StageState
+from mortise.workbench.task_select import (
+    TODAY,
+    USER_ID,
+    Expression,
+    TaskKind,
+    TaskSelect,
+    join_project,
+    select_tasks,
+)
+
+
+def select_reviews() -> Iterator[TaskSelect]:
+    is_only_reviewer = (
+        ~select(User.id)
+        .where(User.active, User.roles.contains([Role.REVIEWER]), User.id != USER_ID)
+        .exists()
+    )
+    sources: list[
+        tuple[TaskKind, type[ReviewableRecord], Expression | None, ColumnElement[bool]]
+    ] = [
+        (TaskKind.DESIGN_REVIEW, Design, None, true()),
+        (TaskKind.BUDGET_REVIEW, Budget, Budget.total - Budget.discount, true()),
+        (
+            TaskKind.CHANGE_ORDER_REVIEW,
+            ChangeOrder,
+            ChangeOrder.amount,
+            ChangeOrder.voided_at.is_(None),
+        ),
+    ]
+    for kind, model, amount, is_current in sources:
+        statement = select_tasks(kind, model, model.version, Project.name, amount=amount)
+        yield join_project(statement, model.project_id).where(
+            model.state == ReviewState.SUBMITTED,
+            is_current,
+            or_(model.author_id != USER_ID, is_only_reviewer),
+        )
+
+
+def select_stages(is_manager: ColumnElement[bool]) -> Iterator[TaskSelect]:
+    earlier_stage = aliased(Stage)
+    is_next = (
+        ~select(earlier_stage.id)
+        .where(
+            earlier_stage.project_id == Stage.project_id,
+            earlier_stage.order < Stage.order,
+            earlier_stage.state != StageState.DONE,
+        )
+        .exists()
+    )
+    for kind, due_on, has_state in [
+        (
+            TaskKind.STAGE_START,
+            Stage.planned_start,
+            and_(Stage.state == StageState.PENDING, is_next),
+        ),
+        (TaskKind.STAGE_COMPLETION, Stage.planned_end, Stage.state == StageState.ACTIVE),
+    ]:
+        statement = select_tasks(kind, Stage, Stage.name, Project.name, due_on=due_on)
+        yield join_project(statement, Stage.project_id).where(
+            is_manager, has_state, due_on <= TODAY
+        )
+
+
+def select_site_tasks(
+    is_manager: ColumnElement[bool], *, is_inspector: bool
+) -> Iterator[TaskSelect]:
+    def select_defects(kind: TaskKind, state: DefectState) -> TaskSelect:
+        statement = select_tasks(
+            kind, Defect, Defect.item_text, Project.name, due_on=Defect.due_date
+        )
+        return join_project(statement, Defect.project_id).where(Defect.state == state)
+
+    yield select_defects(TaskKind.DEFECT_FIX, DefectState.OPEN).where(is_manager)
+    fixed_defects = select_defects(TaskKind.DEFECT_VERIFICATION, DefectState.FIXED)
+    if not is_inspector:
+        fixed_defects = fixed_defects.join(Defect.inspection).where(
+            Inspection.inspector_id == USER_ID
+        )
+    yield fixed_defects
+
+    is_asked: ColumnElement[bool] = InspectionRequest.inspector_id == USER_ID
+    if is_inspector:
+        is_asked |= InspectionRequest.inspector_id.is_(None)
+    requests = select_tasks(
+        TaskKind.INSPECTION_REQUEST,
+        InspectionRequest,
+        Project.name,
+        InspectionRequest.note,
+        due_on=InspectionRequest.due_date,
+    )
+    yield join_project(requests, InspectionRequest.project_id).where(
+        InspectionRequest.state == InspectionRequestState.OPEN, is_asked
+    )
+
+    tickets = select_tasks(
+        TaskKind.WARRANTY_TICKET,
+        WarrantyTicket,
+        WarrantyTicket.title,
+        Project.name,
+        due_on=WarrantyTicket.due_date,
+    )
+    yield join_project(tickets, WarrantyTicket.project_id).where(
+        WarrantyTicket.state == WarrantyTicketState.OPEN, WarrantyTicket.assignee_id == USER_ID
+    )
+
+
+def select_instalments(is_admin: bool) -> Iterator[TaskSelect]:
+    unpaid_amount = Instalment.amount - Instalment.paid_amount
+    for kind, is_pending in [
+        (TaskKind.INSTALMENT_DUE, Instalment.due_on <= TODAY),
+        (TaskKind.INSTALMENT_UNBOUND, Instalment.needs_stage.expression),
+    ]:
+        statement = select_tasks(
+            kind,
+            Instalment,
+            Instalment.name,
+            Project.name,
+            due_on=Instalment.due_on,
+            amount=unpaid_amount,
+        )
+        statement = join_project(statement, Instalment.project_id).where(
+            Instalment.paid_amount < Instalment.amount, is_pending
+        )
+        if not is_admin:
+            statement = statement.join(Project.customer).where(
+                or_(Project.pm_id == USER_ID, Customer.owner_id == USER_ID)
+            )
+        yield statement

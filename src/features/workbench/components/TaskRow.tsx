@@ -1,0 +1,66 @@
+import Phone from 'lucide-react-native/icons/phone';
+import { RECORD_APPEARANCE } from '../../../shared/components/recordAppearance';
+import { countDaysBetween } from '../../../shared/domain/dates';
+import { formatMoney } from '../../../shared/domain/decimals';
+import { joinDetails } from '../../../shared/domain/text';
+import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
+import { useCommonText } from '../../../shared/locales';
+import { getRecordRoute } from '../../../shared/navigation/getRecordRoute';
+import { useOpenRoute } from '../../../shared/navigation/useOpenRoute';
+import { IconTile } from '../../../shared/ui/IconTile';
+import { ListRow } from '../../../shared/ui/ListRow';
+import { StatusBadge } from '../../../shared/ui/StatusBadge';
+import { Text } from '../../../shared/ui/Text';
+import type { Task } from '../domain/tasks';
+import { useWorkbenchText } from '../locales';
+
+export function TaskRow({ task }: { task: Task }) {
+  const t = useWorkbenchText();
+  const tCommon = useCommonText();
+  const openRoute = useOpenRoute();
+  const { today, formatRelativeDate, formatTime, formatDateTime } =
+    useCompanyDates();
+  const { dueOn, at } = task;
+  const overdueDayCount = dueOn ? countDaysBetween(dueOn, today) : 0;
+  const { icon, tone } =
+    task.kind === 'follow_up'
+      ? { icon: Phone, tone: 'info' as const }
+      : RECORD_APPEARANCE[task.refKind];
+
+  function renderDueDate() {
+    if (overdueDayCount > 0) {
+      return (
+        <StatusBadge
+          tone="destructive"
+          label={tCommon('dayCount', { count: overdueDayCount })}
+        />
+      );
+    }
+    if (dueOn && dueOn !== today) {
+      return at ? formatDateTime(at) : formatRelativeDate(dueOn);
+    }
+    return at ? (
+      <Text weight="semibold" isTabular>
+        {formatTime(at)}
+      </Text>
+    ) : undefined;
+  }
+
+  return (
+    <ListRow
+      title={t(`tasks.${task.kind}`, { subject: task.subject })}
+      subtitle={joinDetails(
+        task.context,
+        task.amount && formatMoney(task.amount),
+      )}
+      leading={
+        <IconTile
+          icon={icon}
+          tone={overdueDayCount > 0 ? 'destructive' : tone}
+        />
+      }
+      trailing={renderDueDate()}
+      onPress={() => openRoute(getRecordRoute(task.refKind, task.refId))}
+    />
+  );
+}

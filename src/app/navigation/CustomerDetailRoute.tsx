@@ -1,11 +1,14 @@
 import { CustomerDetailScreen } from '../../features/customers';
+import { CustomerProjectsSection } from '../../features/projects';
 import type { Feature, ScreenProps } from '../../shared/navigation/types';
 
 function CustomerDetailRoute({ route }: ScreenProps<'CustomerDetail'>) {
   return (
     <CustomerDetailScreen
       customerId={route.params.customerId}
-      renderSections={() => null}
+      renderSections={customer => (
+        <CustomerProjectsSection customer={customer} />
+      )}
     />
   );
 }

@@ -1,3 +1,16 @@
 import type { Feature } from '../../shared/navigation/types';
+import { ProjectConversionScreen } from './screens/ProjectConversionScreen';
+import { ProjectFormScreen } from './screens/ProjectFormScreen';
+import { ProjectListScreen } from './screens/ProjectListScreen';
 
-export const projectsFeature: Feature = { screens: {} };
+export { CustomerProjectsSection } from './components/CustomerProjectsSection';
+export { ProjectOverview } from './components/ProjectOverview';
+export { ProjectDetailScreen } from './screens/ProjectDetailScreen';
+
+export const projectsFeature: Feature = {
+  tab: { name: 'projects', component: ProjectListScreen },
+  screens: {
+    ProjectConversion: ProjectConversionScreen,
+    ProjectForm: ProjectFormScreen,
+  },
+};

@@ -1,0 +1,28 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { getCustomerProjectsQuery } from '../../../shared/queries/projects';
+import { SectionLabel } from '../../../shared/ui/SectionLabel';
+import { useProjectText } from '../locales';
+import { ProjectCard } from './ProjectCard';
+
+/** Renders nothing for a customer without projects. */
+export function CustomerProjectsSection({
+  customer,
+}: {
+  customer: { id: string };
+}) {
+  const t = useProjectText();
+  const { data: projects } = useInfiniteQuery(
+    getCustomerProjectsQuery(customer.id),
+  );
+  if (!projects?.length) {
+    return null;
+  }
+  return (
+    <>
+      <SectionLabel title={t('list.title')} />
+      {projects.map(project => (
+        <ProjectCard key={project.id} project={project} />
+      ))}
+    </>
+  );
+}

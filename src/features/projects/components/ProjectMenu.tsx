@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Ban from 'lucide-react-native/icons/ban';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import History from 'lucide-react-native/icons/history';
+import Images from 'lucide-react-native/icons/images';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { getErrorMessage } from '../../../shared/errors/errorMessages';
+import { useDisclosure } from '../../../shared/hooks/useDisclosure';
+import { useCommonText } from '../../../shared/locales';
+import { ActionSheet } from '../../../shared/ui/ActionSheet';
+import { IconButton } from '../../../shared/ui/IconButton';
+import { PromptSheet } from '../../../shared/ui/PromptSheet';
+import { isEditable, type Project } from '../domain/project';
+import { useProjectActions } from '../hooks/useProjectActions';
+import { useProjectText } from '../locales';
+
+export function ProjectMenu({ project }: { project: Project }) {
+  const t = useProjectText();
+  const tCommon = useCommonText();
+  const navigation = useNavigation();
+  const menu = useDisclosure();
+  const cancellation = useDisclosure();
+  const deletion = useDisclosure();
+  const { cancelProject, restoreProject, deleteProject } =
+    useProjectActions(project);
+  const { id: projectId, name, stage, allowedActions } = project;
+  const isActive = stage !== 'cancelled' && stage !== 'completed';
+
+  return (
+    <>
+      <IconButton
+        icon={Ellipsis}
+        label={tCommon('moreActions')}
+        onPress={menu.open}
+      />
+      <ActionSheet
+        {...menu.props}
+        title={name}
+        actions={[
+          isEditable(project) && {
+            icon: Pencil,
+            label: t('form.editTitle'),
+            onPress: () => navigation.navigate('ProjectForm', { projectId }),
+          },
+          {
+            icon: Images,
+            label: t('detail.album'),
+            onPress: () => navigation.navigate('ProjectAlbum', { projectId }),
+          },
+          {
+            icon: History,
+            label: t('detail.history'),
+            onPress: () => navigation.navigate('History', { projectId }),
+          },
+          allowedActions.includes('restore') &&
+            stage === 'cancelled' && {
+              icon: ArchiveRestore,
+              label: t('detail.restore'),
+              onPress: restoreProject,
+            },
+          allowedActions.includes('cancel') &&
+            isActive && {
+              icon: Ban,
+              label: t('cancellation.action'),
+              isDestructive: true,
+              onPress: cancellation.open,
+            },
+          allowedActions.includes('delete') && {
+            icon: Trash2,
+            label: t('deletion.action'),
+            isDestructive: true,
+            onPress: deletion.open,
+          },
+        ]}
+      />
+      <PromptSheet
+        {...cancellation.props}
+        title={t('cancellation.title', { name })}
+        message={t('cancellation.message')}
+        label={t('cancellation.reason')}
+        submitLabel={t('cancellation.action')}
+        isDestructive
+        onSubmit={cancelProject}
+        getErrorMessage={getErrorMessage}
+      />
+      <PromptSheet
+        {...deletion.props}
+        title={t('deletion.title', { name })}
+        message={t('deletion.message')}
+        label={t('form.name')}
+        placeholder={name}
+        expectedText={name}
+        submitLabel={t('deletion.action')}
+        isDestructive
+        onSubmit={deleteProject}
+        getErrorMessage={getErrorMessage}
+      />
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import { pickDirtyValues } from '../../../shared/forms/pickDirtyValues';
+import { useSchemaForm } from '../../../shared/forms/useSchemaForm';
+import { useApiWrite } from '../../../shared/infrastructure/query/useApiWrite';
+import { useDiscardGuard } from '../../../shared/ui/useDiscardGuard';
+import type { Project } from '../domain/project';
+import { getProjectFormValues, projectSchema } from '../domain/projectForm';
+
+export function useProjectForm(project: Project) {
+  const navigation = useNavigation();
+  const write = useApiWrite();
+  const { form, control, createSubmitHandler } = useSchemaForm(
+    projectSchema,
+    getProjectFormValues(project),
+  );
+  const { isDirty, dirtyFields } = form.formState;
+  const { allowLeave } = useDiscardGuard(isDirty);
+
+  const submit = createSubmitHandler(async values => {
+    await write(['project'], api =>
+      api.PATCH('/projects/{project_id}', {
+        params: { path: { project_id: project.id } },
+        body: {
+          ...pickDirtyValues(values, dirtyFields),
+          updatedAt: project.updatedAt,
+        },
+      }),
+    );
+    allowLeave();
+    navigation.goBack();
+  });
+
+  return { control, submit };
+}

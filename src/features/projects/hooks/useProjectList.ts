@@ -1,0 +1,50 @@
+import { useQuery, useInfiniteQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useSearchText } from '../../../shared/hooks/useSearchText';
+import type { Role } from '../../../shared/infrastructure/api/types';
+import { createQuery } from '../../../shared/infrastructure/query/queryKeys';
+import { useMembership } from '../../../shared/infrastructure/session/useSession';
+import { getProjectsQuery } from '../../../shared/queries/projects';
+import type { ProjectStage } from '../domain/project';
+
+export interface ProjectListFilter {
+  isMine: boolean;
+  stage?: ProjectStage;
+}
+
+const ASSIGNABLE_ROLES: readonly Role[] = ['sales', 'designer', 'pm'];
+
+export function useProjectList() {
+  const { roles } = useMembership().user;
+  const [filter, setFilter] = useState<ProjectListFilter>({
+    isMine: roles.every(role => ASSIGNABLE_ROLES.includes(role)),
+  });
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const { searchFieldProps, searchText } = useSearchText();
+  const isMine = filter.isMine || undefined;
+  const query = useInfiniteQuery(
+    getProjectsQuery({ isMine, stage: filter.stage, searchText }),
+  );
+  const { data: counts, refetch: refetchCounts } = useQuery(
+    createQuery('/projects/counts', { query: { isMine } }),
+  );
+  const isFiltered = Boolean(filter.stage || searchText);
+
+  function toggleSearch() {
+    searchFieldProps.onChangeText('');
+    setIsSearchOpen(!isSearchOpen);
+  }
+
+  return {
+    query,
+    filter,
+    setFilter,
+    isFiltered,
+    hasNoProjects: !isFiltered && !isMine && query.data?.length === 0,
+    activeCount: counts && counts.design + counts.quoting + counts.construction,
+    isSearchOpen,
+    toggleSearch,
+    searchFieldProps,
+    refresh: () => Promise.all([query.refetch(), refetchCounts()]),
+  };
+}

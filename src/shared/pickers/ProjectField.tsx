@@ -1,0 +1,24 @@
+import { useDisclosure } from '../hooks/useDisclosure';
+import { PickerField, type PickerFieldBaseProps } from '../ui/PickerField';
+import { useProjectPickerText } from './projectPickerText';
+import { ProjectSheet, type PickedProject } from './ProjectSheet';
+
+interface Props extends Partial<PickerFieldBaseProps> {
+  value: Pick<PickedProject, 'name'> | null;
+  onChange: (project: PickedProject) => void;
+}
+
+export function ProjectField({ value, onChange, label, ...fieldProps }: Props) {
+  const t = useProjectPickerText();
+  const sheet = useDisclosure();
+  return (
+    <PickerField
+      {...fieldProps}
+      label={label ?? t('label')}
+      valueText={value?.name}
+      onPress={sheet.open}
+    >
+      <ProjectSheet {...sheet.props} title={label} onSelect={onChange} />
+    </PickerField>
+  );
+}

@@ -1,0 +1,81 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { QueryList } from '../components/QueryList';
+import { ProjectStageBadge } from '../components/statusBadges';
+import { useSearchText } from '../hooks/useSearchText';
+import type { Schemas } from '../infrastructure/api/types';
+import { getProjectsQuery, PICKABLE_PROJECTS_QUERY } from '../queries/projects';
+import { EmptyState } from '../ui/EmptyState';
+import { ListRow } from '../ui/ListRow';
+import { SearchField } from '../ui/SearchField';
+import { Sheet } from '../ui/Sheet';
+import { useProjectPickerText } from './projectPickerText';
+
+export type PickedProject = Schemas['ProjectSummary'];
+
+interface Props {
+  isOpen: boolean;
+  onClose: () => void;
+  title?: string;
+  onSelect: (project: PickedProject) => void;
+}
+
+/** Picks a project that is not cancelled. */
+export function ProjectSheet(props: Props) {
+  return props.isOpen ? <OpenProjectSheet {...props} /> : null;
+}
+
+function OpenProjectSheet({ onClose, title, onSelect }: Props) {
+  const t = useProjectPickerText();
+  const { searchFieldProps, searchText = '' } = useSearchText();
+  const listQuery = useInfiniteQuery(PICKABLE_PROJECTS_QUERY);
+  const searchQuery = useInfiniteQuery({
+    ...getProjectsQuery({ isCancelled: false, searchText }),
+    enabled: searchText !== '',
+  });
+  // Until the server answers, and offline, the search runs over the cached list.
+  const hasServerResults = searchText !== '' && searchQuery.isSuccess;
+  const cachedMatches = listQuery.data?.filter(project =>
+    matchesSearch(project, searchText),
+  );
+
+  function selectProject(project: PickedProject) {
+    onClose();
+    onSelect(project);
+  }
+
+  return (
+    <Sheet
+      isOpen
+      onClose={onClose}
+      title={title ?? t('label')}
+      body="list"
+      header={<SearchField placeholder={t('search')} {...searchFieldProps} />}
+    >
+      <QueryList
+        query={hasServerResults ? searchQuery : listQuery}
+        items={hasServerResults ? undefined : cachedMatches}
+        isFiltered={searchText !== ''}
+        empty={
+          <EmptyState isCompact illustration="house" title={t('emptyTitle')} />
+        }
+        renderItem={project => (
+          <ListRow
+            title={project.name}
+            subtitle={project.customer.name}
+            trailing={<ProjectStageBadge stage={project.stage} />}
+            onPress={() => selectProject(project)}
+          />
+        )}
+      />
+    </Sheet>
+  );
+}
+
+function matchesSearch(
+  { name, customer }: PickedProject,
+  searchText: string,
+): boolean {
+  return `${name}\n${customer.name}`
+    .toLowerCase()
+    .includes(searchText.toLowerCase());
+}

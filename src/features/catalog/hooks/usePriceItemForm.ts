@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { pickDirtyValues } from '../../../shared/forms/pickDirtyValues';
+import { useNewRecordId } from '../../../shared/forms/useNewRecordId';
+import { useSchemaForm } from '../../../shared/forms/useSchemaForm';
+import { useApiWrite } from '../../../shared/infrastructure/query/useApiWrite';
+import { useCommonText } from '../../../shared/locales';
+import {
+  getPriceCategoriesQuery,
+  type PriceItem,
+} from '../../../shared/queries/catalog';
+import { useDiscardGuard } from '../../../shared/ui/useDiscardGuard';
+import { useToast } from '../../../shared/ui/useToast';
+import {
+  getPriceItemFormValues,
+  priceItemSchema,
+} from '../domain/priceItemForm';
+import { useCatalogText } from '../locales';
+import { useDeleteAction } from './useDeleteAction';
+
+/** Edits `item`, or creates one if it is undefined. */
+export function usePriceItemForm(item?: PriceItem) {
+  const t = useCatalogText();
+  const tCommon = useCommonText();
+  const navigation = useNavigation();
+  const write = useApiWrite();
+  const showToast = useToast();
+  const newId = useNewRecordId();
+  const id = item?.id ?? newId;
+  const params = { path: { price_item_id: id } };
+  const categories = useQuery(getPriceCategoriesQuery()).data?.items ?? [];
+  const { form, control, createSubmitHandler } = useSchemaForm(
+    priceItemSchema,
+    getPriceItemFormValues(item),
+  );
+  const { isDirty, dirtyFields } = form.formState;
+  const { allowLeave } = useDiscardGuard(isDirty);
+
+  // The form opens on cached values. A refetch updates the fields that the user has not edited.
+  useEffect(() => {
+    form.reset(getPriceItemFormValues(item), {
+      keepDirtyValues: true,
+      keepErrors: true,
+    });
+  }, [form, item]);
+
+  const submit = createSubmitHandler(async values => {
+    await write(['price_item'], api =>
+      item
+        ? api.PATCH('/price-items/{price_item_id}', {
+            params,
+            body: {
+              ...pickDirtyValues(values, dirtyFields),
+              updatedAt: item.updatedAt,
+            },
+          })
+        : api.POST('/price-items', { body: { ...values, id } }),
+    );
+    showToast({ message: tCommon('saved'), tone: 'success' });
+    allowLeave();
+    navigation.goBack();
+  });
+
+  const confirmDeletion = useDeleteAction({
+    message: t('priceItem.deleteMessage'),
+    deleteRecord: () =>
+      write(['price_item'], api =>
+        api.DELETE('/price-items/{price_item_id}', { params }),
+      ),
+    allowLeave,
+  });
+
+  return {
+    control,
+    submit,
+    confirmDeletion,
+    categoryNames: categories.map(({ name }) => name),
+  };
+}

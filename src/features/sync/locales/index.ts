@@ -12,3 +12,5 @@ export const useSyncScreenText = createTranslationHook('syncScreen', {
   en,
   zh,
 });
+
+export type SyncScreenText = ReturnType<typeof useSyncScreenText>;

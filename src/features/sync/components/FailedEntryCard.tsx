@@ -1,0 +1,61 @@
+import FolderInput from 'lucide-react-native/icons/folder-input';
+import { getErrorMessage } from '../../../shared/errors/errorMessages';
+import { joinDetails } from '../../../shared/domain/text';
+import { ApiError } from '../../../shared/infrastructure/api/ApiError';
+import type { Entry } from '../../../shared/infrastructure/sync/queue/records';
+import { Button } from '../../../shared/ui/Button';
+import { ButtonRow } from '../../../shared/ui/ButtonRow';
+import { Notice } from '../../../shared/ui/Notice';
+import { canMoveEntry, PARENT_KINDS } from '../domain/moveToParent';
+import { useSyncActions } from '../hooks/useSyncActions';
+import { useSyncScreenText } from '../locales';
+import { WriteCard } from './WriteCard';
+
+interface Props {
+  entry: Entry;
+  onMove: () => void;
+}
+
+export function FailedEntryCard({ entry, onMove }: Props) {
+  const t = useSyncScreenText();
+  const { retryEntry, editEntry, discardItem } = useSyncActions();
+  const parentKind = PARENT_KINDS[entry.kind];
+  const { status, code = 'unknown', details } = entry.failure ?? {};
+  const reason =
+    code === 'not_found'
+      ? t(`parentDeleted.${parentKind}`)
+      : getErrorMessage(
+          new ApiError(status ?? 0, { code, details, message: code }),
+        );
+  const name = joinDetails(t(`kinds.${entry.kind}`), entry.title);
+
+  return (
+    <WriteCard write={entry}>
+      <Notice tone="destructive" message={reason} />
+      {canMoveEntry(entry) && (
+        <Button
+          icon={FolderInput}
+          label={t(`move.${parentKind}`)}
+          onPress={onMove}
+        />
+      )}
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label={t('retry')}
+          onPress={() => retryEntry(entry)}
+        />
+        <Button
+          variant="secondary"
+          label={t('edit')}
+          onPress={() => editEntry(entry)}
+        />
+        <Button
+          variant="destructive"
+          label={t('discard')}
+          onPress={() => discardItem(entry.id, name)}
+        />
+      </ButtonRow>
+    </WriteCard>
+  );
+}

@@ -2,7 +2,7 @@ import type { ServerConnection } from '../infrastructure/api/ServerConnection';
 import type { FileStore, UploadRequest, UploadResponse } from '../ports/files';
 
 const IMAGE_TIMEOUT_MS = 2 * 60_000;
-const PDF_TIMEOUT_MS = 10 * 60_000;
+const DOCUMENT_TIMEOUT_MS = 10 * 60_000;
 
 export function sendUpload(
   fileStore: FileStore,
@@ -11,16 +11,16 @@ export function sendUpload(
     UploadRequest,
     'fileName' | 'mimeType' | 'fields' | 'onProgress'
   >,
+  path = '/media',
 ): Promise<UploadResponse> {
   return connection.sendAuthorized(accessToken =>
     fileStore.uploadFile({
       ...upload,
-      url: `${connection.serverUrl}/media`,
+      url: connection.serverUrl + path,
       headers: { Authorization: `Bearer ${accessToken}` },
-      timeoutMs:
-        upload.mimeType === 'application/pdf'
-          ? PDF_TIMEOUT_MS
-          : IMAGE_TIMEOUT_MS,
+      timeoutMs: upload.mimeType.startsWith('image/')
+        ? IMAGE_TIMEOUT_MS
+        : DOCUMENT_TIMEOUT_MS,
     }),
   );
 }

@@ -11,6 +11,13 @@ import { getUploadId } from './storePhoto';
 
 export type MediaFile = Schemas['MediaFile'];
 
+interface PickedFileUpload {
+  path: string;
+  /** Multipart fields besides `file` and `fileName`. */
+  fields?: Record<string, string>;
+  onProgress?: (fraction: number) => void;
+}
+
 /** Returns uploads for online-only writes. They reject with an ApiError. */
 export function useMediaUpload() {
   const { fileStore } = useDeviceServices();
@@ -28,16 +35,18 @@ export function useMediaUpload() {
         throw new ApiError(0, { code: 'photo_file_missing', message });
       }
       const fields = { id: getUploadId(photo) };
-      const { key } = await unwrapUpload(
+      const { key } = await unwrapUpload<MediaFile>(
         sendUpload(fileStore, connection, { fileName, mimeType, fields }),
       );
       return key;
     }
 
-    async function uploadFile(
+    /** Posts `file` as the multipart field `file`, and resolves with the body of the 201 response. */
+    async function uploadPickedFile<Body>(
       { uri, name, mimeType }: PickedFile,
-      onProgress?: (fraction: number) => void,
-    ): Promise<MediaFile> {
+      { path, fields, onProgress }: PickedFileUpload,
+    ): Promise<Body> {
+      // With this prefix, a copy that a killed app leaves is deleted at the next start.
       const fileName = `${PHOTO_FILE_PREFIX}${createUuid()}`;
       await fileStore.copyFile(uri, fileName).catch(cause => {
         throw new ApiError(0, {
@@ -45,24 +54,31 @@ export function useMediaUpload() {
           message: String(cause),
         });
       });
-      const fields = { fileName: name };
-      return unwrapUpload(
-        sendUpload(fileStore, connection, {
-          fileName,
-          mimeType,
-          fields,
-          onProgress,
-        }),
+      const upload = {
+        fileName,
+        mimeType,
+        fields: { ...fields, fileName: name },
+        onProgress,
+      };
+      return unwrapUpload<Body>(
+        sendUpload(fileStore, connection, upload, path),
       ).finally(() => fileStore.deleteFile(fileName));
     }
 
-    return { uploadPhoto, uploadFile };
+    function uploadFile(
+      file: PickedFile,
+      onProgress?: (fraction: number) => void,
+    ): Promise<MediaFile> {
+      return uploadPickedFile(file, { path: '/media', onProgress });
+    }
+
+    return { uploadPhoto, uploadFile, uploadPickedFile };
   }, [fileStore, connection]);
 }
 
-async function unwrapUpload(
+async function unwrapUpload<Body>(
   upload: Promise<UploadResponse>,
-): Promise<MediaFile> {
+): Promise<Body> {
   const { status, body } = await upload.catch(cause => {
     throw new ApiError(0, { code: 'network', message: String(cause) });
   });
@@ -70,7 +86,7 @@ async function unwrapUpload(
   if (status !== 201) {
     throw createResponseError(status, json);
   }
-  return json as MediaFile;
+  return json as Body;
 }
 
 /** Returns undefined for a body that is not JSON, such as a proxy's error page. */

@@ -66,7 +66,7 @@ export const scenarios: Scenario[] = [
     name: 'book-visit',
     signInAs: 'sales',
     async steps(page) {
-      await openCustomer(page, 'Zhou Min', 'Book visit', 'Designer');
+      await openCustomer(page, 'Wu Qian', 'Book visit', 'Designer');
       await page.getByRole('radio', { name: 'Zhao Yi' }).click();
     },
   },

@@ -4,29 +4,22 @@ import { EmptyState } from '../ui/EmptyState';
 import { PagedList, type PagedListProps } from '../ui/PagedList';
 import { getVisibleData, QueryFallback } from './QueryFallback';
 
-type ItemSource<Item> =
-  | { query: UseInfiniteQueryResult<readonly Item[]>; items?: undefined }
-  // `items` replaces the query's own, such as with pending records added.
-  | {
-      query: UseInfiniteQueryResult<readonly unknown[]>;
-      items: readonly Item[];
-    };
-
-interface Props<Item> extends Omit<PagedListProps<Item>, 'items' | 'getKey'> {
+interface Props<LoadedItem, Item>
+  extends Omit<PagedListProps<NoInfer<Item>>, 'items' | 'getKey'> {
+  query: UseInfiniteQueryResult<readonly LoadedItem[]>;
+  /** Replaces the query's items, such as with pending records added. */
+  items?: readonly Item[];
   /** While a search or filter is set, an empty list shows "No results" instead of `empty`. */
   isFiltered?: boolean;
 }
 
 /** A paged list of a `createPagedQuery`, with its loading, error and empty states. */
-export function QueryList<Item extends { id: string }>({
-  query,
-  items,
-  isFiltered,
-  empty,
-  ...listProps
-}: Props<Item> & ItemSource<Item>) {
+export function QueryList<
+  LoadedItem extends { id: string },
+  Item extends { id: string } = LoadedItem,
+>({ query, items, isFiltered, empty, ...listProps }: Props<LoadedItem, Item>) {
   const t = useCommonText();
-  const data = getVisibleData<readonly unknown[]>(query);
+  const data = getVisibleData(query);
 
   function renderEmptyState() {
     if (!data) {

@@ -64,6 +64,7 @@ class WarrantyTicket(CompanyRecord):
     resolved_at: Mapped[datetime | None] = mapped_column(default=None)
     resolution_note: Mapped[str] = mapped_column(default="")
     resolution_photos: Mapped[list[str]] = mapped_column(default_factory=list)
+    reopening_reason: Mapped[str] = mapped_column(default="")
 
     project: Mapped[Project] = relationship(init=False)
     handover: Mapped[Handover] = relationship(init=False)

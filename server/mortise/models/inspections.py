@@ -95,6 +95,10 @@ class Inspection(CompanyRecord):
     def failed_results(self) -> list[InspectionResult]:
         return [result for result in self.results if result.result == ItemResult.FAIL]
 
+    @property
+    def failure_count(self) -> int:
+        return len(self.failed_results)
+
 
 class DefectState(StrEnum):
     OPEN = auto()

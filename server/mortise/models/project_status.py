@@ -1,4 +1,4 @@
-"""`Project.status_snapshot`: what a project's card shows, read in the project's own statement."""
+"""Deferred attributes of `Project` that summarise its records within its own statement."""
 
 from dataclasses import dataclass, fields
 from datetime import date
@@ -13,6 +13,7 @@ from mortise.core.database import TypedJson
 from mortise.models.budgets import Budget
 from mortise.models.designs import Design
 from mortise.models.inspections import UNRESOLVED_DEFECT_STATES, Defect
+from mortise.models.measurements import Measurement
 from mortise.models.projects import Project
 from mortise.models.reviews import ReviewState
 from mortise.models.stages import Stage, StageState
@@ -80,6 +81,14 @@ def _select_defect_due_dates() -> ColumnElement[Any]:
     return statement.correlate(Project).scalar_subquery()
 
 
+def _select_room_names() -> ColumnElement[Any]:
+    measurement = Measurement.__table__.alias().c
+    names = func.jsonb_path_query_array(measurement.rooms, literal_column("'$[*].name'"))
+    statement = select(names).where(measurement.project_id == Project.id)
+    return statement.correlate(Project).scalar_subquery()
+
+
+Project.measured_room_names = column_property(_select_room_names(), deferred=True)
 Project.status_snapshot = column_property(
     type_coerce(
         _build_json(

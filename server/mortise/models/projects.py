@@ -48,8 +48,14 @@ class Project(SearchableRecord):
     pm: Mapped[User | None] = relationship(init=False, foreign_keys=[pm_id])
 
     if TYPE_CHECKING:
-        # A `StatusSnapshot`, mapped in `project_status` because it depends on later models.
+        # Mapped in `project_status`, because they depend on models that import this one.
         status_snapshot: ClassVar[Mapped[Any]]
+        measured_room_names: ClassVar[Mapped[list[str] | None]]
 
     def __post_init__(self) -> None:
         self.index_text(self.name)
+
+    @property
+    def room_names(self) -> list[str]:
+        """The distinct room names of the linked measurement."""
+        return list(dict.fromkeys(self.measured_room_names or []))

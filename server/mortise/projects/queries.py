@@ -32,6 +32,7 @@ def get_project(project_id: UUID) -> Project:
         joinedload(Project.customer).joinedload(Customer.owner),
         joinedload(Project.designer),
         joinedload(Project.pm),
+        undefer(Project.measured_room_names),
         undefer(Project.status_snapshot),
     )
 

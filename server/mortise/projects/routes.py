@@ -4,11 +4,11 @@ from flask_smorest import Blueprint
 
 from mortise.accounts.authentication import get_current_user
 from mortise.core.pagination import Page, create_page_schema
-from mortise.core.records import lock_record, require_fresh_record
+from mortise.core.records import get_record, lock_record, require_fresh_record
 from mortise.customers.policy import CustomerAction, require_customer_action
 from mortise.models.customers import Customer
 from mortise.models.projects import Project
-from mortise.projects import queries, schemas, service
+from mortise.projects import album, queries, schemas, service
 from mortise.projects.lifecycle import lock_project_for
 from mortise.projects.policy import ProjectAction, require_project_action
 
@@ -42,6 +42,12 @@ def convert_customer(creation: service.ProjectCreation) -> Project:
 @blueprint.response(200, schemas.ProjectSchema)
 def get_project(project_id: UUID) -> Project:
     return queries.get_project(project_id)
+
+
+@blueprint.get("/projects/<uuid:project_id>/album")
+@blueprint.response(200, schemas.AlbumSchema)
+def get_album(project_id: UUID) -> dict[str, list[album.AlbumEntry]]:
+    return {"entries": album.list_album_entries(get_record(Project, project_id))}
 
 
 @blueprint.patch("/projects/<uuid:project_id>")

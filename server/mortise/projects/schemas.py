@@ -19,10 +19,12 @@ from mortise.core.schemas import (
     UpdateSchema,
 )
 from mortise.customers.schemas import CustomerReferenceSchema
+from mortise.media.schemas import MediaField
 from mortise.models.project_status import StatusSnapshot
 from mortise.models.projects import ProjectStage
 from mortise.models.reviews import ReviewState
 from mortise.models.stages import StageState
+from mortise.projects.album import AlbumSource
 from mortise.projects.policy import ProjectAction, get_project_actions
 from mortise.projects.status import ProjectStatus, calculate_status
 
@@ -83,9 +85,25 @@ class ProjectSchema(ProjectSummarySchema, RecordSchema):
     pm = fields.Nested(UserSummarySchema, allow_none=True)
     contract_amount = MoneyField(allow_none=True)
     has_signed_contract = fields.Boolean()
+    room_names = fields.List(fields.String())
     cancelled_at = InstantField(allow_none=True)
     cancellation_reason = fields.String()
     allowed_actions = AllowedActionsField(ProjectAction, get_project_actions)
+
+
+class AlbumEntrySchema(ResponseSchema):
+    source = EnumField(AlbumSource)
+    record_id = fields.UUID()
+    stage_id = fields.UUID(allow_none=True)
+    stage_name = fields.String()
+    room_name = fields.String()
+    caption = fields.String()
+    taken_at = InstantField()
+    photos = fields.List(MediaField())
+
+
+class AlbumSchema(ResponseSchema):
+    entries = fields.List(fields.Nested(AlbumEntrySchema))
 
 
 ProjectCountsSchema = ResponseSchema.from_dict(

@@ -13,6 +13,7 @@ from mortise.customers.status import advance_status
 from mortise.models.activity import ActivityVerb
 from mortise.models.budgets import Budget
 from mortise.models.customers import CustomerStatus
+from mortise.models.handovers import Handover
 from mortise.models.projects import Project, ProjectStage
 from mortise.models.stages import Stage, StageState
 from mortise.projects.lifecycle import complete_project_if_finished, set_project_stage
@@ -80,6 +81,8 @@ def undo_transition(stage: Stage, state: StageState, reason: str) -> None:
     if started_stages[-1:] != [stage] or stage.state != state:
         message = f"state={state} of stage id={stage.id} is not the project's latest transition."
         raise ConflictError("not_latest_transition", message)
+    if db.session.scalar(select(Handover.id).where(Handover.project_id == stage.project_id)):
+        raise ConflictError("project_handed_over", f"Project id={stage.project_id} is handed over.")
 
     record_activity(ActivityVerb.UNDONE, stage, stage.project, subject=stage.name, note=reason)
     if state == StageState.DONE:

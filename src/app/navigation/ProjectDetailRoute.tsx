@@ -1,11 +1,29 @@
+import { usePrefetchQuery } from '@tanstack/react-query';
+import { ProgressSection } from '../../features/progress';
 import { ProjectDetailScreen, ProjectOverview } from '../../features/projects';
+import type { Project } from '../../shared/domain/projects';
+import type { ProjectSection } from '../../shared/navigation/routes/projects';
 import type { Feature, ScreenProps } from '../../shared/navigation/types';
+import { getLedgerQuery } from '../../shared/queries/contracts';
+import { getStagesQuery } from '../../shared/queries/progress';
+
+function renderSection(section: ProjectSection, project: Project) {
+  switch (section) {
+    case 'overview':
+      return <ProjectOverview project={project} />;
+    case 'progress':
+      return <ProgressSection project={project} />;
+  }
+}
 
 function ProjectDetailRoute({
   route,
   navigation,
 }: ScreenProps<'ProjectDetail'>) {
   const { projectId, section = 'overview' } = route.params;
+  // The sections mount only once the project has loaded, which would delay their requests.
+  usePrefetchQuery(getLedgerQuery(projectId));
+  usePrefetchQuery(getStagesQuery(projectId));
   return (
     <ProjectDetailScreen
       projectId={projectId}
@@ -13,9 +31,7 @@ function ProjectDetailRoute({
       onSectionChange={nextSection =>
         navigation.setParams({ section: nextSection })
       }
-      renderSection={project =>
-        section === 'overview' && <ProjectOverview project={project} />
-      }
+      renderSection={project => renderSection(section, project)}
     />
   );
 }

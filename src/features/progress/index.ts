@@ -1,3 +1,14 @@
 import type { Feature } from '../../shared/navigation/types';
+import { ScheduleScreen } from './screens/ScheduleScreen';
+import { SiteLogFormScreen } from './screens/SiteLogFormScreen';
+import { StageDetailScreen } from './screens/StageDetailScreen';
 
-export const progressFeature: Feature = { screens: {} };
+export { ProgressSection } from './components/ProgressSection';
+
+export const progressFeature: Feature = {
+  screens: {
+    Schedule: ScheduleScreen,
+    SiteLogForm: SiteLogFormScreen,
+    StageDetail: StageDetailScreen,
+  },
+};

@@ -1,4 +1,5 @@
 import type { Feature } from '../../shared/navigation/types';
+import { ProjectAlbumScreen } from './screens/ProjectAlbumScreen';
 import { ProjectConversionScreen } from './screens/ProjectConversionScreen';
 import { ProjectFormScreen } from './screens/ProjectFormScreen';
 import { ProjectListScreen } from './screens/ProjectListScreen';
@@ -10,6 +11,7 @@ export { ProjectDetailScreen } from './screens/ProjectDetailScreen';
 export const projectsFeature: Feature = {
   tab: { name: 'projects', component: ProjectListScreen },
   screens: {
+    ProjectAlbum: ProjectAlbumScreen,
     ProjectConversion: ProjectConversionScreen,
     ProjectForm: ProjectFormScreen,
   },

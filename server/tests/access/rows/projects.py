@@ -25,6 +25,7 @@ def convert_customer(team, project, member):
 
 
 @define_access("GET /projects/<project_id>", EVERYONE)
+@define_access("GET /projects/<project_id>/album", EVERYONE)
 def address_project(team, project, member):
     return Request({"project_id": project.id})
 

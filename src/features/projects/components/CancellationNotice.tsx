@@ -1,7 +1,7 @@
 import Ban from 'lucide-react-native/icons/ban';
+import type { Project } from '../../../shared/domain/projects';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
 import { Notice } from '../../../shared/ui/Notice';
-import type { Project } from '../domain/project';
 import { useProjectActions } from '../hooks/useProjectActions';
 import { useProjectText } from '../locales';
 

@@ -1,22 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { View } from 'react-native';
+import { ScheduleBadge } from '../../../shared/components/ScheduleBadge';
 import { ProjectStageBadge } from '../../../shared/components/statusBadges';
 import { formatArea } from '../../../shared/domain/decimals';
+import {
+  areAllStagesDone,
+  type ProjectSchedule,
+} from '../../../shared/domain/projects';
 import { joinDetails } from '../../../shared/domain/text';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
 import { Card } from '../../../shared/ui/Card';
 import { Icon } from '../../../shared/ui/Icon';
 import { ProgressBar } from '../../../shared/ui/ProgressBar';
 import { Text } from '../../../shared/ui/Text';
-import {
-  areAllStagesDone,
-  type ProjectSchedule,
-  type ProjectSummary,
-} from '../domain/project';
+import type { ProjectSummary } from '../domain/project';
 import { useLatestVersion } from '../hooks/useLatestVersion';
 import { useProjectText } from '../locales';
-import { DefectCountBadge, ScheduleBadge } from './healthBadges';
+import { DefectCountBadge } from './DefectCountBadge';
 
 interface Props {
   project: ProjectSummary;

@@ -6,13 +6,16 @@ import History from 'lucide-react-native/icons/history';
 import Images from 'lucide-react-native/icons/images';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
+import {
+  isProjectActionAvailable,
+  type Project,
+} from '../../../shared/domain/projects';
 import { getErrorMessage } from '../../../shared/errors/errorMessages';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { useCommonText } from '../../../shared/locales';
 import { ActionSheet } from '../../../shared/ui/ActionSheet';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { PromptSheet } from '../../../shared/ui/PromptSheet';
-import { isEditable, type Project } from '../domain/project';
 import { useProjectActions } from '../hooks/useProjectActions';
 import { useProjectText } from '../locales';
 
@@ -39,7 +42,7 @@ export function ProjectMenu({ project }: { project: Project }) {
         {...menu.props}
         title={name}
         actions={[
-          isEditable(project) && {
+          isProjectActionAvailable(project, 'edit') && {
             icon: Pencil,
             label: t('form.editTitle'),
             onPress: () => navigation.navigate('ProjectForm', { projectId }),

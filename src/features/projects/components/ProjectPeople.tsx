@@ -3,6 +3,10 @@ import Phone from 'lucide-react-native/icons/phone';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { View } from 'react-native';
 import { formatPhone } from '../../../shared/domain/phones';
+import {
+  isProjectActionAvailable,
+  type Project,
+} from '../../../shared/domain/projects';
 import { useCallPhone } from '../../../shared/hooks/useCallPhone';
 import { useCommonText } from '../../../shared/locales';
 import { Avatar } from '../../../shared/ui/Avatar';
@@ -11,7 +15,6 @@ import { IconButton } from '../../../shared/ui/IconButton';
 import { ListRow } from '../../../shared/ui/ListRow';
 import { RowGroup } from '../../../shared/ui/RowGroup';
 import { SectionLabel } from '../../../shared/ui/SectionLabel';
-import { isEditable, type Project } from '../domain/project';
 import { useProjectText } from '../locales';
 
 /** The customer and the team. */
@@ -52,7 +55,9 @@ export function ProjectPeople({ project }: { project: Project }) {
       </RowGroup>
       <SectionLabel
         title={t('detail.team')}
-        action={isEditable(project) ? editAction : undefined}
+        action={
+          isProjectActionAvailable(project, 'edit') ? editAction : undefined
+        }
       />
       <RowGroup>
         <MemberRow

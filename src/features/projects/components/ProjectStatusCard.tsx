@@ -1,5 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { ScheduleBadge } from '../../../shared/components/ScheduleBadge';
+import {
+  areAllStagesDone,
+  type Project,
+  type ProjectSchedule,
+} from '../../../shared/domain/projects';
 import { joinDetails } from '../../../shared/domain/text';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
 import { Card } from '../../../shared/ui/Card';
@@ -8,14 +14,9 @@ import { ListRow } from '../../../shared/ui/ListRow';
 import { ProgressRing } from '../../../shared/ui/ProgressRing';
 import { RowGroup } from '../../../shared/ui/RowGroup';
 import { Text } from '../../../shared/ui/Text';
-import {
-  areAllStagesDone,
-  type Project,
-  type ProjectSchedule,
-} from '../domain/project';
 import { useLatestVersion } from '../hooks/useLatestVersion';
 import { useProjectText } from '../locales';
-import { DefectCountBadge, ScheduleBadge } from './healthBadges';
+import { DefectCountBadge } from './DefectCountBadge';
 
 interface Props {
   project: Project;

@@ -1,10 +1,9 @@
 import { countDaysBetween } from '../../../shared/domain/dates';
+import type { Project, ProjectSchedule } from '../../../shared/domain/projects';
 import type { Schemas } from '../../../shared/infrastructure/api/types';
 
-export type Project = Schemas['Project'];
 export type ProjectSummary = Schemas['ProjectSummary'];
 export type ProjectStage = Project['stage'];
-export type ProjectSchedule = Schemas['ScheduleSummary'];
 
 export const PROJECT_STAGES = [
   'design',
@@ -20,14 +19,6 @@ export const PROJECT_SECTIONS = [
   'progress',
   'inspections',
 ] as const;
-
-export function isEditable({ allowedActions, stage }: Project): boolean {
-  return allowedActions.includes('edit') && stage !== 'cancelled';
-}
-
-export function areAllStagesDone(schedule: ProjectSchedule): boolean {
-  return schedule.currentStageState === 'done';
-}
 
 /** Returns the 1-based day of construction, and the number of days up to the forecast end. */
 export function getConstructionDay(

@@ -1,11 +1,11 @@
 import { z } from 'zod';
+import type { Project } from '../../../shared/domain/projects';
 import {
   createOptionalDecimalSchema,
   MONEY_LIMITS,
   nameSchema,
 } from '../../../shared/forms/fieldSchemas';
 import type { Schemas } from '../../../shared/infrastructure/api/types';
-import type { Project } from './project';
 
 export const projectSchema = z.object({
   name: nameSchema,

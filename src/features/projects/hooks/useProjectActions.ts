@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import type { Project } from '../../../shared/domain/projects';
 import { useErrorToast } from '../../../shared/errors/useErrorToast';
 import { useApiWrite } from '../../../shared/infrastructure/query/useApiWrite';
-import type { Project } from '../domain/project';
 
 export function useProjectActions(project: Project) {
   const navigation = useNavigation();

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import type { Project } from '../../../shared/domain/projects';
 import { pickDirtyValues } from '../../../shared/forms/pickDirtyValues';
 import { useSchemaForm } from '../../../shared/forms/useSchemaForm';
 import { useApiWrite } from '../../../shared/infrastructure/query/useApiWrite';
 import { useDiscardGuard } from '../../../shared/ui/useDiscardGuard';
-import type { Project } from '../domain/project';
 import { getProjectFormValues, projectSchema } from '../domain/projectForm';
 
 export function useProjectForm(project: Project) {

@@ -22,8 +22,6 @@ export const zh = {
     handover: '预计{{date}}交付',
     completedOn: '{{date}}竣工',
     allStagesDone: '各阶段均已完工',
-    onSchedule: '进度正常',
-    daysLate_other: '延误 {{count}} 天',
     defects_other: '{{count}} 个整改项',
     overdueDefects_other: '{{count}} 个整改项逾期',
     noDesign: '还没有设计方案',

@@ -1,6 +1,10 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { QueryScreen } from '../../../shared/components/QueryScreen';
+import {
+  areAllStagesDone,
+  type Project,
+} from '../../../shared/domain/projects';
 import { joinDetails } from '../../../shared/domain/text';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
 import { useCommonText } from '../../../shared/locales';
@@ -12,12 +16,7 @@ import { SectionTabs } from '../../../shared/ui/SectionTabs';
 import { StackHeader } from '../../../shared/ui/StackHeader';
 import { CancellationNotice } from '../components/CancellationNotice';
 import { ProjectMenu } from '../components/ProjectMenu';
-import {
-  areAllStagesDone,
-  getConstructionDay,
-  PROJECT_SECTIONS,
-  type Project,
-} from '../domain/project';
+import { getConstructionDay, PROJECT_SECTIONS } from '../domain/project';
 import { useProjectText } from '../locales';
 
 interface Props {

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { QueryScreen } from '../../../shared/components/QueryScreen';
+import type { Project } from '../../../shared/domain/projects';
 import type { ScreenProps } from '../../../shared/navigation/types';
 import { getProjectQuery } from '../../../shared/queries/projects';
 import { Button } from '../../../shared/ui/Button';
@@ -7,7 +8,6 @@ import { FooterBar } from '../../../shared/ui/FooterBar';
 import { Screen } from '../../../shared/ui/Screen';
 import { StackHeader } from '../../../shared/ui/StackHeader';
 import { ProjectFields } from '../components/ProjectFields';
-import type { Project } from '../domain/project';
 import { useProjectForm } from '../hooks/useProjectForm';
 import { useProjectText } from '../locales';
 

@@ -12,6 +12,7 @@ export const en = {
   not_latest_transition: 'Only the latest start or completion can be undone.',
   project_handed_over:
     'This project has been handed over, so its stages are final.',
+  site_log_empty: 'Write a note or add a photo',
   end_before_start: 'Can’t be before the start',
   stage_too_long: 'A stage can last at most {{limit}} days',
   before_previous_stage: 'Must be after the previous stage',
@@ -30,6 +31,7 @@ export const zh = {
   stage_has_defects: '尚未验收的整改项：{{names}}',
   not_latest_transition: '只能撤销最近一次开工或完工。',
   project_handed_over: '项目已竣工交付，施工阶段不能再改动。',
+  site_log_empty: '请填写内容或添加照片',
   end_before_start: '不能早于开始日期',
   stage_too_long: '单个阶段最长 {{limit}} 天',
   before_previous_stage: '须晚于上一阶段',

@@ -1,25 +1,7 @@
-import Clock from 'lucide-react-native/icons/clock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StatusBadge } from '../../../shared/ui/StatusBadge';
-import type { ProjectSchedule, ProjectSummary } from '../domain/project';
+import type { ProjectSummary } from '../domain/project';
 import { useProjectText } from '../locales';
-
-export function ScheduleBadge({
-  schedule: { daysLate },
-}: {
-  schedule: ProjectSchedule;
-}) {
-  const t = useProjectText();
-  return daysLate > 0 ? (
-    <StatusBadge
-      tone="warning"
-      icon={Clock}
-      label={t('status.daysLate', { count: daysLate })}
-    />
-  ) : (
-    <StatusBadge tone="success" label={t('status.onSchedule')} />
-  );
-}
 
 /** Renders nothing while every defect is verified. */
 export function DefectCountBadge({ status }: Pick<ProjectSummary, 'status'>) {

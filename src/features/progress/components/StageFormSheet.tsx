@@ -1,0 +1,77 @@
+import { useWatch } from 'react-hook-form';
+import { pickDirtyValues } from '../../../shared/forms/pickDirtyValues';
+import { useNewRecordId } from '../../../shared/forms/useNewRecordId';
+import { useSchemaForm } from '../../../shared/forms/useSchemaForm';
+import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
+import { useApiWrite } from '../../../shared/infrastructure/query/useApiWrite';
+import { FormDateField } from '../../../shared/ui/form/FormDateField';
+import { FormTextField } from '../../../shared/ui/form/FormTextField';
+import type { Stage } from '../domain/stage';
+import { getNewStageValues, stageSchema } from '../domain/stageForms';
+import { useProgressText } from '../locales';
+import { FormSheet, type StageSheetProps } from './FormSheet';
+
+/** Edits `stage`, or adds a last stage if it is undefined. */
+export function StageFormSheet({
+  project,
+  stages,
+  stage,
+  onClose,
+}: Omit<StageSheetProps, 'stage'> & { stage?: Stage }) {
+  const t = useProgressText();
+  const { today } = useCompanyDates();
+  const write = useApiWrite();
+  const newId = useNewRecordId();
+  const { form, control, createSubmitHandler } = useSchemaForm(
+    stageSchema,
+    stage ? stageSchema.parse(stage) : getNewStageValues(stages, today),
+  );
+  const { isDirty, dirtyFields } = form.formState;
+  const plannedStart = useWatch({ control, name: 'plannedStart' });
+
+  const submit = createSubmitHandler(async values => {
+    await write(['stage'], api =>
+      stage
+        ? api.PATCH('/stages/{stage_id}', {
+            params: { path: { stage_id: stage.id } },
+            body: {
+              ...pickDirtyValues(values, dirtyFields),
+              updatedAt: stage.updatedAt,
+            },
+          })
+        : api.POST('/stages', {
+            body: { ...values, id: newId, projectId: project.id },
+          }),
+    );
+    onClose();
+  });
+
+  return (
+    <FormSheet
+      title={t(stage ? 'form.edit' : 'form.add')}
+      isDirty={isDirty}
+      submitLabel={t('form.submit')}
+      onSubmit={submit}
+      onClose={onClose}
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('form.name')}
+        autoFocus={!stage}
+      />
+      <FormDateField
+        control={control}
+        name="plannedStart"
+        label={t('form.start')}
+      />
+      <FormDateField
+        control={control}
+        name="plannedEnd"
+        label={t('form.end')}
+        minDate={plannedStart ?? undefined}
+        hint={stage && t('form.laterStagesHint')}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,49 @@
+import { countDaysBetween } from '../../../shared/domain/dates';
+import {
+  isProjectActionAvailable,
+  type Project,
+} from '../../../shared/domain/projects';
+import type { Schemas } from '../../../shared/infrastructure/api/types';
+
+export type Stage = Schemas['StageOverview'];
+
+/** A stage with what its actions need to know about the rest of the project. */
+export interface StageContext {
+  project: Project;
+  stages: readonly Stage[];
+  stage: Stage;
+}
+
+export function canManageStages(project: Project): boolean {
+  return isProjectActionAvailable(project, 'manage_stages');
+}
+
+/** Returns the first unfinished stage before `stage`, which must be completed before it starts. */
+export function findBlockingStage({
+  stages,
+  stage,
+}: StageContext): Stage | undefined {
+  return stages.find(
+    ({ order, state }) => order < stage.order && state !== 'done',
+  );
+}
+
+/** Returns whether the project's latest transition is the start or completion of `stage`. */
+export function isLatestTransition({ stages, stage }: StageContext): boolean {
+  return (
+    stages.filter(({ state }) => state !== 'pending').pop()?.id === stage.id
+  );
+}
+
+export function countOverdueDays(
+  { state, plannedEnd }: Stage,
+  today: string,
+): number {
+  return state === 'done'
+    ? 0
+    : Math.max(0, countDaysBetween(plannedEnd, today));
+}
+
+export function countTemplateDays({ items }: Schemas['StageTemplate']): number {
+  return items.reduce((sum, item) => sum + item.durationDays, 0);
+}

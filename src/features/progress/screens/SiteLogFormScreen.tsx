@@ -1,0 +1,87 @@
+import { Controller } from 'react-hook-form';
+import { QueryScreen } from '../../../shared/components/QueryScreen';
+import { joinDetails } from '../../../shared/domain/text';
+import { PhotoField } from '../../../shared/media/PhotoField';
+import type { ScreenProps } from '../../../shared/navigation/types';
+import { Button } from '../../../shared/ui/Button';
+import { FooterBar } from '../../../shared/ui/FooterBar';
+import { FormSelectField } from '../../../shared/ui/form/FormSelectField';
+import { FormTextField } from '../../../shared/ui/form/FormTextField';
+import { Screen } from '../../../shared/ui/Screen';
+import { StackHeader } from '../../../shared/ui/StackHeader';
+import type { StageContext } from '../domain/stage';
+import { MAX_SITE_LOG_PHOTOS } from '../domain/stageForms';
+import { useSiteLogForm } from '../hooks/useSiteLogForm';
+import { useStageQuery } from '../hooks/useStageQuery';
+import { useProgressText } from '../locales';
+
+export function SiteLogFormScreen({
+  route: { params },
+}: ScreenProps<'SiteLogForm'>) {
+  const t = useProgressText();
+  const query = useStageQuery(params.stageId, params.projectId);
+  return (
+    <QueryScreen query={query} title={t('siteLog.title')}>
+      {context => (
+        <SiteLogForm context={context} siteLogId={params.siteLogId} />
+      )}
+    </QueryScreen>
+  );
+}
+
+function SiteLogForm({
+  context,
+  siteLogId,
+}: {
+  context: StageContext;
+  siteLogId?: string;
+}) {
+  const t = useProgressText();
+  const { control, submit } = useSiteLogForm(context, siteLogId);
+  const { roomNames } = context.project;
+  return (
+    <Screen
+      header={
+        <StackHeader
+          title={t('siteLog.title')}
+          subtitle={joinDetails(context.project.name, context.stage.name)}
+        />
+      }
+      footer={
+        <FooterBar>
+          <Button label={t('siteLog.submit')} onPress={submit} />
+        </FooterBar>
+      }
+    >
+      <Controller
+        control={control}
+        name="photos"
+        render={({ field }) => (
+          <PhotoField
+            label={t('siteLog.photos')}
+            hint={t('siteLog.photosHint')}
+            photos={field.value}
+            onChange={field.onChange}
+            maxCount={MAX_SITE_LOG_PHOTOS}
+          />
+        )}
+      />
+      <FormTextField
+        control={control}
+        name="text"
+        label={t('siteLog.text')}
+        placeholder={t('siteLog.placeholder')}
+        multiline
+      />
+      {roomNames.length > 0 && (
+        <FormSelectField
+          control={control}
+          name="roomName"
+          label={t('siteLog.room')}
+          options={roomNames.map(name => ({ value: name, label: name }))}
+          isClearable
+        />
+      )}
+    </Screen>
+  );
+}

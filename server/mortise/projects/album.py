@@ -1,5 +1,6 @@
 """Every site photo of a project. Contract, payment and cost photos are not site photos."""
 
+import math
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from datetime import datetime
@@ -52,11 +53,7 @@ def list_album_entries(project: Project) -> list[AlbumEntry]:
     """Return the measurement's entries, then each stage's in order, then those with no stage."""
     site_entries = sorted(
         [*_iterate_site_log_entries(project), *_iterate_inspection_entries(project)],
-        key=lambda entry: (
-            not entry.stage,
-            entry.stage.order if entry.stage else 0,
-            entry.taken_at,
-        ),
+        key=lambda entry: (entry.stage.order if entry.stage else math.inf, entry.taken_at),
     )
     entries = [
         *_iterate_measurement_entries(project),

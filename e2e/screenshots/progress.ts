@@ -1,0 +1,76 @@
+import type { Page } from '@playwright/test';
+import { openProject, pressButtons } from '../support/browser/projects';
+import type { Scenario } from '../support/browser/scenarios';
+
+const RIVERSIDE = 'Riverside 12-1803';
+
+function openProgress(projectName: string, ...buttonNames: string[]) {
+  return async (page: Page) => {
+    await openProject(page, projectName, 'Progress');
+    await pressButtons(page, ...buttonNames);
+  };
+}
+
+export const scenarios: Scenario[] = [
+  { name: 'stages', signInAs: 'pm', steps: openProgress(RIVERSIDE) },
+  {
+    name: 'stages-late-read-only',
+    signInAs: 'designer',
+    steps: openProgress('Maple Court 3-502'),
+  },
+  { name: 'empty', signInAs: 'pm', steps: openProgress('Sunrise 5-904') },
+  {
+    name: 'plan',
+    signInAs: 'pm',
+    steps: openProgress('Sunrise 5-904', 'Plan stages'),
+  },
+  {
+    name: 'start',
+    signInAs: 'pm',
+    steps: openProgress('Cedar Heights 7-704', 'Start Demolition'),
+  },
+  {
+    name: 'percent',
+    signInAs: 'pm',
+    steps: openProgress(RIVERSIDE, 'Update progress'),
+  },
+  {
+    name: 'completion',
+    signInAs: 'pm',
+    steps: openProgress(RIVERSIDE, 'Complete'),
+  },
+  {
+    name: 'stage-form',
+    signInAs: 'pm',
+    steps: openProgress(RIVERSIDE, 'Add stage'),
+  },
+  {
+    name: 'stage-active',
+    signInAs: 'pm',
+    steps: openProgress(RIVERSIDE, 'Tiling Planned'),
+  },
+  {
+    name: 'stage-delayed',
+    signInAs: 'designer',
+    steps: openProgress(RIVERSIDE, 'Plumbing and wiring'),
+  },
+  {
+    name: 'site-log',
+    signInAs: 'pm',
+    steps: openProgress(RIVERSIDE, 'Post log'),
+  },
+  {
+    name: 'schedule',
+    signInAs: 'pm',
+    steps: openProgress(RIVERSIDE, 'Schedule Forecast'),
+  },
+  {
+    name: 'delay',
+    signInAs: 'pm',
+    steps: openProgress(
+      'Maple Court 3-502',
+      'Schedule Forecast',
+      'Record a delay',
+    ),
+  },
+];

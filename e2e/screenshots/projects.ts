@@ -1,0 +1,93 @@
+import type { Page } from '@playwright/test';
+import {
+  openProject,
+  openProjectList,
+  pressButtons,
+} from '../support/browser/projects';
+import type { Scenario } from '../support/browser/scenarios';
+
+const RIVERSIDE = 'Riverside 12-1803';
+
+function openMenuAction(actionName: string) {
+  return async (page: Page) => {
+    await openProject(page, 'Lakeview 2-601');
+    await pressButtons(page, 'More actions', actionName);
+  };
+}
+
+export const scenarios: Scenario[] = [
+  { name: 'list', signInAs: 'pm', steps: openProjectList },
+  { name: 'empty', signInAs: 'new-company', steps: openProjectList },
+  {
+    name: 'search',
+    signInAs: 'admin',
+    async steps(page) {
+      await openProjectList(page);
+      await pressButtons(page, 'Search projects');
+      await page.getByPlaceholder('Search project').fill('an');
+      await page.getByText(RIVERSIDE).waitFor({ state: 'hidden' });
+    },
+  },
+  {
+    name: 'overview',
+    signInAs: 'pm',
+    steps: page => openProject(page, RIVERSIDE),
+  },
+  {
+    name: 'overview-design',
+    signInAs: 'admin',
+    steps: page => openProject(page, 'Lakeview 2-601'),
+  },
+  {
+    name: 'overview-completed',
+    signInAs: 'inspector',
+    steps: page => openProject(page, 'Jade Bay 6-301'),
+  },
+  {
+    name: 'overview-cancelled',
+    signInAs: 'admin',
+    steps: page => openProject(page, 'Pine Ridge 8-202'),
+  },
+  { name: 'form', signInAs: 'admin', steps: openMenuAction('Edit project') },
+  {
+    name: 'cancellation',
+    signInAs: 'admin',
+    steps: openMenuAction('Cancel project'),
+  },
+  {
+    name: 'deletion',
+    signInAs: 'admin',
+    steps: openMenuAction('Delete project'),
+  },
+  {
+    name: 'conversion',
+    signInAs: 'admin',
+    async steps(page) {
+      await page.getByRole('tab', { name: 'Customers' }).click();
+      await page.getByPlaceholder('Search name').fill('Wang Lei');
+      await page
+        .getByRole('button', { name: /^\w* ?Wang Lei/ })
+        .last()
+        .click();
+      await pressButtons(page, 'Convert to project');
+    },
+  },
+  {
+    name: 'album',
+    signInAs: 'pm',
+    async steps(page) {
+      await openProject(page, RIVERSIDE);
+      await pressButtons(page, 'Album');
+    },
+  },
+  {
+    name: 'album-by-room',
+    signInAs: 'pm',
+    async steps(page) {
+      await openProject(page, RIVERSIDE);
+      await pressButtons(page, 'Album');
+      await page.getByRole('radio', { name: 'By room' }).click();
+      await page.getByRole('radio', { name: 'Kitchen' }).click();
+    },
+  },
+];

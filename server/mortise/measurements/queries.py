@@ -16,7 +16,11 @@ class MeasurementQuery(PageQuery):
     project_id: NotRequired[UUID]
 
 
-_LOAD_OPTIONS = (joinedload(Measurement.customer), joinedload(Measurement.author))
+_LOAD_OPTIONS = (
+    joinedload(Measurement.customer),
+    joinedload(Measurement.author),
+    joinedload(Measurement.project),
+)
 
 
 def get_measurement(measurement_id: UUID) -> Measurement:

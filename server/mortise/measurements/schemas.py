@@ -9,6 +9,7 @@ from mortise.measurements.policy import MeasurementAction, get_measurement_actio
 from mortise.measurements.room_schemas import MAX_PHOTO_COUNT, RoomInputSchema
 from mortise.media.schemas import MediaField, MediaKeyField
 from mortise.models.measurements import Room
+from mortise.projects.schemas import ProjectReferenceSchema
 from mortise.quantities.schemas import RoomSchema
 
 MAX_ROOM_COUNT = 100
@@ -22,6 +23,7 @@ class MeasurementSchema(RecordSchema):
     customer_id = fields.UUID()
     customer = fields.Nested(CustomerReferenceSchema)
     project_id = fields.UUID(allow_none=True)
+    project = fields.Nested(ProjectReferenceSchema, allow_none=True)
     appointment_id = fields.UUID(allow_none=True)
     author = fields.Nested(UserSummarySchema)
     rooms = fields.List(fields.Nested(MeasuredRoomSchema))

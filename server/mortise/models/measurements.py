@@ -11,6 +11,7 @@ from mortise.core.clock import get_current_time
 from mortise.core.database import CompanyRecord, TypedJson
 from mortise.models.companies import User
 from mortise.models.customers import Customer
+from mortise.models.projects import Project
 
 
 class RoomType(StrEnum):
@@ -97,6 +98,7 @@ class Measurement(CompanyRecord):
 
     customer: Mapped[Customer] = relationship(init=False)
     author: Mapped[User] = relationship(init=False)
+    project: Mapped[Project | None] = relationship(init=False, viewonly=True)
 
     @property
     def all_photos(self) -> list[str]:

@@ -4,7 +4,8 @@ from datetime import timedelta
 from uuid import UUID
 
 from mortise.core.clock import get_current_time
-from mortise.core.records import add_record
+from mortise.core.errors import ConflictError
+from mortise.core.records import add_record, delete_record
 from mortise.models.companies import Invite, Role
 
 INVITE_LIFETIME = timedelta(days=7)
@@ -22,6 +23,12 @@ def create_invite(invite_id: UUID, roles: Iterable[Role]) -> Invite:
             expires_at=get_current_time() + INVITE_LIFETIME,
         )
     )
+
+
+def revoke_invite(invite: Invite) -> None:
+    if invite.used_by:
+        raise ConflictError("invite_used", f"Invite id={invite.id} was already redeemed.")
+    delete_record(invite)
 
 
 def sort_roles(roles: Iterable[Role]) -> list[str]:

@@ -1,0 +1,58 @@
+"""Collects a transaction's socket messages, and sends them after it commits."""
+
+from collections import defaultdict
+from dataclasses import dataclass, field
+from threading import Thread
+from uuid import UUID
+
+from flask import g
+from flask_jwt_extended import get_jwt
+from sqlalchemy import event
+from sqlalchemy.orm import Session, SessionTransaction
+
+from mortise.core.extensions import db, socketio
+from mortise.core.record_kinds import RecordKind
+
+CHANGE_EVENT = "recordsChanged"
+MAX_IDS_PER_KIND = 100
+
+
+@dataclass
+class Outbox:
+    changes_by_room: defaultdict[str, defaultdict[RecordKind, set[UUID]]] = field(
+        default_factory=lambda: defaultdict(lambda: defaultdict(set))
+    )
+    closing_socket_ids: list[str] = field(default_factory=list)
+
+    def add_change(self, room: str, kind: RecordKind, *record_ids: UUID) -> None:
+        self.changes_by_room[room][kind].update(record_ids)
+
+
+def get_outbox() -> Outbox:
+    outbox: Outbox = db.session.info.setdefault("outbox", Outbox())
+    return outbox
+
+
+@event.listens_for(db.session, "after_commit")
+def _send_in_background(session: Session) -> None:
+    """The request never waits for Redis. Under gevent the thread is a greenlet."""
+    if "outbox" in session.info and not session.in_nested_transaction():
+        session_id = get_jwt()["sid"] if "account_id" in g else None
+        Thread(target=_send_messages, args=(session.info["outbox"], session_id), daemon=True).start()
+
+
+@event.listens_for(db.session, "after_transaction_end")
+def _discard_outbox(session: Session, transaction: SessionTransaction) -> None:
+    if transaction.parent is None:
+        session.info.pop("outbox", None)
+
+
+def _send_messages(outbox: Outbox, session_id: str | None) -> None:
+    for socket_id in outbox.closing_socket_ids:
+        socketio.server.disconnect(socket_id)
+    for room, ids_by_kind in outbox.changes_by_room.items():
+        changes = [
+            {"kind": kind, "ids": [str(record_id) for record_id in list(ids)[:MAX_IDS_PER_KIND]]}
+            for kind, ids in ids_by_kind.items()
+        ]
+        socketio.emit(CHANGE_EVENT, {"changes": changes, "sessionId": session_id}, to=room)

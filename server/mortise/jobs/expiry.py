@@ -14,6 +14,7 @@ from mortise.models.companies import Invite
 from mortise.models.customers import FollowUp
 from mortise.models.inspections import Inspection
 from mortise.models.measurements import Measurement
+from mortise.models.sockets import SocketConnection
 from mortise.models.stages import SiteLog
 
 IDEMPOTENCY_KEY_LIFETIME = timedelta(days=7)
@@ -26,6 +27,7 @@ def delete_expired_records() -> None:
         delete(SignInCode).where(SignInCode.expires_at <= now),
         delete(AuthSession).where(AuthSession.expires_at <= now),
         delete(Invite).where(Invite.expires_at <= now),
+        delete(SocketConnection).where(SocketConnection.expires_at <= now),
         delete(RateLimitCounter).where(RateLimitCounter.expires_at <= now),
         delete(IdempotencyKey).where(_match_expired_idempotency_keys(now)),
     ]

@@ -5,15 +5,15 @@ Each job computes its work from PostgreSQL, so a missed or repeated run is harml
 
 from collections.abc import Callable
 from datetime import timedelta
+from functools import partial
 
 from celery import Celery
 from flask import Flask
 
+from mortise.jobs.companies import run_for_each_company
+from mortise.jobs.digests import send_digests
 from mortise.jobs.expiry import delete_expired_records
-
-INTERVALS_BY_JOB: dict[Callable[[], None], timedelta] = {
-    delete_expired_records: timedelta(hours=1),
-}
+from mortise.jobs.reminders import send_reminders
 
 
 def create_celery_app(app: Flask) -> Celery:
@@ -24,15 +24,18 @@ def create_celery_app(app: Flask) -> Celery:
         broker_connection_max_retries=None,
         task_ignore_result=True,
     )
-    for job, interval in INTERVALS_BY_JOB.items():
-        task = celery_app.task(_bind_to_app(job, app), name=job.__name__, shared=False)
-        celery_app.add_periodic_task(interval, task.s(), expires=interval.total_seconds())
+
+    def schedule_job(name: str, job: Callable[[], None], interval: timedelta) -> None:
+        @celery_app.task(name=name, shared=False)
+        def run_job() -> None:
+            with app.app_context():
+                job()
+
+        celery_app.add_periodic_task(interval, run_job.s(), expires=interval.total_seconds())
+
+    schedule_job(
+        "send_reminders", partial(run_for_each_company, send_reminders), timedelta(minutes=5)
+    )
+    schedule_job("send_digests", partial(run_for_each_company, send_digests), timedelta(minutes=15))
+    schedule_job("delete_expired_records", delete_expired_records, timedelta(hours=1))
     return celery_app
-
-
-def _bind_to_app(job: Callable[[], None], app: Flask) -> Callable[[], None]:
-    def run_job() -> None:
-        with app.app_context():
-            job()
-
-    return run_job

@@ -31,7 +31,8 @@ def create_celery_app(app: Flask) -> Celery:
             with app.app_context():
                 job()
 
-        celery_app.add_periodic_task(interval, run_job.s(), expires=interval.total_seconds())
+        seconds = interval.total_seconds()
+        celery_app.add_periodic_task(seconds, run_job.s(), expires=seconds)
 
     schedule_job(
         "send_reminders", partial(run_for_each_company, send_reminders), timedelta(minutes=5)

@@ -25,12 +25,12 @@ def track_changes() -> None:
 
 def _add_flushed_records(session: Session, _: UOWTransaction) -> None:
     modified_records = [record for record in session.dirty if session.is_modified(record)]
-    outbox_records = [
+    changed_records = [
         record
         for record in (*session.new, *modified_records, *session.deleted)
         if record.__tablename__ in _ALL_KINDS
     ]
-    for record in outbox_records:
+    for record in changed_records:
         for room in _list_rooms(record):
             get_outbox().add_change(room, RecordKind(record.__tablename__), record.id)
 

@@ -6,9 +6,10 @@ import gevent
 from sqlalchemy import ColumnElement, delete
 
 from mortise.core.clock import get_current_time
-from mortise.core.extensions import db, socketio
+from mortise.core.extensions import db
 from mortise.live.outbox import get_outbox
 from mortise.live.rooms import get_company_room, get_user_room
+from mortise.live.server import get_socket_server
 from mortise.models.sockets import SocketConnection
 
 
@@ -16,11 +17,12 @@ def open_socket(connection: SocketConnection, company_id: UUID) -> None:
     """Subscribe the socket to its rooms until `connection.expires_at`."""
     db.session.add(connection)
     db.session.commit()
-    socketio.server.enter_room(connection.id, get_company_room(company_id))
-    socketio.server.enter_room(connection.id, get_user_room(connection.user_id))
+    server = get_socket_server()
+    server.enter_room(connection.id, get_company_room(company_id))
+    server.enter_room(connection.id, get_user_room(connection.user_id))
     lifetime = connection.expires_at - get_current_time()
     gevent.spawn_later(
-        lifetime.total_seconds(), socketio.server.disconnect, connection.id, ignore_queue=True
+        lifetime.total_seconds(), server.disconnect, connection.id, ignore_queue=True
     )
 
 

@@ -3,6 +3,7 @@
 from collections import defaultdict
 from dataclasses import dataclass, field
 from threading import Thread
+from typing import Any
 from uuid import UUID
 
 from flask import g
@@ -10,8 +11,9 @@ from flask_jwt_extended import get_jwt
 from sqlalchemy import event
 from sqlalchemy.orm import Session, SessionTransaction
 
-from mortise.core.extensions import db, socketio
+from mortise.core.extensions import db
 from mortise.core.record_kinds import RecordKind
+from mortise.live.server import get_socket_server
 
 CHANGE_EVENT = "recordsChanged"
 MAX_IDS_PER_KIND = 100
@@ -38,7 +40,8 @@ def _send_in_background(session: Session) -> None:
     """The request never waits for Redis. Under gevent the thread is a greenlet."""
     if "outbox" in session.info and not session.in_nested_transaction():
         session_id = get_jwt()["sid"] if "account_id" in g else None
-        Thread(target=_send_messages, args=(session.info["outbox"], session_id), daemon=True).start()
+        arguments = (get_socket_server(), session.info["outbox"], session_id)
+        Thread(target=_send_messages, args=arguments, daemon=True).start()
 
 
 @event.listens_for(db.session, "after_transaction_end")
@@ -47,12 +50,13 @@ def _discard_outbox(session: Session, transaction: SessionTransaction) -> None:
         session.info.pop("outbox", None)
 
 
-def _send_messages(outbox: Outbox, session_id: str | None) -> None:
+def _send_messages(server: Any, outbox: Outbox, session_id: str | None) -> None:
+    """`session_id` lets the phone that made the write ignore its event."""
     for socket_id in outbox.closing_socket_ids:
-        socketio.server.disconnect(socket_id)
+        server.disconnect(socket_id)
     for room, ids_by_kind in outbox.changes_by_room.items():
         changes = [
             {"kind": kind, "ids": [str(record_id) for record_id in list(ids)[:MAX_IDS_PER_KIND]]}
             for kind, ids in ids_by_kind.items()
         ]
-        socketio.emit(CHANGE_EVENT, {"changes": changes, "sessionId": session_id}, to=room)
+        server.emit(CHANGE_EVENT, {"changes": changes, "sessionId": session_id}, to=room)

@@ -50,7 +50,9 @@ def update_company(company: Company, update: CompanyUpdate) -> None:
 
 def can_delete_company(user: User) -> bool:
     """Return whether `user` is the only active member of a company with no customers."""
-    colleague_id = db.session.scalar(select(User.id).where(User.active, User.id != user.id).limit(1))
+    colleague_id = db.session.scalar(
+        select(User.id).where(User.active, User.id != user.id).limit(1)
+    )
     customer_id = db.session.scalar(select(Customer.id).limit(1))
     return colleague_id is None and customer_id is None
 

@@ -16,7 +16,9 @@ def subscriber(team, time_machine):
     time_machine.move_to(NOW, tick=False)
     body = {"email": "zhao@example.com"}
     read_body(
-        team.designer.patch("/notification-settings/digest", body, headers={"Accept-Language": "zh"})
+        team.designer.patch(
+            "/notification-settings/digest", body, headers={"Accept-Language": "zh"}
+        )
     )
     create_notification(team.designer)
     return team.designer

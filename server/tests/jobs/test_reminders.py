@@ -44,7 +44,9 @@ def create_due_customer(team, offset=timedelta()):
     return team.create_customer(name="Wang Lei", next_follow_up_at=NOW + offset)
 
 
-@pytest.mark.parametrize(("hours", "reminder_count"), [(15.99, 1), (16, 0), (-72, 1), (-24 * 31, 0)])
+@pytest.mark.parametrize(
+    ("hours", "reminder_count"), [(15.99, 1), (16, 0), (-72, 1), (-24 * 31, 0)]
+)
 def test_follow_up_is_due_by_the_company_date(team, run_job, hours, reminder_count):
     create_due_customer(team, timedelta(hours=hours))
 

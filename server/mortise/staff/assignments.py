@@ -5,19 +5,15 @@ from uuid import UUID
 
 from sqlalchemy import Select, func, select, update
 
-from mortise.accounts.queries import get_assignable_user
-from mortise.activity.service import record_activity
 from mortise.core.extensions import db
 from mortise.customers.appointments import lock_appointment, update_appointment
 from mortise.customers.service import reassign_customers
-from mortise.models.activity import ActivityVerb
-from mortise.models.companies import Role, User
+from mortise.handovers.tickets import update_ticket
+from mortise.models.companies import User
 from mortise.models.customers import Appointment, AppointmentState, Customer, CustomerStatus
 from mortise.models.handovers import WarrantyTicket, WarrantyTicketState
 from mortise.models.inspections import InspectionRequest, InspectionRequestState
-from mortise.models.notifications import NotificationKind
 from mortise.models.projects import Project
-from mortise.notifications.service import notify_users
 from mortise.projects.queries import ACTIVE_STAGES
 from mortise.projects.team import TeamChanges, reassign_projects
 
@@ -51,7 +47,7 @@ def reassign_work(user: User, replacements: Replacements) -> None:
         team_changes["pm_id"] = pm_id
     reassign_projects(user.id, team_changes)
     if pm_id:
-        _reassign_warranty_tickets(user, get_assignable_user(pm_id, "pmId", Role.PM, Role.ADMIN))
+        _reassign_warranty_tickets(user, pm_id)
     if owner_id := replacements["owner_id"]:
         reassign_customers(db.session.scalars(_select_customer_ids(user)).all(), owner_id)
     if designer_id:
@@ -67,13 +63,9 @@ def release_inspection_requests(user: User) -> None:
     )
 
 
-def _reassign_warranty_tickets(user: User, assignee: User) -> None:
+def _reassign_warranty_tickets(user: User, assignee_id: UUID) -> None:
     for ticket in db.session.scalars(_select_warranty_tickets(user).with_for_update()).all():
-        ticket.assignee_id = assignee.id
-        project = ticket.project
-        record_activity(ActivityVerb.ASSIGNED, ticket, project, subject=assignee.display_name)
-        kind = NotificationKind.WARRANTY_TICKET_ASSIGNED
-        notify_users([assignee.id], kind, ticket, project.name, ticket.title)
+        update_ticket(ticket, {"updated_at": ticket.updated_at, "assignee_id": assignee_id})
 
 
 def _reassign_visits(user: User, designer_id: UUID) -> None:

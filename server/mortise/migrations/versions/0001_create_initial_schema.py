@@ -406,6 +406,7 @@ def upgrade() -> None:
         sa.Column("subject", sa.Text(), nullable=False),
         sa.Column("detail", sa.Text(), nullable=False),
         sa.Column("read", sa.Boolean(), nullable=False),
+        sa.Column("reminder_key", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -420,10 +421,71 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notification")),
     )
     op.create_index(
+        "ix_notification_unread",
+        "notification",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("NOT read"),
+    )
+    op.create_index(
         op.f("ix_notification_user_id_created_at_id"),
         "notification",
         ["user_id", "created_at", "id"],
         unique=False,
+    )
+    op.create_index(
+        "uq_notification_reminder",
+        "notification",
+        ["user_id", "ref_id", "reminder_key"],
+        unique=True,
+        postgresql_where=sa.text("reminder_key IS NOT NULL"),
+    )
+    op.create_table(
+        "notification_settings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("muted_kinds", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("digest_email", sa.Text(), nullable=True),
+        sa.Column(
+            "digest_language",
+            sa.Enum("en", "zh", name="language", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("digest_sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["company.id"],
+            name=op.f("fk_notification_settings_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["user.id"],
+            name=op.f("fk_notification_settings_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notification_settings")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_notification_settings_user_id")),
+    )
+    op.create_table(
+        "socket_connection",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["user.id"], name=op.f("fk_socket_connection_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_socket_connection")),
+    )
+    op.create_index(
+        op.f("ix_socket_connection_session_id"), "socket_connection", ["session_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_socket_connection_user_id"), "socket_connection", ["user_id"], unique=False
     )
     op.create_table(
         "appointment",
@@ -1731,7 +1793,19 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_appointment_customer_id"), table_name="appointment")
     op.drop_index(op.f("ix_appointment_company_id_at_id"), table_name="appointment")
     op.drop_table("appointment")
+    op.drop_index(op.f("ix_socket_connection_user_id"), table_name="socket_connection")
+    op.drop_index(op.f("ix_socket_connection_session_id"), table_name="socket_connection")
+    op.drop_table("socket_connection")
+    op.drop_table("notification_settings")
+    op.drop_index(
+        "uq_notification_reminder",
+        table_name="notification",
+        postgresql_where=sa.text("reminder_key IS NOT NULL"),
+    )
     op.drop_index(op.f("ix_notification_user_id_created_at_id"), table_name="notification")
+    op.drop_index(
+        "ix_notification_unread", table_name="notification", postgresql_where=sa.text("NOT read")
+    )
     op.drop_table("notification")
     op.drop_index(op.f("ix_invite_company_id"), table_name="invite")
     op.drop_table("invite")

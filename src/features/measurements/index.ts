@@ -1,3 +1,9 @@
 import type { Feature } from '../../shared/navigation/types';
+import { MeasurementScreen } from './screens/MeasurementScreen';
 
-export const measurementsFeature: Feature = { screens: {} };
+export { MeasurementsSection } from './components/MeasurementsSection';
+export { ProjectMeasurementCard } from './components/ProjectMeasurementCard';
+
+export const measurementsFeature: Feature = {
+  screens: { Measurement: MeasurementScreen },
+};

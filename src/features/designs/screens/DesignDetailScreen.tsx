@@ -1,0 +1,96 @@
+import { useQuery } from '@tanstack/react-query';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { View } from 'react-native';
+import { QueryScreen } from '../../../shared/components/QueryScreen';
+import type { ScreenProps } from '../../../shared/navigation/types';
+import { getDesignQuery } from '../../../shared/queries/designs';
+import { isEditableDraft } from '../../../shared/review/reviewable';
+import { ReviewFooter } from '../../../shared/review/ReviewFooter';
+import { ReviewHistory } from '../../../shared/review/ReviewHistory';
+import { ReviewNotice } from '../../../shared/review/ReviewNotice';
+import { ReviewStateBadge } from '../../../shared/review/ReviewStateBadge';
+import { Button } from '../../../shared/ui/Button';
+import { ButtonRow } from '../../../shared/ui/ButtonRow';
+import { EmptyState } from '../../../shared/ui/EmptyState';
+import { Screen } from '../../../shared/ui/Screen';
+import { StackHeader } from '../../../shared/ui/StackHeader';
+import { Text } from '../../../shared/ui/Text';
+import { DesignFiles } from '../components/DesignFiles';
+import type { Design } from '../domain/design';
+import { useDesignActions } from '../hooks/useDesignActions';
+import { useDesignText } from '../locales';
+
+export function DesignDetailScreen({ route }: ScreenProps<'DesignDetail'>) {
+  const t = useDesignText();
+  const query = useQuery(getDesignQuery(route.params.designId));
+  return (
+    <QueryScreen query={query} title={t('title')}>
+      {design => (
+        <DesignDetail
+          key={design.id}
+          design={design}
+          onRefresh={() => query.refetch()}
+        />
+      )}
+    </QueryScreen>
+  );
+}
+
+function DesignDetail({
+  design,
+  onRefresh,
+}: {
+  design: Design;
+  onRefresh: () => unknown;
+}) {
+  const t = useDesignText();
+  const { editDraft, deleteDraft, reviewHandlers } = useDesignActions(design);
+  return (
+    <Screen
+      onRefresh={onRefresh}
+      header={
+        <StackHeader
+          title={t('detail.title', { version: design.version })}
+          subtitle={design.projectName}
+          trailing={<ReviewStateBadge state={design.state} />}
+        />
+      }
+      footer={<ReviewFooter record={design} {...reviewHandlers} />}
+    >
+      <ReviewNotice record={design} />
+      <View className="gap-1">
+        <Text role="heading" variant="figure">
+          {design.title}
+        </Text>
+        {design.note !== '' && <Text>{design.note}</Text>}
+      </View>
+      {design.files.length > 0 ? (
+        <DesignFiles files={design.files} />
+      ) : (
+        <EmptyState
+          isCompact
+          illustration="document"
+          title={t('detail.noFiles')}
+        />
+      )}
+      {isEditableDraft(design) && (
+        <ButtonRow>
+          <Button
+            label={t('detail.delete')}
+            icon={Trash}
+            variant="destructive"
+            onPress={deleteDraft}
+          />
+          <Button
+            label={t('detail.edit')}
+            icon={Pencil}
+            variant="secondary"
+            onPress={editDraft}
+          />
+        </ButtonRow>
+      )}
+      <ReviewHistory record={design} />
+    </Screen>
+  );
+}

@@ -1,0 +1,80 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useDisclosure } from '../../../shared/hooks/useDisclosure';
+import { useCommonText } from '../../../shared/locales';
+import { ActionSheet } from '../../../shared/ui/ActionSheet';
+import { IconButton } from '../../../shared/ui/IconButton';
+import { useConfirm } from '../../../shared/ui/useConfirm';
+import { MAX_ROOM_COUNT } from '../domain/measurement';
+import type { RoomDraft } from '../domain/roomDraft';
+import type { MeasurementEditor } from '../hooks/useMeasurementEditor';
+import { useMeasurementText } from '../locales';
+import { RoomIdentitySheet } from './RoomIdentitySheet';
+
+export function RoomMenu({
+  editor,
+  room,
+}: {
+  editor: MeasurementEditor;
+  room: RoomDraft;
+}) {
+  const t = useMeasurementText();
+  const tCommon = useCommonText();
+  const confirm = useConfirm();
+  const menu = useDisclosure();
+  const renameSheet = useDisclosure();
+  const { rooms } = editor.draft;
+
+  async function confirmDeletion() {
+    const isConfirmed = await confirm({
+      title: t('room.deleteTitle', { name: room.name }),
+      message: t(
+        editor.measurement.serverRecord?.project
+          ? 'room.deleteLinkedMessage'
+          : 'room.deleteMessage',
+      ),
+      confirmLabel: tCommon('delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      editor.openRoom(null);
+      editor.deleteRoom(room.id);
+    }
+  }
+
+  return (
+    <>
+      <IconButton
+        icon={Ellipsis}
+        label={tCommon('moreActions')}
+        onPress={menu.open}
+      />
+      <ActionSheet
+        {...menu.props}
+        title={room.name}
+        actions={[
+          { icon: Pencil, label: t('room.rename'), onPress: renameSheet.open },
+          rooms.length < MAX_ROOM_COUNT && {
+            icon: Copy,
+            label: t('room.duplicate'),
+            onPress: () => editor.openRoom(editor.duplicateRoom(room)),
+          },
+          {
+            icon: Trash,
+            label: t('room.delete'),
+            isDestructive: true,
+            onPress: confirmDeletion,
+          },
+        ]}
+      />
+      <RoomIdentitySheet
+        {...renameSheet.props}
+        room={room}
+        rooms={rooms}
+        onSave={identity => editor.updateRoom(room.id, identity)}
+      />
+    </>
+  );
+}

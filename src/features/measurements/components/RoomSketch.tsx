@@ -1,0 +1,159 @@
+import { View } from 'react-native';
+import Svg, {
+  G,
+  Line,
+  Path,
+  Polygon,
+  Rect,
+  Text as SvgText,
+} from 'react-native-svg';
+import { useThemeColors } from '../../../shared/ui/theme/useThemeColors';
+import { formatDimensions } from '../domain/lengths';
+import type { FloorPlan } from '../domain/roomEvaluation';
+import {
+  createSketchLayout,
+  formatPolygonPoints,
+  type Span,
+} from '../domain/sketch';
+import { useMeasurementText } from '../locales';
+import { DimensionLines, LABEL_FONT } from './DimensionLines';
+
+const VIEW_WIDTH = 318;
+const VIEW_HEIGHT = 172;
+const MAX_PLAN_LENGTH = 210;
+const MAX_PLAN_WIDTH = 140;
+const TOP_MARGIN = 27;
+const WALL_WIDTH = 5;
+/** A smaller room has no space for its area. */
+const MIN_LABELLED_SIZE = { length: 76, width: 56 };
+const PLACEHOLDER_PLAN = { lengthM: '4', widthM: '3' };
+
+interface Props {
+  /** Undefined until the length and width are known. */
+  plan: FloorPlan | undefined;
+  floorArea: string | undefined;
+}
+
+export function RoomSketch({ plan, floorArea }: Props) {
+  const t = useMeasurementText();
+  const colors = useThemeColors();
+  const layout = createSketchLayout(
+    plan ?? PLACEHOLDER_PLAN,
+    MAX_PLAN_LENGTH,
+    MAX_PLAN_WIDTH,
+  );
+  const { length, width, extent } = layout;
+  const points = formatPolygonPoints(layout.outline);
+  // The plan is left of the centre to leave space for the width's label.
+  const left = (VIEW_WIDTH - extent) / 2 - 8;
+  const top = TOP_MARGIN + (MAX_PLAN_WIDTH - width) / 2;
+  const hasSpaceForArea =
+    length >= MIN_LABELLED_SIZE.length && width >= MIN_LABELLED_SIZE.width;
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={
+        plan
+          ? t('room.sketch', {
+              size: formatDimensions(plan.lengthM, plan.widthM),
+            })
+          : t('room.emptySketch')
+      }
+    >
+      <Svg
+        width="100%"
+        height={VIEW_HEIGHT}
+        viewBox={`0 0 ${VIEW_WIDTH} ${VIEW_HEIGHT}`}
+      >
+        <G transform={`translate(${left} ${top})`}>
+          {plan ? (
+            <>
+              <Polygon
+                points={points}
+                fill={colors['info-surface']}
+                stroke={colors.foreground}
+                strokeWidth={WALL_WIDTH}
+              />
+              {layout.windows.map(({ left: x, size }) => (
+                <Rect
+                  key={x}
+                  x={x}
+                  y={-3}
+                  width={size}
+                  height={6}
+                  fill={colors.card}
+                  stroke={colors.info}
+                  strokeWidth={1.5}
+                />
+              ))}
+              {layout.doors.map(door => (
+                <DoorSwing key={door.left} door={door} wallY={width} />
+              ))}
+              <DimensionLines plan={plan} layout={layout} />
+              {floorArea !== undefined && hasSpaceForArea && (
+                <SvgText
+                  {...LABEL_FONT}
+                  x={length / 2}
+                  y={width / 2 + 2}
+                  fontSize={14}
+                  fill={colors.info}
+                >
+                  {t('area', { area: floorArea })}
+                </SvgText>
+              )}
+            </>
+          ) : (
+            <>
+              <Polygon
+                points={points}
+                fill={colors.muted}
+                stroke={colors['muted-foreground']}
+                strokeWidth={1.5}
+                strokeDasharray="6 5"
+              />
+              <SvgText
+                {...LABEL_FONT}
+                x={length / 2}
+                y={width / 2 + 4}
+                fill={colors['muted-foreground']}
+              >
+                {t('room.emptySketch')}
+              </SvgText>
+            </>
+          )}
+        </G>
+      </Svg>
+    </View>
+  );
+}
+
+function DoorSwing({
+  door: { left, size },
+  wallY,
+}: {
+  door: Span;
+  wallY: number;
+}) {
+  const colors = useThemeColors();
+  const radius = Math.min(size, wallY);
+  return (
+    <>
+      <Line
+        x1={left}
+        y1={wallY}
+        x2={left + size}
+        y2={wallY}
+        stroke={colors['info-surface']}
+        strokeWidth={WALL_WIDTH + 1}
+      />
+      <Path
+        d={`M${left} ${wallY}v${-radius}a${radius} ${radius} 0 0 1 ${radius} ${radius}`}
+        fill="none"
+        stroke={colors.info}
+        strokeWidth={1.5}
+      />
+    </>
+  );
+}

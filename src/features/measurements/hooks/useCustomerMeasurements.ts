@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useOverlaidList } from '../../../shared/infrastructure/sync/useLocalWrites';
+import {
+  getCustomerMeasurementsQuery,
+  getMeasurementQuery,
+} from '../../../shared/queries/measurements';
+import {
+  applyLocalWrite,
+  convertServerRecord,
+  type Measurement,
+} from '../domain/measurement';
+
+/** A customer's measurements, newest first, with those that are still on the phone. */
+export function useCustomerMeasurements(customerId: string) {
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const query = useQuery(getCustomerMeasurementsQuery(customerId));
+  const measurements = useOverlaidList('measurement', {
+    items: query.data?.items.map(convertServerRecord) ?? [],
+    dataUpdatedAt: query.dataUpdatedAt,
+    isInList: body => body.customerId === customerId,
+    createItem: (write, item) => applyLocalWrite(write, item?.serverRecord),
+  });
+
+  /** Gives the list's copy to the editor, so that it opens at once and offline. */
+  function openMeasurement({ id, serverRecord }: Measurement) {
+    const { queryKey } = getMeasurementQuery(id);
+    const detailUpdatedAt =
+      queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
+    if (serverRecord && detailUpdatedAt < query.dataUpdatedAt) {
+      queryClient.setQueryData(queryKey, serverRecord, {
+        updatedAt: query.dataUpdatedAt,
+      });
+    }
+    navigation.navigate('Measurement', { measurementId: id });
+  }
+
+  return { query, measurements, openMeasurement };
+}

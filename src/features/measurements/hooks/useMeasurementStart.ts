@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import {
+  useIsAllowed,
+  useMembership,
+} from '../../../shared/infrastructure/session/useSession';
+import { getBookedVisitsQuery } from '../../../shared/queries/customers';
+import { getNewDraftKey } from '../domain/measurement';
+import { useHasDraft } from './useHasDraft';
+
+/** Starts a measurement for the customer's booked visit, if there is one, so that submission ends it. */
+export function useMeasurementStart(customerId: string) {
+  const navigation = useNavigation();
+  const canMeasure = useIsAllowed('measure');
+  const userId = useMembership().user.id;
+  const visits = useQuery({
+    ...getBookedVisitsQuery({ customerId }),
+    enabled: canMeasure,
+  }).data?.items;
+  const visit =
+    visits?.find(({ designerId }) => designerId === userId) ?? visits?.[0];
+  return {
+    canMeasure,
+    hasDraft: useHasDraft(getNewDraftKey(customerId)),
+    startMeasurement: () =>
+      navigation.navigate('Measurement', {
+        customerId,
+        appointmentId: visit?.id,
+      }),
+  };
+}

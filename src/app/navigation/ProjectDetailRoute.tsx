@@ -1,4 +1,6 @@
 import { usePrefetchQuery } from '@tanstack/react-query';
+import { DesignsSection } from '../../features/designs';
+import { ProjectMeasurementCard } from '../../features/measurements';
 import { ProgressSection } from '../../features/progress';
 import { ProjectDetailScreen, ProjectOverview } from '../../features/projects';
 import type { Project } from '../../shared/domain/projects';
@@ -10,7 +12,14 @@ import { getStagesQuery } from '../../shared/queries/progress';
 function renderSection(section: ProjectSection, project: Project) {
   switch (section) {
     case 'overview':
-      return <ProjectOverview project={project} />;
+      return (
+        <ProjectOverview
+          project={project}
+          trailingCards={<ProjectMeasurementCard project={project} />}
+        />
+      );
+    case 'designs':
+      return <DesignsSection project={project} />;
     case 'progress':
       return <ProgressSection project={project} />;
   }

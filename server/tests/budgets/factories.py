@@ -3,16 +3,11 @@
 from decimal import Decimal
 from uuid import uuid4
 
-from mortise.models.measurements import Measurement, Opening, OpeningKind, Room, RoomType
+from mortise.models.measurements import Opening, OpeningKind, Room, RoomType
+from tests.measurements.factories import MeasurementFactory
 from tests.support.api import read_body
-from tests.support.factories import RecordFactory
 
 DOOR = Opening(kind=OpeningKind.DOOR, width_m=Decimal("0.9"), height_m=Decimal("2.1"))
-
-
-class MeasurementFactory(RecordFactory):
-    class Meta:
-        model = Measurement
 
 
 def create_room(**values):

@@ -1,4 +1,5 @@
 import { usePrefetchQuery } from '@tanstack/react-query';
+import { ContractCard } from '../../features/contracts';
 import { DesignsSection } from '../../features/designs';
 import { ProjectMeasurementCard } from '../../features/measurements';
 import { ProgressSection } from '../../features/progress';
@@ -15,6 +16,7 @@ function renderSection(section: ProjectSection, project: Project) {
       return (
         <ProjectOverview
           project={project}
+          leadingCards={<ContractCard project={project} />}
           trailingCards={<ProjectMeasurementCard project={project} />}
         />
       );

@@ -1,0 +1,48 @@
+import { formatMoney, formatRate } from '../../../shared/domain/decimals';
+import { Card } from '../../../shared/ui/Card';
+import { KeyValueRow } from '../../../shared/ui/KeyValueRow';
+import { formatMoneyChange, isZero } from '../domain/amounts';
+import type { ChangeTotals } from '../domain/changeOrders';
+import type { ContractSummary } from '../domain/types';
+import { useContractText } from '../locales';
+import { AmountText } from './AmountText';
+
+interface Props {
+  totals: ChangeTotals;
+  rates: Pick<ContractSummary, 'feeRate' | 'taxRate'>;
+}
+
+export function ChangeTotalsCard({ totals, rates }: Props) {
+  const t = useContractText();
+  return (
+    <Card className="gap-1.5">
+      <KeyValueRow
+        variant="compact"
+        label={t('totals.subtotal')}
+        value={formatMoney(totals.subtotal)}
+      />
+      <KeyValueRow
+        variant="compact"
+        label={t('totals.fee', { rate: formatRate(rates.feeRate) })}
+        value={formatMoney(totals.fee)}
+      />
+      <KeyValueRow
+        variant="compact"
+        label={t('totals.tax', { rate: formatRate(rates.taxRate) })}
+        value={formatMoney(totals.tax)}
+      />
+      {!isZero(totals.returnedDiscount) && (
+        <KeyValueRow
+          variant="compact"
+          label={t('totals.returnedDiscount')}
+          value={formatMoneyChange(totals.returnedDiscount)}
+        />
+      )}
+      <KeyValueRow
+        variant="plain"
+        label={t('totals.change')}
+        value={<AmountText>{formatMoneyChange(totals.amount)}</AmountText>}
+      />
+    </Card>
+  );
+}

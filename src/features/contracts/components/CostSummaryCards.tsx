@@ -1,0 +1,113 @@
+import Big from 'big.js';
+import { View } from 'react-native';
+import { formatDecimal, formatMoney } from '../../../shared/domain/decimals';
+import { joinDetails } from '../../../shared/domain/text';
+import { Card } from '../../../shared/ui/Card';
+import { Figure } from '../../../shared/ui/Figure';
+import { KeyValueRow } from '../../../shared/ui/KeyValueRow';
+import { ProgressBar } from '../../../shared/ui/ProgressBar';
+import { SectionLabel } from '../../../shared/ui/SectionLabel';
+import { Text } from '../../../shared/ui/Text';
+import { calculatePercent, isNegative, isPositive } from '../domain/amounts';
+import type { CostSummary } from '../domain/types';
+import { useContractText } from '../locales';
+import { AmountText } from './AmountText';
+
+export function CostSummaryCards({ summary }: { summary: CostSummary }) {
+  const t = useContractText();
+  const { contractAmount, totalCost, margin, marginPercent, categories } =
+    summary;
+  return (
+    <>
+      <Card className="gap-2">
+        {margin && contractAmount ? (
+          <>
+            <Figure
+              size="large"
+              labelPosition="above"
+              label={joinDetails(
+                t('cost.margin'),
+                marginPercent && `${formatDecimal(marginPercent)}%`,
+              )}
+              value={formatMoney(margin)}
+              color={isNegative(margin) ? 'destructive' : undefined}
+            />
+            <KeyValueRow
+              variant="plain"
+              label={t('summary.contractAmount')}
+              value={formatMoney(contractAmount)}
+            />
+            <KeyValueRow
+              variant="plain"
+              label={t('cost.total')}
+              value={formatMoney(totalCost)}
+            />
+          </>
+        ) : (
+          <>
+            <Figure
+              size="large"
+              labelPosition="above"
+              label={t('cost.total')}
+              value={formatMoney(totalCost)}
+            />
+            <Text variant="metadata" color="muted-foreground">
+              {t('cost.noMargin')}
+            </Text>
+          </>
+        )}
+      </Card>
+      {categories.length > 0 && (
+        <>
+          <SectionLabel title={t('cost.byCategory')} />
+          <Card className="gap-4">
+            {categories.map(each => (
+              <CategoryBar key={each.category} {...each} />
+            ))}
+          </Card>
+        </>
+      )}
+    </>
+  );
+}
+
+function CategoryBar({
+  category,
+  budgetAmount,
+  actualAmount,
+}: CostSummary['categories'][number]) {
+  const t = useContractText();
+  const name = category || t('cost.uncategorised');
+  const excess = new Big(actualAmount).minus(budgetAmount);
+  const isOverBudget = isPositive(actualAmount) && excess.gt(0);
+  return (
+    <View className="gap-1.5">
+      <View className="flex-row justify-between gap-3">
+        <Text weight="medium" className="flex-1">
+          {name}
+        </Text>
+        <AmountText>{formatMoney(actualAmount)}</AmountText>
+      </View>
+      <ProgressBar
+        label={name}
+        percent={calculatePercent(actualAmount, budgetAmount)}
+        tone={isOverBudget ? 'destructive' : 'info'}
+      />
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <Text variant="metadata" color="muted-foreground" isTabular>
+          {t('cost.budget', { amount: formatMoney(budgetAmount) })}
+        </Text>
+        {isOverBudget && (
+          <Text
+            variant="metadata"
+            weight="medium"
+            color="destructive"
+            isTabular
+          >
+            {t('cost.overBudget', { amount: formatMoney(excess) })}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}

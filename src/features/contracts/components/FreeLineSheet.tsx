@@ -1,0 +1,84 @@
+import Big from 'big.js';
+import { View } from 'react-native';
+import { formatDecimal } from '../../../shared/domain/decimals';
+import { useNewRecordId } from '../../../shared/forms/useNewRecordId';
+import { useSchemaForm } from '../../../shared/forms/useSchemaForm';
+import { FormNumberField } from '../../../shared/ui/form/FormNumberField';
+import { FormTextField } from '../../../shared/ui/form/FormTextField';
+import { isNegative } from '../domain/amounts';
+import { freeLineSchema, LINE_DIRECTIONS } from '../domain/forms';
+import { useContractText } from '../locales';
+import { FormCategoryField, FormSegmentedControl } from './formFields';
+import { LineSheet, type LineEditorProps } from './LineSheet';
+
+interface Props extends LineEditorProps {
+  categories: readonly string[];
+}
+
+/** Added or removed work at a typed price. */
+export function FreeLineSheet({ categories, onSave, ...sheetProps }: Props) {
+  const t = useContractText();
+  const newId = useNewRecordId();
+  const { line } = sheetProps;
+  const { form, control, createSubmitHandler } = useSchemaForm(freeLineSchema, {
+    direction: line && isNegative(line.qty) ? 'removal' : 'addition',
+    name: line?.name ?? '',
+    category: line?.category ?? '',
+    unit: line?.unit ?? t('line.defaultUnit'),
+    qty: line ? formatDecimal(new Big(line.qty).abs()) : '1',
+    unitPrice: line ? formatDecimal(line.unitPrice) : '',
+  });
+  const submit = createSubmitHandler(async ({ direction, qty, ...values }) =>
+    onSave({
+      ...values,
+      id: line?.id ?? newId,
+      contractLineId: null,
+      groupName: '',
+      qty: direction === 'removal' ? `-${qty}` : qty,
+    }),
+  );
+
+  return (
+    <LineSheet
+      {...sheetProps}
+      title={t(line ? 'line.editTitle' : 'line.add')}
+      isDirty={form.formState.isDirty}
+      onSubmit={submit}
+    >
+      <FormSegmentedControl
+        control={control}
+        name="direction"
+        options={LINE_DIRECTIONS.map(value => ({
+          value,
+          label: t(`line.directions.${value}`),
+        }))}
+      />
+      <FormTextField control={control} name="name" label={t('line.name')} />
+      <View className="flex-row gap-3">
+        <FormNumberField
+          control={control}
+          name="qty"
+          label={t('line.qty')}
+          className="flex-1"
+        />
+        <FormTextField
+          control={control}
+          name="unit"
+          label={t('line.unit')}
+          className="flex-1"
+        />
+      </View>
+      <FormNumberField
+        control={control}
+        name="unitPrice"
+        label={t('line.unitPrice')}
+        unit={t('fields.currency')}
+      />
+      <FormCategoryField
+        control={control}
+        name="category"
+        categories={categories}
+      />
+    </LineSheet>
+  );
+}

@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import Ban from 'lucide-react-native/icons/ban';
+import Check from 'lucide-react-native/icons/check';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import Clock from 'lucide-react-native/icons/clock';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Unlink from 'lucide-react-native/icons/unlink';
+import { View } from 'react-native';
+import { formatMoney } from '../../../shared/domain/decimals';
+import { Card } from '../../../shared/ui/Card';
+import { ProgressBar } from '../../../shared/ui/ProgressBar';
+import { Text } from '../../../shared/ui/Text';
+import { TimelineItem } from '../../../shared/ui/TimelineItem';
+import { calculatePercent, isPositive } from '../domain/amounts';
+import type { InstalmentSummary } from '../domain/types';
+import { useTriggerText } from '../hooks/useTriggerText';
+import { useContractText } from '../locales';
+import { AmountText } from './AmountText';
+import { INSTALMENT_TONES, InstalmentBadge } from './badges';
+
+const STATUS_ICONS = {
+  upcoming: CircleDashed,
+  needs_stage: Unlink,
+  due: Clock,
+  overdue: TriangleAlert,
+  settled: Check,
+  cancelled: Ban,
+};
+
+export function InstalmentTimeline({
+  instalments,
+}: {
+  instalments: readonly InstalmentSummary[];
+}) {
+  return (
+    <View>
+      {instalments.map((instalment, index) => (
+        <TimelineItem
+          key={instalment.id}
+          icon={STATUS_ICONS[instalment.status]}
+          tone={INSTALMENT_TONES[instalment.status]}
+          isLast={index === instalments.length - 1}
+        >
+          <InstalmentCard instalment={instalment} />
+        </TimelineItem>
+      ))}
+    </View>
+  );
+}
+
+function InstalmentCard({ instalment }: { instalment: InstalmentSummary }) {
+  const t = useContractText();
+  const navigation = useNavigation();
+  const getTriggerText = useTriggerText();
+  const { id, name, amount, paidAmount, unpaidAmount } = instalment;
+  return (
+    <Card
+      className="gap-1.5"
+      onPress={() =>
+        navigation.navigate('InstalmentDetail', { instalmentId: id })
+      }
+    >
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <Text weight="semibold" className="shrink">
+          {name}
+        </Text>
+        <AmountText>{formatMoney(amount)}</AmountText>
+      </View>
+      <View className="flex-row items-center gap-3">
+        <Text variant="metadata" color="muted-foreground" className="flex-1">
+          {getTriggerText(instalment)}
+        </Text>
+        <InstalmentBadge instalment={instalment} />
+      </View>
+      {isPositive(paidAmount) && isPositive(unpaidAmount) && (
+        <>
+          <ProgressBar
+            tone="success"
+            percent={calculatePercent(paidAmount, amount)}
+            label={t('instalment.paid')}
+          />
+          <Text variant="metadata" color="muted-foreground" isTabular>
+            {t('instalment.leftToPay', { amount: formatMoney(unpaidAmount) })}
+          </Text>
+        </>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import { formatMoney } from '../../../shared/domain/decimals';
+import { joinDetails } from '../../../shared/domain/text';
+import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
+import { EmptyState } from '../../../shared/ui/EmptyState';
+import { IconTile } from '../../../shared/ui/IconTile';
+import { ListRow } from '../../../shared/ui/ListRow';
+import { RowGroup } from '../../../shared/ui/RowGroup';
+import { StatusBadge } from '../../../shared/ui/StatusBadge';
+import type { Ledger, PaymentSummary } from '../domain/types';
+import { useContractText } from '../locales';
+import { AmountText } from './AmountText';
+
+export function PaymentsSection({ ledger: { payments } }: { ledger: Ledger }) {
+  const t = useContractText();
+  if (payments.length === 0) {
+    return (
+      <EmptyState
+        isCompact
+        illustration="money"
+        title={t('ledger.noPayments.title')}
+        message={t('ledger.noPayments.message')}
+      />
+    );
+  }
+  return (
+    <RowGroup>
+      {[...payments].reverse().map(payment => (
+        <PaymentRow key={payment.id} payment={payment} />
+      ))}
+    </RowGroup>
+  );
+}
+
+function PaymentRow({ payment }: { payment: PaymentSummary }) {
+  const t = useContractText();
+  const navigation = useNavigation();
+  const { formatRelativeDate } = useCompanyDates();
+  const isVoided = payment.voidedAt !== null;
+  const isRefund = payment.kind === 'refund';
+  const tone = isRefund ? 'warning' : 'success';
+  return (
+    <ListRow
+      title={t(`payment.kinds.${payment.kind}`)}
+      subtitle={joinDetails(
+        formatRelativeDate(payment.paidOn),
+        t(`payment.methods.${payment.method}`),
+      )}
+      leading={
+        <IconTile
+          icon={isRefund ? ArrowUpRight : ArrowDownLeft}
+          tone={isVoided ? 'neutral' : tone}
+        />
+      }
+      trailing={
+        <>
+          <AmountText isVoided={isVoided}>
+            {formatMoney(payment.signedAmount)}
+          </AmountText>
+          {isVoided && <StatusBadge label={t('voiding.voided')} />}
+        </>
+      }
+      onPress={() =>
+        navigation.navigate('PaymentDetail', { paymentId: payment.id })
+      }
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import Ban from 'lucide-react-native/icons/ban';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import type { ComponentProps } from 'react';
+import { getErrorMessage } from '../../../shared/errors/errorMessages';
+import { MAX_NOTE_LENGTH } from '../../../shared/forms/fieldSchemas';
+import { useDisclosure } from '../../../shared/hooks/useDisclosure';
+import { useCommonText } from '../../../shared/locales';
+import { ActionSheet } from '../../../shared/ui/ActionSheet';
+import { IconButton } from '../../../shared/ui/IconButton';
+import { PromptSheet } from '../../../shared/ui/PromptSheet';
+import { useContractText } from '../locales';
+
+interface Props {
+  /** Names the record. */
+  title: string;
+  actions?: ComponentProps<typeof ActionSheet>['actions'];
+  voiding: {
+    isAllowed: boolean;
+    label: string;
+    /** The consequences. */
+    message: string;
+    onSubmit: (reason: string) => Promise<unknown>;
+  };
+}
+
+/** The header menu of a record that an admin can void. It renders nothing without an action. */
+export function RecordMenu({ title, actions = [], voiding }: Props) {
+  const t = useContractText();
+  const tCommon = useCommonText();
+  const menu = useDisclosure();
+  const prompt = useDisclosure();
+  const allActions = [
+    ...actions,
+    voiding.isAllowed && {
+      icon: Ban,
+      label: voiding.label,
+      isDestructive: true,
+      onPress: prompt.open,
+    },
+  ];
+  return (
+    <>
+      {allActions.some(Boolean) && (
+        <IconButton
+          icon={Ellipsis}
+          label={tCommon('moreActions')}
+          onPress={menu.open}
+        />
+      )}
+      <ActionSheet {...menu.props} title={title} actions={allActions} />
+      <PromptSheet
+        {...prompt.props}
+        isDestructive
+        title={t('voiding.title', { name: title })}
+        message={voiding.message}
+        label={t('voiding.reason')}
+        maxLength={MAX_NOTE_LENGTH}
+        submitLabel={voiding.label}
+        onSubmit={voiding.onSubmit}
+        getErrorMessage={getErrorMessage}
+      />
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import Big from 'big.js';
+import { formatDecimal, formatMoney } from '../../../shared/domain/decimals';
+import { useNewRecordId } from '../../../shared/forms/useNewRecordId';
+import { useSchemaForm } from '../../../shared/forms/useSchemaForm';
+import { FormNumberField } from '../../../shared/ui/form/FormNumberField';
+import { KeyValueRow } from '../../../shared/ui/KeyValueRow';
+import { createRevisionSchema } from '../domain/forms';
+import type { ContractLine } from '../domain/types';
+import { useContractText } from '../locales';
+import { LineSheet, type LineEditorProps } from './LineSheet';
+
+interface Props extends LineEditorProps {
+  contractLine: ContractLine;
+}
+
+/** Takes the new quantity of a contract line, and saves the difference. */
+export function RevisionSheet({ contractLine, onSave, ...sheetProps }: Props) {
+  const t = useContractText();
+  const newId = useNewRecordId();
+  const { line } = sheetProps;
+  const { name, groupName, qty, unit, unitPrice } = contractLine;
+  const { form, control, createSubmitHandler } = useSchemaForm(
+    createRevisionSchema(qty),
+    {
+      newQty: line ? formatDecimal(new Big(qty).plus(line.qty)) : '',
+    },
+  );
+  const submit = createSubmitHandler(async ({ newQty }) =>
+    onSave({
+      ...contractLine,
+      id: line?.id ?? newId,
+      contractLineId: contractLine.id,
+      qty: new Big(newQty).minus(qty).toFixed(),
+    }),
+  );
+
+  return (
+    <LineSheet
+      {...sheetProps}
+      title={name}
+      subtitle={groupName}
+      isDirty={form.formState.isDirty}
+      onSubmit={submit}
+    >
+      <KeyValueRow
+        variant="plain"
+        label={t('line.contractQty')}
+        value={`${formatDecimal(qty)} ${unit}`}
+      />
+      <KeyValueRow
+        variant="plain"
+        label={t('line.contractPrice')}
+        value={formatMoney(unitPrice)}
+      />
+      <FormNumberField
+        control={control}
+        name="newQty"
+        label={t('line.newQty')}
+        hint={t('line.newQtyHint')}
+        unit={unit}
+        autoFocus
+      />
+    </LineSheet>
+  );
+}

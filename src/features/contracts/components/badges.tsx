@@ -1,0 +1,70 @@
+import { StatusBadge } from '../../../shared/ui/StatusBadge';
+import { isZero } from '../domain/amounts';
+import type {
+  ChangeOrderSummary,
+  ContractSummary,
+  InstalmentSummary,
+} from '../domain/types';
+import { useContractText } from '../locales';
+
+const CONTRACT_TONES = {
+  draft: 'warning',
+  signed: 'success',
+  voided: 'neutral',
+} as const;
+
+const CHANGE_ORDER_TONES = {
+  draft: 'neutral',
+  submitted: 'warning',
+  approved: 'info',
+  rejected: 'destructive',
+  confirmed: 'success',
+  voided: 'neutral',
+} as const;
+
+export const INSTALMENT_TONES = {
+  upcoming: 'neutral',
+  needs_stage: 'violet',
+  due: 'warning',
+  overdue: 'destructive',
+  settled: 'success',
+  cancelled: 'neutral',
+} as const;
+
+export function ContractBadge({ state }: Pick<ContractSummary, 'state'>) {
+  const t = useContractText();
+  return (
+    <StatusBadge
+      label={t(`contract.states.${state}`)}
+      tone={CONTRACT_TONES[state]}
+    />
+  );
+}
+
+export function ChangeOrderBadge({
+  status,
+}: Pick<ChangeOrderSummary, 'status'>) {
+  const t = useContractText();
+  return (
+    <StatusBadge
+      label={t(`changeOrder.statuses.${status}`)}
+      tone={CHANGE_ORDER_TONES[status]}
+    />
+  );
+}
+
+export function InstalmentBadge({
+  instalment: { status, amount },
+}: {
+  instalment: InstalmentSummary;
+}) {
+  const t = useContractText();
+  return isZero(amount) ? (
+    <StatusBadge label={t('instalment.nothingToPay')} />
+  ) : (
+    <StatusBadge
+      label={t(`instalment.statuses.${status}`)}
+      tone={INSTALMENT_TONES[status]}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import Big from 'big.js';
+import {
+  formatMoney,
+  roundToHundredths,
+  sumDecimals,
+} from '../../../shared/domain/decimals';
+import { isInstalmentDue } from '../../../shared/queries/contracts';
+import type { Ledger } from './types';
+
+export function isNegative(amount: string | null): boolean {
+  return amount !== null && new Big(amount).lt(0);
+}
+
+export function isPositive(amount: string | null): boolean {
+  return amount !== null && new Big(amount).gt(0);
+}
+
+export function isZero(amount: string): boolean {
+  return new Big(amount).eq(0);
+}
+
+export function formatUnsignedMoney(amount: string): string {
+  return formatMoney(new Big(amount).abs());
+}
+
+/** `+¥5.50` or `−¥5.50`. */
+export function formatMoneyChange(amount: string): string {
+  return `${isPositive(amount) ? '+' : ''}${formatMoney(amount)}`;
+}
+
+/** Returns `part` as a percentage of `whole`, for a progress bar. */
+export function calculatePercent(part: string, whole: string): number {
+  if (!isPositive(whole)) {
+    return isPositive(part) ? 100 : 0;
+  }
+  return new Big(part).times(100).div(whole).round(0, Big.roundDown).toNumber();
+}
+
+export function calculateDueAmount({
+  instalments,
+}: Pick<Ledger, 'instalments'>): string {
+  return roundToHundredths(
+    sumDecimals(
+      instalments
+        .filter(isInstalmentDue)
+        .map(({ unpaidAmount }) => unpaidAmount),
+    ),
+  );
+}

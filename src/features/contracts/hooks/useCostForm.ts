@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { formatMoney } from '../../../shared/domain/decimals';
+import { useNewRecordId } from '../../../shared/forms/useNewRecordId';
+import { useSchemaForm } from '../../../shared/forms/useSchemaForm';
+import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
+import { useApiWrite } from '../../../shared/infrastructure/query/useApiWrite';
+import { useMediaUpload } from '../../../shared/media/useMediaUpload';
+import { useDiscardGuard } from '../../../shared/ui/useDiscardGuard';
+import { costSchema } from '../domain/forms';
+import { getCostSummaryQuery } from '../domain/queries';
+import type { Cost } from '../domain/types';
+import { useContractText } from '../locales';
+import { useDeletion } from './useDeletion';
+
+/** Changes `cost`, or records one if it is undefined. */
+export function useCostForm(projectId: string, cost?: Cost) {
+  const t = useContractText();
+  const navigation = useNavigation();
+  const write = useApiWrite();
+  const confirmDeletion = useDeletion();
+  const { uploadPhoto } = useMediaUpload();
+  const id = useNewRecordId();
+  const { today } = useCompanyDates();
+  const { data: summary } = useQuery(getCostSummaryQuery(projectId));
+  const { form, control, createSubmitHandler } = useSchemaForm(costSchema, {
+    kind: cost?.kind ?? 'material',
+    amount: cost?.amount ?? '',
+    incurredOn: cost?.incurredOn ?? today,
+    category: cost?.category ?? '',
+    payee: cost?.payee ?? '',
+    note: cost?.note ?? '',
+    photos: cost?.receipt ? [cost.receipt] : [],
+  });
+  const { allowLeave } = useDiscardGuard(form.formState.isDirty);
+
+  const submit = createSubmitHandler(async ({ photos, ...values }) => {
+    const [receipt = null] = await Promise.all(photos.map(uploadPhoto));
+    const body = { ...values, receipt };
+    await write(['cost'], api =>
+      cost
+        ? api.PATCH('/costs/{cost_id}', {
+            params: { path: { cost_id: cost.id } },
+            body: { ...body, updatedAt: cost.updatedAt },
+          })
+        : api.POST('/costs', { body: { ...body, id, projectId } }),
+    );
+    allowLeave();
+    navigation.goBack();
+  });
+
+  function deleteCost({ id: costId, amount, payee }: Cost) {
+    return confirmDeletion(
+      t('cost.deleteTitle', { amount: formatMoney(amount), payee }),
+      async () => {
+        await write(['cost'], api =>
+          api.DELETE('/costs/{cost_id}', {
+            params: { path: { cost_id: costId } },
+          }),
+        );
+        allowLeave();
+      },
+    );
+  }
+
+  return {
+    control,
+    projectName: summary?.projectName,
+    categories: summary?.categories.map(({ category }) => category) ?? [],
+    submit,
+    deleteCost,
+  };
+}

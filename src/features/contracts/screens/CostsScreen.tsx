@@ -1,0 +1,111 @@
+import { useNavigation } from '@react-navigation/native';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import HardHat from 'lucide-react-native/icons/hard-hat';
+import Package from 'lucide-react-native/icons/package';
+import Plus from 'lucide-react-native/icons/plus';
+import Receipt from 'lucide-react-native/icons/receipt';
+import { QueryList } from '../../../shared/components/QueryList';
+import { QueryScreen } from '../../../shared/components/QueryScreen';
+import { formatMoney } from '../../../shared/domain/decimals';
+import { joinDetails } from '../../../shared/domain/text';
+import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
+import type { ScreenProps } from '../../../shared/navigation/types';
+import { Button } from '../../../shared/ui/Button';
+import { EmptyState } from '../../../shared/ui/EmptyState';
+import { FooterBar } from '../../../shared/ui/FooterBar';
+import { IconTile } from '../../../shared/ui/IconTile';
+import { ListRow } from '../../../shared/ui/ListRow';
+import { Screen } from '../../../shared/ui/Screen';
+import { SectionLabel } from '../../../shared/ui/SectionLabel';
+import { StackHeader } from '../../../shared/ui/StackHeader';
+import { Text } from '../../../shared/ui/Text';
+import { AmountText } from '../components/AmountText';
+import { CostSummaryCards } from '../components/CostSummaryCards';
+import { getCostsQuery, getCostSummaryQuery } from '../domain/queries';
+import type { Cost } from '../domain/types';
+import { useContractText } from '../locales';
+
+const KIND_ICONS = { material: Package, labour: HardHat, other: Receipt };
+const KIND_TONES = {
+  material: 'teal',
+  labour: 'violet',
+  other: 'neutral',
+} as const;
+
+export function CostsScreen({ route, navigation }: ScreenProps<'Costs'>) {
+  const t = useContractText();
+  const { projectId } = route.params;
+  const summaryQuery = useQuery(getCostSummaryQuery(projectId));
+  const costsQuery = useInfiniteQuery(getCostsQuery(projectId));
+
+  return (
+    <QueryScreen query={summaryQuery} title={t('cost.listTitle')}>
+      {summary => (
+        <Screen
+          body="list"
+          header={
+            <StackHeader
+              title={t('cost.listTitle')}
+              subtitle={summary.projectName}
+            />
+          }
+          footer={
+            <FooterBar>
+              <Button
+                icon={Plus}
+                label={t('cost.record')}
+                onPress={() => navigation.navigate('CostForm', { projectId })}
+              />
+            </FooterBar>
+          }
+        >
+          <QueryList
+            query={costsQuery}
+            layout="grouped"
+            onRefresh={() =>
+              Promise.all([summaryQuery.refetch(), costsQuery.refetch()])
+            }
+            header={
+              <>
+                <CostSummaryCards summary={summary} />
+                <SectionLabel title={t('cost.entries')} />
+              </>
+            }
+            renderItem={cost => <CostRow cost={cost} />}
+            empty={
+              <EmptyState
+                isCompact
+                illustration="money"
+                title={t('cost.empty.title')}
+                message={t('cost.empty.message')}
+              />
+            }
+          />
+        </Screen>
+      )}
+    </QueryScreen>
+  );
+}
+
+function CostRow({ cost }: { cost: Cost }) {
+  const t = useContractText();
+  const navigation = useNavigation();
+  const { formatRelativeDate } = useCompanyDates();
+  const { id, projectId, kind } = cost;
+  return (
+    <ListRow
+      title={cost.payee}
+      subtitle={joinDetails(cost.category, t(`cost.kinds.${kind}`))}
+      leading={<IconTile icon={KIND_ICONS[kind]} tone={KIND_TONES[kind]} />}
+      trailing={
+        <>
+          <AmountText>{formatMoney(cost.amount)}</AmountText>
+          <Text variant="metadata" color="muted-foreground">
+            {formatRelativeDate(cost.incurredOn)}
+          </Text>
+        </>
+      }
+      onPress={() => navigation.navigate('CostForm', { projectId, costId: id })}
+    />
+  );
+}

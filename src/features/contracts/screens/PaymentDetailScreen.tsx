@@ -1,0 +1,111 @@
+import { useQuery } from '@tanstack/react-query';
+import { QueryScreen } from '../../../shared/components/QueryScreen';
+import { formatMoney } from '../../../shared/domain/decimals';
+import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
+import { useApiWrite } from '../../../shared/infrastructure/query/useApiWrite';
+import { PhotoGallery } from '../../../shared/media/PhotoGallery';
+import type { ScreenProps } from '../../../shared/navigation/types';
+import { Card } from '../../../shared/ui/Card';
+import { Figure } from '../../../shared/ui/Figure';
+import { KeyValueRow } from '../../../shared/ui/KeyValueRow';
+import { RowGroup } from '../../../shared/ui/RowGroup';
+import { Screen } from '../../../shared/ui/Screen';
+import { SectionLabel } from '../../../shared/ui/SectionLabel';
+import { StackHeader } from '../../../shared/ui/StackHeader';
+import { Text } from '../../../shared/ui/Text';
+import { RecordMenu } from '../components/RecordMenu';
+import { VoidNotice } from '../components/VoidNotice';
+import { getPaymentQuery } from '../domain/queries';
+import type { Payment } from '../domain/types';
+import { useContractText } from '../locales';
+
+export function PaymentDetailScreen({ route }: ScreenProps<'PaymentDetail'>) {
+  const t = useContractText();
+  const query = useQuery(getPaymentQuery(route.params.paymentId));
+  return (
+    <QueryScreen query={query} title={t('payment.kinds.payment')}>
+      {payment => <PaymentDetail payment={payment} />}
+    </QueryScreen>
+  );
+}
+
+function PaymentDetail({ payment }: { payment: Payment }) {
+  const t = useContractText();
+  const write = useApiWrite();
+  const { formatDate, formatDateTime } = useCompanyDates();
+  const { id, kind, note, voucher, voidedAt } = payment;
+  const title = t(`payment.kinds.${kind}`);
+
+  function voidPayment(reason: string) {
+    return write(['payment'], api =>
+      api.POST('/payments/{payment_id}/void', {
+        params: { path: { payment_id: id } },
+        body: { reason },
+      }),
+    );
+  }
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          title={title}
+          subtitle={payment.projectName}
+          actions={
+            <RecordMenu
+              title={`${title} ${formatMoney(payment.amount)}`}
+              voiding={{
+                isAllowed:
+                  !voidedAt && payment.allowedActions.includes('void_records'),
+                label: t('payment.void'),
+                message: t('payment.voidMessage'),
+                onSubmit: voidPayment,
+              }}
+            />
+          }
+        />
+      }
+    >
+      <VoidNotice record={payment} />
+      <Card>
+        <Figure
+          size="large"
+          labelPosition="above"
+          label={t(kind === 'refund' ? 'payment.refunded' : 'summary.received')}
+          value={formatMoney(payment.amount)}
+          color={voidedAt ? 'muted-foreground' : undefined}
+        />
+      </Card>
+      <RowGroup>
+        <KeyValueRow
+          label={t('fields.date')}
+          value={formatDate(payment.paidOn)}
+        />
+        <KeyValueRow
+          label={t('payment.method')}
+          value={t(`payment.methods.${payment.method}`)}
+        />
+        <KeyValueRow
+          label={t('payment.recordedBy')}
+          value={payment.author.displayName}
+        />
+        <KeyValueRow
+          label={t('payment.recordedAt')}
+          value={formatDateTime(payment.createdAt)}
+        />
+        {note !== '' && <KeyValueRow label={t('fields.note')} value={note} />}
+      </RowGroup>
+      {voucher && (
+        <>
+          <SectionLabel title={t('payment.voucher')} />
+          <PhotoGallery photos={[voucher]} />
+        </>
+      )}
+      {!voidedAt && (
+        <Text variant="metadata" color="muted-foreground">
+          {t('payment.immutable')}
+        </Text>
+      )}
+    </Screen>
+  );
+}

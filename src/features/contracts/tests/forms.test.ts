@@ -1,0 +1,48 @@
+import { createRevisionSchema, scheduleSchema } from '../domain/forms';
+
+const ITEM = {
+  name: 'Start',
+  percentage: '100',
+  trigger: 'date',
+  daysAfterSigning: '7',
+  stageName: '',
+};
+
+function listInvalidFields(changes: Partial<typeof ITEM>) {
+  const { error } = scheduleSchema.safeParse({
+    items: [{ ...ITEM, ...changes }],
+  });
+  return error?.issues.map(({ path }) => path.join('.')) ?? [];
+}
+
+test('a date trigger needs whole days', () => {
+  expect(listInvalidFields({ daysAfterSigning: '1.5' })).toEqual([
+    'items.0.daysAfterSigning',
+  ]);
+});
+
+test('a stage trigger needs a stage', () => {
+  expect(listInvalidFields({ trigger: 'stage_start' })).toEqual([
+    'items.0.stageName',
+  ]);
+});
+
+test('a stage trigger ignores the hidden days field', () => {
+  expect(
+    listInvalidFields({
+      trigger: 'stage_start',
+      stageName: 'Tiling',
+      daysAfterSigning: 'x',
+    }),
+  ).toEqual([]);
+});
+
+test.each([
+  ['12.50', false],
+  ['abc', false],
+  ['0', true],
+])('a revision of 12.5 to %s is accepted: %s', (newQty, expected) => {
+  expect(createRevisionSchema('12.500').safeParse({ newQty }).success).toBe(
+    expected,
+  );
+});

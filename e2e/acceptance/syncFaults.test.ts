@@ -5,6 +5,7 @@ import { addMember, createCompany, unwrap, type Member } from '../support/api';
 import { getServerUrl } from '../support/startServer';
 import { createSite, type Site } from '../support/sync/createSite';
 import { FaultyPhone } from '../support/sync/FaultyPhone';
+import { fetchScope } from '../support/sync/queuedWrites';
 import { Workload } from '../support/sync/Workload';
 
 const SEED = process.env.SYNC_FAULT_SEED ?? '1';
@@ -80,11 +81,7 @@ beforeAll(async () => {
   const { items: templates } = await unwrap(
     admin.api.GET('/checklist-templates'),
   );
-  const scope = {
-    serverUrl: getServerUrl(),
-    companyId: 'company',
-    userId: worker.user.id,
-  };
+  const scope = await fetchScope(worker);
   phone = new FaultyPhone(scope, createRandomGenerator(`faults-${SEED}`));
   workload = new Workload(
     phone,

@@ -9,6 +9,7 @@ from itsdangerous import BadData, URLSafeSerializer
 from marshmallow import Schema, fields
 from sqlalchemy import Select, cast, literal, tuple_
 from sqlalchemy.orm import QueryableAttribute
+from sqlalchemy.sql.elements import KeyedColumnElement
 
 from mortise.core.errors import InvalidFieldError
 from mortise.core.extensions import db, get_settings
@@ -19,6 +20,8 @@ DEFAULT_PAGE_SIZE = 30
 MAX_PAGE_SIZE = 100
 
 ItemT = TypeVar("ItemT")
+SelectT = TypeVar("SelectT", bound=Select[*tuple[Any, ...]])
+SortColumns = Sequence[QueryableAttribute[Any] | KeyedColumnElement[Any]]
 
 
 class PageQuery(TypedDict):
@@ -59,18 +62,34 @@ def create_page_schema(item_schema: type[Schema]) -> type[Schema]:
 def fetch_page(
     statement: Select[ItemT],
     query: PageQuery,
-    sort_columns: Sequence[QueryableAttribute[Any]],
+    sort_columns: SortColumns,
     *,
     is_descending: bool = True,
 ) -> Page[ItemT]:
-    """Return one page of `statement`. `sort_columns` are non-null and together unique."""
-    # The salt makes a cursor valid only for the sort order that issued it.
-    serializer = URLSafeSerializer(
-        get_settings().secret_key, salt=str(list(map(str, sort_columns)))
-    )
+    """Return one page of the records of `statement`. `sort_columns` are non-null and together unique."""
+    page_statement = _select_page(statement, query, sort_columns, is_descending)
+    return _create_page(db.session.scalars(page_statement).all(), query, sort_columns)
+
+
+def fetch_row_page(
+    statement: Select[*tuple[Any, ...]],
+    query: PageQuery,
+    sort_columns: SortColumns,
+    *,
+    is_descending: bool = True,
+) -> Page[Any]:
+    """Like `fetch_page`, for a statement of columns that include `sort_columns`."""
+    page_statement = _select_page(statement, query, sort_columns, is_descending)
+    return _create_page(db.session.execute(page_statement).all(), query, sort_columns)
+
+
+def _select_page(
+    statement: SelectT, query: PageQuery, sort_columns: SortColumns, is_descending: bool
+) -> SelectT:
+    """Select one item more than the limit, which shows whether a next page exists."""
     if "cursor" in query:
         try:
-            values = serializer.loads(query["cursor"])
+            values = _create_cursor_serializer(sort_columns).loads(query["cursor"])
         except BadData as error:
             raise InvalidFieldError("cursor", "invalid", "cursor is not from this list.") from error
         position = tuple_(
@@ -81,12 +100,21 @@ def fetch_page(
         )
         sort_key = tuple_(*sort_columns)
         statement = statement.where(sort_key < position if is_descending else sort_key > position)
-
-    limit = query["limit"]
     ordering = [column.desc() if is_descending else column.asc() for column in sort_columns]
-    items = db.session.scalars(statement.order_by(*ordering).limit(limit + 1)).all()
+    return statement.order_by(*ordering).limit(query["limit"] + 1)
+
+
+def _create_page(
+    items: Sequence[ItemT], query: PageQuery, sort_columns: SortColumns
+) -> Page[ItemT]:
+    limit = query["limit"]
     if len(items) <= limit:
         return Page(items, None)
-    last_item = items[limit - 1]
-    cursor = serializer.dumps([str(getattr(last_item, column.key)) for column in sort_columns])
-    return Page(items[:limit], cursor)
+    values = [str(getattr(items[limit - 1], column.key)) for column in sort_columns]
+    return Page(items[:limit], _create_cursor_serializer(sort_columns).dumps(values))
+
+
+def _create_cursor_serializer(sort_columns: SortColumns) -> URLSafeSerializer:
+    # The salt makes a cursor valid only for the sort order that issued it.
+    salt = "cursor:" + ",".join(column.key for column in sort_columns)
+    return URLSafeSerializer(get_settings().secret_key, salt=salt)

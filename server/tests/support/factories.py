@@ -35,6 +35,13 @@ def update_record(record, **changes):
     return record
 
 
+def add_project_record(model, project, **values):
+    record = model(company_id=project.company_id, project_id=project.id, **values)
+    session.add(record)
+    session.commit()
+    return record
+
+
 class RecordFactory(factory.alchemy.SQLAlchemyModelFactory):
     class Meta:
         abstract = True

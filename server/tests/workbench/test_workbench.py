@@ -14,7 +14,7 @@ from tests.customers.factories import AppointmentFactory
 from tests.designs.factories import create_design
 from tests.stages.factories import create_defect, create_stages
 from tests.support.api import count_queries, read_body
-from tests.support.factories import session
+from tests.support.factories import add_project_record
 
 TODAY = date(2030, 3, 10)
 # Midnight in Asia/Shanghai.
@@ -32,13 +32,6 @@ def fetch_workbench(member):
 
 def list_task_kinds(member):
     return [task["kind"] for task in fetch_workbench(member)["tasks"]]
-
-
-def add_project_record(model, project, **values):
-    record = model(company_id=project.company_id, project_id=project.id, **values)
-    session.add(record)
-    session.commit()
-    return record
 
 
 @pytest.mark.parametrize(("seconds", "expected_kinds"), [(-1, ["follow_up"]), (0, [])])

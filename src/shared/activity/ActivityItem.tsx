@@ -32,13 +32,13 @@ export function ActivityItem({ entry, isLast, trailing, onPress }: Props) {
         {...RECORD_APPEARANCE[entry.refKind]}
         title={title}
         subtitle={joinDetails(
+          details,
           entry.actor.displayName,
           nextAt && t('nextFollowUp', { date: formatRelativeDate(nextAt) }),
         )}
         trailing={trailing ?? formatRelativeDate(entry.createdAt)}
         isLast={isLast}
       >
-        {Boolean(details) && <Text>{details}</Text>}
         {Boolean(text) && <Text>{text}</Text>}
       </TimelineItem>
     </PressableArea>

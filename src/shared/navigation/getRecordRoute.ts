@@ -36,6 +36,7 @@ const ROUTE_FACTORIES: { [Kind in RecordKind]?: (id: string) => Route } = {
     name: 'ChangeOrderDetail',
     params: { changeOrderId },
   }),
+  payment: paymentId => ({ name: 'PaymentDetail', params: { paymentId } }),
   instalment: instalmentId => ({
     name: 'InstalmentDetail',
     params: { instalmentId },

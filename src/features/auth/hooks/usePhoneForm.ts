@@ -24,16 +24,14 @@ export function usePhoneForm({
   const services = useDeviceServices();
   const requestCode = useCodeRequest();
   const [isServerEditable, setIsServerEditable] = useState(!initialServerUrl);
+  // A release build uses plain HTTP only for an address that it was built with.
+  const isAllowedUrl = (url: string) =>
+    url.startsWith('https:') || url === services.presetServerUrl || __DEV__;
   const serverUrlSchema = z
     .string()
     .transform(normalizeServerUrl)
     .pipe(
-      z
-        .string(t('server.invalid'))
-        .refine(
-          url => __DEV__ || url.startsWith('https:'),
-          t('server.insecure'),
-        ),
+      z.string(t('server.invalid')).refine(isAllowedUrl, t('server.insecure')),
     );
   const { form, control, createSubmitHandler } = useSchemaForm(
     z.object({ serverUrl: serverUrlSchema, phone: phoneSchema }),

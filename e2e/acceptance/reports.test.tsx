@@ -21,7 +21,7 @@ test('a funnel figure opens its records, and a record its customer', async () =>
 
   await pressButton('Reports');
   await pressText('By source');
-  await pressButton(/^Leads\s*1\s*100%/);
+  await pressButton('Leads · 1 · 100%');
   await screen.findByText('Wang Lei');
   expect(screen.queryByText('Chen Jing')).toBeNull();
   await pressText('Wang Lei');

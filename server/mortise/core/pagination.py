@@ -66,7 +66,7 @@ def fetch_page(
     *,
     is_descending: bool = True,
 ) -> Page[ItemT]:
-    """Return one page of the records of `statement`. `sort_columns` are non-null and together unique."""
+    """Return one page of records. `sort_columns` are non-null and together unique."""
     page_statement = _select_page(statement, query, sort_columns, is_descending)
     return _create_page(db.session.scalars(page_statement).all(), query, sort_columns)
 

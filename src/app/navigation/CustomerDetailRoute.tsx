@@ -1,4 +1,5 @@
 import { CustomerDetailScreen } from '../../features/customers';
+import { MeasurementsSection } from '../../features/measurements';
 import { CustomerProjectsSection } from '../../features/projects';
 import type { Feature, ScreenProps } from '../../shared/navigation/types';
 
@@ -7,7 +8,10 @@ function CustomerDetailRoute({ route }: ScreenProps<'CustomerDetail'>) {
     <CustomerDetailScreen
       customerId={route.params.customerId}
       renderSections={customer => (
-        <CustomerProjectsSection customer={customer} />
+        <>
+          <CustomerProjectsSection customer={customer} />
+          <MeasurementsSection customer={customer} />
+        </>
       )}
     />
   );

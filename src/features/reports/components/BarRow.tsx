@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { joinDetails } from '../../../shared/domain/text';
 import { PressableArea } from '../../../shared/ui/PressableArea';
 import { ProgressBar } from '../../../shared/ui/ProgressBar';
 import { Text } from '../../../shared/ui/Text';
@@ -26,6 +27,7 @@ export function BarRow({
   return (
     <PressableArea
       className="min-h-11 justify-center gap-1.5 py-1.5"
+      accessibilityLabel={joinDetails(label, value, detail)}
       onPress={onPress}
     >
       <View className="flex-row items-baseline gap-2">

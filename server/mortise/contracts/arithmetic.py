@@ -22,21 +22,21 @@ def split_amount(amount: Decimal, percentages: Sequence[Decimal]) -> list[Decima
 
 
 def apply_changes_to_instalments(
-    contract_instalments: Sequence[Decimal], change_amounts: Iterable[Decimal]
+    initial_amounts: Sequence[Decimal], changes: Iterable[tuple[Decimal, int | None]]
 ) -> list[Decimal]:
-    """Return the instalments after `change_amounts`, in the order of their confirmation.
+    """Return the instalments' amounts after `changes`, in the order of their confirmation.
 
-    An addition appends an instalment, and a reduction lowers instalments from the last. After
-    an addition is voided, a reduction can exceed the instalments before it; later additions
-    then take the remainder.
+    A change is its amount and, for an addition, the index of its instalment, whose initial amount
+    is zero. A reduction lowers instalments from the last. After an addition is voided, a reduction
+    can exceed the instalments before it; later additions then take the remainder.
     """
-    amounts = list(contract_instalments)
+    amounts = list(initial_amounts)
     remaining_reduction = ZERO
-    for change_amount in change_amounts:
-        if change_amount > 0:
-            amounts.append(change_amount)
-        else:
+    for change_amount, index in changes:
+        if index is None:
             remaining_reduction -= change_amount
+        else:
+            amounts[index] = change_amount
         reductions = allocate_in_order(remaining_reduction, reversed(amounts))[::-1]
         amounts = [amount - part for amount, part in zip(amounts, reductions, strict=True)]
         remaining_reduction -= sum(reductions)

@@ -13,6 +13,7 @@ from mortise.contracts.queries import (
     list_confirmed_change_orders,
 )
 from mortise.contracts.schedule import get_or_create_schedule
+from mortise.core.decimals import ZERO
 from mortise.core.errors import ConflictError, InvalidFieldError
 from mortise.core.extensions import db
 from mortise.core.localization import Language
@@ -54,13 +55,24 @@ def create_contract_instalments(contract: Contract) -> None:
 
 
 def create_addition_instalment(change_order: ChangeOrder) -> None:
-    """Append an instalment that is due on the day of the confirmation."""
+    """Insert an instalment that is due today after those that have already fallen due.
+
+    Payments settle in order, so at the end it would stay overdue until the final payment.
+    """
     company = get_current_user().company
+    instalments = list_instalments(change_order.project)
+    order = max(
+        (each.order + 1 for each in instalments if each.due_on and each.due_on <= company.today),
+        default=0,
+    )
+    for instalment in instalments:
+        if instalment.order >= order:
+            instalment.order += 1
     add_record(
         Instalment(
             project_id=change_order.project_id,
             change_order_id=change_order.id,
-            order=list_instalments(change_order.project)[-1].order + 1,
+            order=order,
             name=_ADDITION_NAMES[company.language].format(change_order.version),
             original_amount=change_order.amount,
             amount=change_order.amount,
@@ -82,16 +94,17 @@ def recalculate_receivables(project: Project) -> None:
     contract = find_current_contract(project)
     if contract is None:
         return
-    change_amounts = [order.amount for order in list_confirmed_change_orders(contract)]
-    contract_amount = contract.amount + sum(change_amounts)
+    change_orders = list_confirmed_change_orders(contract)
+    contract_amount = contract.amount + sum(each.amount for each in change_orders)
     if contract_amount < 0:
         message = f"The contract amount would become {contract_amount}, which is below zero."
         raise ConflictError("contract_amount_negative", message)
 
     instalments = list_instalments(project)
+    indexes = {each.change_order_id: index for index, each in enumerate(instalments)}
     amounts = arithmetic.apply_changes_to_instalments(
-        [each.original_amount for each in instalments if each.change_order_id is None],
-        change_amounts,
+        [ZERO if each.change_order_id else each.original_amount for each in instalments],
+        [(each.amount, indexes.get(each.id)) for each in change_orders],
     )
     paid_amounts = arithmetic.allocate_in_order(get_received_amount(project), amounts)
     for instalment, amount, paid_amount in zip(instalments, amounts, paid_amounts, strict=True):

@@ -47,7 +47,7 @@ class Instalment(CompanyRecord):
 
     __tablename__ = "instalment"
     __table_args__ = (
-        UniqueConstraint("project_id", "order"),
+        Index(None, "project_id", "order"),
         Index(
             "ix_instalment_unpaid",
             "company_id",

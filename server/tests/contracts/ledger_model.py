@@ -1,11 +1,17 @@
 """A reference model of a project's money in integer cents. It shares no code with the server."""
 
 from dataclasses import dataclass, field
+from itertools import accumulate, pairwise
 
 
 def divide_half_up(numerator, denominator):
     sign = -1 if numerator < 0 else 1
     return sign * ((2 * abs(numerator) + denominator) // (2 * denominator))
+
+
+def truncate_intervals(lengths, limit):
+    bounds = [min(bound, limit) for bound in accumulate(lengths, initial=0)]
+    return [end - start for start, end in pairwise(bounds)]
 
 
 @dataclass
@@ -43,18 +49,16 @@ class LedgerModel:
     def list_instalments(self):
         """Return (amount, paid) pairs.
 
-        Instalments are adjacent intervals from zero. A reduction truncates them at the new
-        contract amount, and the amount received covers them from zero.
+        No stage is planned, so only the first instalment and the additions have fallen due.
+        Instalments are adjacent intervals from zero: a change truncates them at the new contract
+        amount, and the amount received covers them from zero.
         """
-        ends = []
-        for percentage in (30, 35, 30):
-            ends.append(sum(ends[-1:]) + divide_half_up(self.original_amount * percentage, 100))
-        ends.append(total := self.original_amount)
+        total = self.original_amount
+        amounts = [divide_half_up(total * percentage, 100) for percentage in (30, 35, 30)]
+        amounts.append(total - sum(amounts))
         for change in self.changes.values():
             total += change
-            ends = [min(end, max(total, 0)) for end in [*ends, *([total] if change > 0 else [])]]
-        received = self.received_amount
-        return [
-            (end - start, min(end, received) - min(start, received))
-            for start, end in zip([0, *ends], ends, strict=False)
-        ]
+            if change > 0:
+                amounts.insert(len(amounts) - 3, change)
+            amounts = truncate_intervals(amounts, max(total, 0))
+        return [*zip(amounts, truncate_intervals(amounts, self.received_amount), strict=True)]

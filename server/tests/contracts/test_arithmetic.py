@@ -32,7 +32,9 @@ def test_tiny_amount_gives_no_negative_instalment():
 
 
 def test_later_addition_takes_the_reduction_that_earlier_instalments_cannot():
-    amounts = apply_changes_to_instalments(to_decimals([60, 40]), to_decimals([-140, 100]))
+    amounts = apply_changes_to_instalments(
+        to_decimals([60, 40, 0]), [(Decimal(-140), None), (Decimal(100), 2)]
+    )
 
     assert amounts == to_decimals([0, 0, 60])
 

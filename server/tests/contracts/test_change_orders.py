@@ -125,8 +125,16 @@ def test_photo_of_the_agreement_confirms(job, contract):
 def test_addition_becomes_an_instalment_due_today(job, contract):
     job.confirm_change(create_line(2, 400))
 
-    instalment = job.get_ledger()["instalments"][-1]
+    instalment = job.get_ledger()["instalments"][1]
     assert (instalment["amount"], instalment["status"]) == ("800.00", "due")
+
+
+def test_paying_what_is_due_settles_an_addition_before_later_instalments(job, contract):
+    job.confirm_change(create_line(2, 400))
+
+    job.record_payment(3800)
+
+    assert job.list_instalment_values("status") == ["settled"] * 2 + ["upcoming"] * 3
 
 
 def test_reduction_lowers_instalments_from_the_last(job, contract):
@@ -134,7 +142,7 @@ def test_reduction_lowers_instalments_from_the_last(job, contract):
 
     job.confirm_change(job.create_revision(-10))
 
-    expected_amounts = ["3000.00", "3500.00", "2700.00", "0.00", "0.00"]
+    expected_amounts = ["3000.00", "200.00", "3500.00", "2500.00", "0.00"]
     assert job.list_instalment_values("amount") == expected_amounts
 
 

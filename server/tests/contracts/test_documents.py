@@ -64,6 +64,18 @@ def test_settlement_lists_the_contract_changes_payments_and_balance(job, contrac
     assert missing_texts == []
 
 
+def test_settlement_fits_a_reason_that_is_longer_than_a_page(job, contract):
+    job.confirm_change(addedDays=1, reason="雨\n" * 2499 + "止")
+
+    assert "止" in job.read_settlement_text()
+
+
+def test_settled_project_has_nothing_outstanding(job, contract):
+    job.record_payment(10000)
+
+    assert "Outstanding ¥0.00 Amount in uppercase (CNY): 零元整" in job.read_settlement_text()
+
+
 def test_settlement_leaves_out_what_does_not_count(job, contract):
     job.approve_change(create_line(1, 777))
     read_body(job.send_void("payments", job.record_payment(777)))

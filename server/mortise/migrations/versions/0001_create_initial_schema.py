@@ -1659,7 +1659,6 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_instalment")),
         sa.UniqueConstraint("change_order_id", name=op.f("uq_instalment_change_order_id")),
-        sa.UniqueConstraint("project_id", "order", name=op.f("uq_instalment_project_id_order")),
     )
     op.create_index(
         "ix_instalment_needs_stage",
@@ -1667,6 +1666,9 @@ def upgrade() -> None:
         ["company_id"],
         unique=False,
         postgresql_where=sa.text("needs_stage"),
+    )
+    op.create_index(
+        op.f("ix_instalment_project_id_order"), "instalment", ["project_id", "order"], unique=False
     )
     op.create_index(op.f("ix_instalment_stage_id"), "instalment", ["stage_id"], unique=False)
     op.create_index(
@@ -1685,6 +1687,7 @@ def downgrade() -> None:
         postgresql_where=sa.text("paid_amount < amount"),
     )
     op.drop_index(op.f("ix_instalment_stage_id"), table_name="instalment")
+    op.drop_index(op.f("ix_instalment_project_id_order"), table_name="instalment")
     op.drop_index(
         "ix_instalment_needs_stage",
         table_name="instalment",

@@ -19,7 +19,7 @@ export function getDefaultPaymentKind({
 
 /** Returns the distinct amounts that a payment of `kind` is likely to have. */
 export function listAmountSuggestions(
-  ledger: Pick<Ledger, 'balance' | 'instalments'>,
+  ledger: Ledger,
   kind: Payment['kind'],
 ): AmountSuggestion[] {
   const balance = ledger.balance ?? '0';

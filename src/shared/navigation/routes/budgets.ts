@@ -1,3 +1,5 @@
 export type BudgetsRoutes = {
   BudgetEditor: { budgetId: string };
+  BudgetComparison: { budgetId: string };
+  BudgetTakeOff: { budgetId: string };
 };

@@ -1,0 +1,29 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useDisclosure } from '../../../shared/hooks/useDisclosure';
+import { ActionSheet } from '../../../shared/ui/ActionSheet';
+import { Button } from '../../../shared/ui/Button';
+import type { Budget } from '../domain/budget';
+import { useLineSources } from '../hooks/useLineSources';
+import { useBudgetText } from '../locales';
+
+export function AddLinesButton({ draft }: { draft: Budget }) {
+  const t = useBudgetText();
+  const menu = useDisclosure();
+  const { sources, sourceSheets } = useLineSources(draft);
+  return (
+    <>
+      <Button
+        variant="text"
+        icon={Plus}
+        label={t('add.title')}
+        onPress={menu.open}
+      />
+      <ActionSheet
+        {...menu.props}
+        title={t('add.title')}
+        actions={Object.values(sources)}
+      />
+      {sourceSheets}
+    </>
+  );
+}

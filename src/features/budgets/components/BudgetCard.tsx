@@ -1,0 +1,66 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { View } from 'react-native';
+import { formatMoney, formatRate } from '../../../shared/domain/decimals';
+import { joinDetails } from '../../../shared/domain/text';
+import { ReviewStateBadge } from '../../../shared/review/ReviewStateBadge';
+import { Card } from '../../../shared/ui/Card';
+import { Figure } from '../../../shared/ui/Figure';
+import { Icon } from '../../../shared/ui/Icon';
+import { KeyValueRow } from '../../../shared/ui/KeyValueRow';
+import { hasDiscount, type BudgetSummary } from '../domain/budget';
+import { useBudgetText } from '../locales';
+
+export function BudgetCard({
+  budget,
+  onPress,
+}: {
+  budget: BudgetSummary;
+  onPress: () => void;
+}) {
+  const t = useBudgetText();
+  const { version, lineCount, feeRate, taxRate } = budget;
+  const amounts = [
+    [t('totals.subtotal'), budget.subtotal],
+    [t('totals.fee', { rate: formatRate(feeRate) }), budget.fee],
+    [t('totals.tax', { rate: formatRate(taxRate) }), budget.tax],
+    ...(hasDiscount(budget)
+      ? [[t('totals.discount'), `-${budget.discount}`]]
+      : []),
+  ];
+  return (
+    <Card
+      onPress={onPress}
+      accessibilityLabel={t('section.open', { version })}
+      className="gap-3"
+    >
+      <View className="flex-row items-start gap-1">
+        <View className="flex-1">
+          <Figure
+            size="large"
+            labelPosition="above"
+            label={joinDetails(
+              t('editor.title', { version }),
+              t('lineCount', { count: lineCount }),
+            )}
+            value={formatMoney(budget.amountPayable)}
+          />
+        </View>
+        <View className="flex-row items-center gap-1">
+          <ReviewStateBadge state={budget.state} />
+          <Icon icon={ChevronRight} size={18} color="muted-foreground" />
+        </View>
+      </View>
+      <View className="gap-1 rounded-control bg-muted px-3 py-2.5">
+        {amounts.map(([label, amount]) => (
+          <KeyValueRow
+            key={label}
+            variant="compact"
+            label={label}
+            value={formatMoney(amount)}
+            valueColor="foreground"
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}

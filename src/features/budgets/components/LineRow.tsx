@@ -1,0 +1,91 @@
+import clsx from 'clsx';
+import Link from 'lucide-react-native/icons/link';
+import Unlink from 'lucide-react-native/icons/unlink';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { formatMoney } from '../../../shared/domain/decimals';
+import { joinDetails } from '../../../shared/domain/text';
+import { PressableArea } from '../../../shared/ui/PressableArea';
+import { StatusBadge } from '../../../shared/ui/StatusBadge';
+import { Text } from '../../../shared/ui/Text';
+import type { BudgetLine } from '../domain/budget';
+import type { Grouping } from '../domain/grouping';
+import { formatPricing } from '../domain/lineText';
+import { useLineText } from '../hooks/useLineText';
+import { useBudgetText } from '../locales';
+import { NameWithFigure } from './NameWithFigure';
+
+interface Props {
+  line: BudgetLine;
+  grouping: Grouping;
+  isLast: boolean;
+  onPress: (line: BudgetLine) => void;
+}
+
+export const LineRow = memo(function LineRow({
+  line,
+  grouping,
+  isLast,
+  onPress,
+}: Props) {
+  const t = useBudgetText();
+  const { formatFormula, formatWorking, formatLocation } = useLineText();
+  const working = formatWorking(line);
+  const location = grouping === 'category' && formatLocation(line);
+
+  function renderQuantitySource() {
+    if (line.isRoomDeleted) {
+      return (
+        <StatusBadge
+          label={t('line.roomDeleted')}
+          tone="warning"
+          icon={Unlink}
+        />
+      );
+    }
+    if (line.formula) {
+      const isProperty =
+        line.formula.kind === 'property_area' && !line.groupName;
+      const label = joinDetails(
+        !isProperty && location,
+        formatFormula(line.formula),
+      );
+      return <StatusBadge label={label} tone="info" icon={Link} />;
+    }
+    return <StatusBadge label={location || t('line.qtyModes.manual')} />;
+  }
+
+  return (
+    <View
+      className={clsx(
+        'border-x border-b border-border bg-card',
+        isLast && 'mb-3 rounded-b-card',
+      )}
+    >
+      <PressableArea
+        onPress={() => onPress(line)}
+        className="gap-1.5 px-4 py-3"
+      >
+        <NameWithFigure name={line.name} figure={formatMoney(line.amount)} />
+        <View className="flex-row flex-wrap items-center gap-1">
+          {renderQuantitySource()}
+          {line.isOwnerSupplied && (
+            <StatusBadge label={t('line.ownerSupplied')} tone="violet" />
+          )}
+          <Text
+            variant="metadata"
+            color="muted-foreground"
+            className="grow text-right"
+          >
+            {formatPricing(line)}
+          </Text>
+        </View>
+        {working ? (
+          <Text variant="metadata" color="muted-foreground">
+            {working}
+          </Text>
+        ) : null}
+      </PressableArea>
+    </View>
+  );
+});

@@ -1,0 +1,135 @@
+import { z } from 'zod';
+import { formatDecimal } from '../../../shared/domain/decimals';
+import type { FormulaKind } from '../../../shared/domain/quantities';
+import {
+  createDecimalSchema,
+  createOptionalDecimalSchema,
+  createTextSchema,
+  MAX_LINE_NOTE_LENGTH,
+  MAX_NAME_LENGTH,
+  MONEY_LIMITS,
+  nameSchema,
+} from '../../../shared/forms/fieldSchemas';
+import { pickDirtyValues } from '../../../shared/forms/pickDirtyValues';
+import {
+  coverageSchema,
+  formatPercentInput,
+  optionalRateSchema,
+} from '../../../shared/forms/rateSchemas';
+import { MAX_UNIT_LENGTH } from '../../../shared/pickers/prices/FormUnitField';
+import type { BudgetLine, Room } from './budget';
+
+/** Values of `location` other than a room's id. */
+export const WHOLE_HOME = 'whole-home';
+export const NAMED_GROUP = 'named-group';
+
+const QUANTITY_LIMITS = { decimalCount: 3, min: '0', max: '9999999.999' };
+const HEIGHT_LIMITS = { decimalCount: 3, min: '0.001', max: '6' };
+
+/** The fields that decide the amount. Only those that the quantity mode shows are checked. */
+export const pricingSchema = z.intersection(
+  z.object({
+    location: z.string(),
+    unitPrice: createDecimalSchema(MONEY_LIMITS),
+  }),
+  z.discriminatedUnion('qtyMode', [
+    z.object({
+      qtyMode: z.literal('manual'),
+      qty: createDecimalSchema(QUANTITY_LIMITS),
+    }),
+    z.object({
+      qtyMode: z.literal('formula'),
+      formulaKind: z.custom<FormulaKind>(),
+      heightM: createOptionalDecimalSchema(HEIGHT_LIMITS),
+      wastageRate: optionalRateSchema,
+      coveragePerUnit: coverageSchema,
+    }),
+  ]),
+);
+
+export const lineSchema = z.intersection(
+  pricingSchema,
+  z.object({
+    name: nameSchema,
+    category: createTextSchema(MAX_NAME_LENGTH),
+    groupName: createTextSchema(MAX_NAME_LENGTH),
+    unit: createTextSchema(MAX_UNIT_LENGTH),
+    note: createTextSchema(MAX_LINE_NOTE_LENGTH),
+    isOwnerSupplied: z.boolean(),
+  }),
+);
+
+export type LineFormValues = ReturnType<typeof createLineFormValues>;
+export type LineFormOutput = z.output<typeof lineSchema>;
+
+export function createLineFormValues(line: BudgetLine, isNew: boolean) {
+  const { name, category, unit, note, isOwnerSupplied, qtyMode, formula } =
+    line;
+  return {
+    ...{ name, category, unit, note, isOwnerSupplied, qtyMode },
+    location: line.roomId ?? (line.groupName ? NAMED_GROUP : WHOLE_HOME),
+    groupName: line.roomId ? '' : line.groupName,
+    unitPrice: isNew ? '' : formatDecimal(line.unitPrice),
+    qty: formatDecimal(line.qty),
+    formulaKind: formula?.kind ?? 'floor',
+    heightM: formula?.heightM ? formatDecimal(formula.heightM) : '',
+    wastageRate: formatPercentInput(line.wastageRate),
+    coveragePerUnit: line.coveragePerUnit
+      ? formatDecimal(line.coveragePerUnit)
+      : '',
+  };
+}
+
+export function getQuantityChanges(
+  values: z.output<typeof pricingSchema>,
+): Partial<BudgetLine> {
+  if (values.qtyMode === 'manual') {
+    return { qtyMode: 'manual', formula: null, qty: values.qty };
+  }
+  const { formulaKind: kind, wastageRate, coveragePerUnit } = values;
+  const heightM = kind === 'wall_to_height' ? values.heightM : null;
+  const formula = { kind, roomId: getRoomId(values.location), heightM };
+  return { qtyMode: 'formula', formula, wastageRate, coveragePerUnit };
+}
+
+/**
+ * Returns only what the user changed, so that saving cannot undo a recalculation or a colleague's
+ * edit. The fields of the quantity and the room depend on each other, so they change together.
+ */
+export function getLineChanges(
+  values: LineFormOutput,
+  dirtyFields: Partial<Record<keyof LineFormValues, unknown>>,
+  rooms: readonly Room[],
+): Partial<BudgetLine> {
+  const { name, category, unit, unitPrice, note, isOwnerSupplied, location } =
+    values;
+  const changes = pickDirtyValues(
+    { name, category, unit, unitPrice, note, isOwnerSupplied },
+    dirtyFields,
+  );
+  if (!QUANTITY_FIELDS.some(field => dirtyFields[field])) {
+    return changes;
+  }
+  const roomName = rooms.find(room => room.id === location)?.name ?? '';
+  return {
+    ...changes,
+    ...getQuantityChanges(values),
+    roomId: getRoomId(location),
+    groupName: location === NAMED_GROUP ? values.groupName : roomName,
+  };
+}
+
+const QUANTITY_FIELDS = [
+  'location',
+  'groupName',
+  'qtyMode',
+  'qty',
+  'formulaKind',
+  'heightM',
+  'wastageRate',
+  'coveragePerUnit',
+] as const;
+
+function getRoomId(location: string): string | null {
+  return location === WHOLE_HOME || location === NAMED_GROUP ? null : location;
+}

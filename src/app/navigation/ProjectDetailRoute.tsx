@@ -1,4 +1,5 @@
 import { usePrefetchQuery } from '@tanstack/react-query';
+import { BudgetSection } from '../../features/budgets';
 import { ContractCard } from '../../features/contracts';
 import { DesignsSection } from '../../features/designs';
 import { ProjectMeasurementCard } from '../../features/measurements';
@@ -22,6 +23,8 @@ function renderSection(section: ProjectSection, project: Project) {
       );
     case 'designs':
       return <DesignsSection project={project} />;
+    case 'budget':
+      return <BudgetSection project={project} />;
     case 'progress':
       return <ProgressSection project={project} />;
   }

@@ -15,7 +15,9 @@ interface Props {
   onToggle: (groupKey: string) => void;
 }
 
-export const GroupHeaderRow = memo(function GroupHeaderRow({
+export const GroupHeaderRow = memo(GroupHeaderRowView);
+
+function GroupHeaderRowView({
   groupKey,
   title,
   subtotal,
@@ -45,4 +47,4 @@ export const GroupHeaderRow = memo(function GroupHeaderRow({
       </Text>
     </Pressable>
   );
-});
+}

@@ -22,12 +22,9 @@ interface Props {
   onPress: (line: BudgetLine) => void;
 }
 
-export const LineRow = memo(function LineRow({
-  line,
-  grouping,
-  isLast,
-  onPress,
-}: Props) {
+export const LineRow = memo(LineRowView);
+
+function LineRowView({ line, grouping, isLast, onPress }: Props) {
   const t = useBudgetText();
   const { formatFormula, formatWorking, formatLocation } = useLineText();
   const working = formatWorking(line);
@@ -88,4 +85,4 @@ export const LineRow = memo(function LineRow({
       </PressableArea>
     </View>
   );
-});
+}

@@ -59,9 +59,10 @@ export const lineSchema = z.intersection(
   }),
 );
 
-export type LineFormValues = ReturnType<typeof createLineFormValues>;
+export type LineFormValues = z.input<typeof lineSchema>;
 export type LineFormOutput = z.output<typeof lineSchema>;
 
+/** Has the fields of both quantity modes, so that switching between them keeps what was typed. */
 export function createLineFormValues(line: BudgetLine, isNew: boolean) {
   const { name, category, unit, note, isOwnerSupplied, qtyMode, formula } =
     line;
@@ -98,7 +99,7 @@ export function getQuantityChanges(
  */
 export function getLineChanges(
   values: LineFormOutput,
-  dirtyFields: Partial<Record<keyof LineFormValues, unknown>>,
+  dirtyFields: Partial<Record<string, unknown>>,
   rooms: readonly Room[],
 ): Partial<BudgetLine> {
   const { name, category, unit, unitPrice, note, isOwnerSupplied, location } =

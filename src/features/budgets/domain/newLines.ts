@@ -63,7 +63,7 @@ export function createPriceListLine(
 /** Proposes the formula that the company's budget templates use for `item`. */
 export function proposeQuantitySource(
   item: PriceItem,
-  templates: readonly Schemas['BudgetTemplate'][],
+  templates: readonly Schemas['BudgetTemplateSummary'][],
 ): QuantitySource {
   const templateLine = templates
     .flatMap(template => template.lines)

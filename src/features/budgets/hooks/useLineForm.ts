@@ -1,5 +1,4 @@
 import type { Control } from 'react-hook-form';
-import type { z } from 'zod';
 import { useSchemaForm } from '../../../shared/forms/useSchemaForm';
 import type { Budget, BudgetLine } from '../domain/budget';
 import { recalculateLine } from '../domain/calculation';
@@ -22,8 +21,7 @@ export function useLineForm(
 ) {
   const { addLines, updateLine, removeLine } = useLineEditing(draft);
   const { form, control, createSubmitHandler } = useSchemaForm(
-    // The form keeps the fields of both quantity modes, and the schema reads those of one.
-    lineSchema as z.ZodType<LineFormOutput, LineFormValues>,
+    lineSchema,
     createLineFormValues(line, isNew),
   );
   const { dirtyFields, isDirty } = form.formState;

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { formatDecimal } from '../../../shared/domain/decimals';
-import type { FormulaKind } from '../../../shared/domain/quantities';
 import {
   createDecimalSchema,
   createOptionalDecimalSchema,
@@ -18,6 +17,7 @@ import {
 } from '../../../shared/forms/rateSchemas';
 import { MAX_UNIT_LENGTH } from '../../../shared/pickers/prices/FormUnitField';
 import type { BudgetLine, Room } from './budget';
+import { FORMULA_KINDS } from './lineText';
 
 /** Values of `location` other than a room's id. */
 export const WHOLE_HOME = 'whole-home';
@@ -26,7 +26,13 @@ export const NAMED_GROUP = 'named-group';
 const QUANTITY_LIMITS = { decimalCount: 3, min: '0', max: '9999999.999' };
 const HEIGHT_LIMITS = { decimalCount: 3, min: '0.001', max: '6' };
 
-/** The fields that decide the amount. Only those that the quantity mode shows are checked. */
+const formulaSchema = z.object({
+  qtyMode: z.literal('formula'),
+  wastageRate: optionalRateSchema,
+  coveragePerUnit: coverageSchema,
+});
+
+/** The fields that decide the amount. Only those that the form shows are checked. */
 export const pricingSchema = z.intersection(
   z.object({
     location: z.string(),
@@ -37,13 +43,15 @@ export const pricingSchema = z.intersection(
       qtyMode: z.literal('manual'),
       qty: createDecimalSchema(QUANTITY_LIMITS),
     }),
-    z.object({
-      qtyMode: z.literal('formula'),
-      formulaKind: z.custom<FormulaKind>(),
-      heightM: createOptionalDecimalSchema(HEIGHT_LIMITS),
-      wastageRate: optionalRateSchema,
-      coveragePerUnit: coverageSchema,
-    }),
+    z.discriminatedUnion('formulaKind', [
+      formulaSchema.extend({
+        formulaKind: z.literal('wall_to_height'),
+        heightM: createOptionalDecimalSchema(HEIGHT_LIMITS),
+      }),
+      formulaSchema.extend({
+        formulaKind: z.enum(FORMULA_KINDS).exclude(['wall_to_height']),
+      }),
+    ]),
   ]),
 );
 
@@ -88,7 +96,8 @@ export function getQuantityChanges(
     return { qtyMode: 'manual', formula: null, qty: values.qty };
   }
   const { formulaKind: kind, wastageRate, coveragePerUnit } = values;
-  const heightM = kind === 'wall_to_height' ? values.heightM : null;
+  const heightM =
+    values.formulaKind === 'wall_to_height' ? values.heightM : null;
   const formula = { kind, roomId: getRoomId(values.location), heightM };
   return { qtyMode: 'formula', formula, wastageRate, coveragePerUnit };
 }

@@ -17,7 +17,6 @@ import {
 } from '../support/sync/queuedWrites';
 
 const PHOTOS = [0xc9b99a, 0x8fa3ad, 0xa67c52].map(color => ({
-  key: `${randomUUID()}.jpg`,
   fileName: `photo-${color}.png`,
   mimeType: 'image/png',
   bytes: [...createPngBytes(color)],
@@ -93,8 +92,8 @@ function defineScenario(
 
 function createSiteLog(stageId: string): NewWrite {
   const text = 'Kitchen walls finished and grouted.';
-  const photos = PHOTOS.map(({ key, fileName, mimeType }) => ({
-    key,
+  const photos = PHOTOS.map(({ fileName, mimeType }) => ({
+    key: `${randomUUID()}.jpg`,
     fileName,
     mimeType,
   }));

@@ -1,5 +1,6 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { QueryList } from '../../../shared/components/QueryList';
+import { formatPhone } from '../../../shared/domain/phones';
 import { useSearchText } from '../../../shared/hooks/useSearchText';
 import { getCustomersQuery } from '../../../shared/queries/customers';
 import { Avatar } from '../../../shared/ui/Avatar';
@@ -42,7 +43,7 @@ export function CustomerSheet({ onClose, onSelect }: Props) {
           <ListRow
             leading={<Avatar name={customer.name} />}
             title={customer.name}
-            subtitle={customer.phone}
+            subtitle={formatPhone(customer.phone)}
             onPress={() => {
               onClose();
               onSelect(customer);

@@ -1,7 +1,7 @@
 import type { Photo } from '../../media/photo';
 import type { paths } from '../api/schema.generated';
 import type { RecordKind } from '../api/types';
-import type { JsonObject, QueuedKind } from './queue/records';
+import type { QueuedKind } from './queue/records';
 import type { COLLECTION_PATHS } from './queue/transport';
 
 export const RECORD_KINDS = {
@@ -11,12 +11,10 @@ export const RECORD_KINDS = {
   measurement: 'measurement',
 } as const satisfies Record<QueuedKind, RecordKind>;
 
-type CreationBody<Path extends string> = paths extends Record<
-  Path,
-  { post: { requestBody: { content: { 'application/json': infer Body } } } }
->
-  ? Omit<Body, 'id' | 'capturedAt'>
-  : JsonObject;
+type CreationBody<Kind extends QueuedKind> = Omit<
+  paths[(typeof COLLECTION_PATHS)[Kind]]['post']['requestBody']['content']['application/json'],
+  'id' | 'capturedAt'
+>;
 
 /** `Value` with photos in place of the media keys in its `photo` and `photos` fields. */
 type WithPhotos<Value> = Value extends (infer Item)[]
@@ -33,5 +31,5 @@ type WithPhotos<Value> = Value extends (infer Item)[]
 
 /** The API's body for `Kind`, without the fields that the queue adds. */
 export type QueuedBody<Kind extends QueuedKind> = WithPhotos<
-  CreationBody<(typeof COLLECTION_PATHS)[Kind]>
+  CreationBody<Kind>
 >;

@@ -1,0 +1,48 @@
+import { expect, test } from '@playwright/test';
+import { createPngBytes } from '../../dev/fakes/createPngBytes';
+import { addMember, createCompany, unwrap } from '../support/api';
+import { openApp } from '../support/browser/openApp';
+import { createSite } from '../support/sync/createSite';
+
+test('acceptance check 9: a site log with a photo is pending in airplane mode, and syncs when back online', async ({
+  page,
+  context,
+}) => {
+  const admin = await createCompany();
+  const manager = await addMember(admin, ['pm']);
+  const { project, stageId } = await createSite(admin, manager);
+  const pressButton = (name: string) =>
+    page.getByRole('button', { name }).last().click();
+  await openApp(page, manager.phone);
+  await page.getByRole('tab', { name: 'Projects' }).click();
+  await pressButton(project.name);
+  await page.getByRole('tab', { name: 'Progress' }).click();
+  await pressButton('Post log');
+
+  await context.setOffline(true);
+  await pressButton('Add photo');
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton('Take photo'),
+  ]);
+  await fileChooser.setFiles({
+    name: 'wall.png',
+    mimeType: 'image/png',
+    buffer: Buffer.from(createPngBytes(0x8fa3ad)),
+  });
+  await page.getByRole('button', { name: 'Photo 1 of 1' }).waitFor();
+  await pressButton('Save log');
+  await expect(page.getByText('Offline · 1 pending')).toBeVisible();
+
+  await context.setOffline(false);
+  const listSiteLogs = async () =>
+    (
+      await unwrap(
+        admin.api.GET('/site-logs', { params: { query: { stageId } } }),
+      )
+    ).items;
+  await expect
+    .poll(listSiteLogs)
+    .toMatchObject([{ photos: [{ key: expect.any(String) }] }]);
+  await expect(page.getByText(/pending|Offline/i)).toHaveCount(0);
+});

@@ -8,7 +8,7 @@ from dev.code_sender import LoggingCodeSender
 from dev.demo import load_demo_data
 from dev.routes import create_dev_blueprint
 from mortise import create_app
-from mortise.core.extensions import db, socketio
+from mortise.core.extensions import db
 from mortise.models.companies import Company
 
 PREVIEW_ORIGIN_PATTERN = r"^http://(localhost|127\.0\.0\.1)(:\d+)?$"
@@ -26,7 +26,6 @@ def create_dev_app() -> Flask:
         expose_headers=["Content-Disposition", "Date", "Retry-After"],
         max_age=3600,
     )
-    socketio.server.eio.cors_allowed_origins = "*"  # type: ignore[attr-defined]
     return app
 
 

@@ -16,7 +16,12 @@ from gevent.socket import wait_read
 
 from dev.app import create_dev_app, load_demo_data_once
 from dev.database import create_database_if_missing
-from dev.environment import apply_dev_defaults, get_database_url, use_throwaway_environment
+from dev.environment import (
+    apply_dev_defaults,
+    get_database_url,
+    is_redis_reachable,
+    use_throwaway_environment,
+)
 
 DEFAULT_PORT = 8710
 
@@ -43,6 +48,8 @@ def serve_dev_database(port: int) -> None:
     apply_dev_defaults()
     logging.basicConfig(format="%(message)s")
     logging.getLogger("dev").setLevel(logging.INFO)
+    # The worker warns once about a missing Redis; the socket server would do so on every retry.
+    logging.getLogger("mortise.live").disabled = not is_redis_reachable()
     stop_event = _create_stop_event()
     _start_server(create_dev_app(), "0.0.0.0", port)
     stop_event.wait()

@@ -11,6 +11,7 @@ from mortise.core.clock import get_current_time
 from mortise.core.errors import UnauthorizedError
 from mortise.core.extensions import db
 from mortise.core.records import add_record
+from mortise.live.connections import close_session_sockets
 from mortise.models.accounts import Account, AuthSession
 
 REFRESH_TOKEN_LIFETIME = timedelta(days=30)
@@ -38,7 +39,7 @@ def refresh_session(session_id: UUID, generation: int) -> Tokens:
     if session is None:
         raise UnauthorizedError("The session has ended.")
     if generation < session.used_generation:
-        db.session.delete(session)
+        end_session(session_id)
         db.session.commit()
         raise UnauthorizedError("The refresh token was reused, so its session is revoked.")
     session.used_generation = generation
@@ -47,6 +48,7 @@ def refresh_session(session_id: UUID, generation: int) -> Tokens:
 
 
 def end_session(session_id: UUID) -> None:
+    close_session_sockets(session_id)
     db.session.execute(delete(AuthSession).where(AuthSession.id == session_id))
 
 

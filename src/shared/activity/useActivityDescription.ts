@@ -20,6 +20,9 @@ export function useActivityDescription(entry: ActivityEntry) {
     if (refKind === 'appointment' && verb === 'created') {
       return t('visitBooked');
     }
+    if (refKind === 'user' && verb === 'archived') {
+      return t('userDeactivated');
+    }
     if (refKind === 'customer' && newStatus) {
       return t('statusChanged', {
         status: tCommon(`customerStatuses.${newStatus as 'new'}`),

@@ -7,7 +7,9 @@ import { countDaysBetween, getLocalDate, getLocalTime } from '../domain/dates';
 import { useLanguage } from '../infrastructure/i18n/i18n';
 import { useMembership } from '../infrastructure/session/useSession';
 import { useCommonText } from '../locales';
+import type { en } from '../locales/en';
 
+const MAX_DAYS_WITHOUT_YEAR = 150;
 const RELATIVE_DAY_KEYS = ['yesterday', 'today', 'tomorrow'] as const;
 
 /** Returns today's date and date formatters, in the company's time zone and the user's language. */
@@ -23,14 +25,43 @@ export function useCompanyDates() {
       return value.includes('T') ? getLocalDate(value, timeZone) : value;
     }
 
-    /** `9 Jan`, with the year if it is not the current one. */
-    function formatDate(value: string): string {
-      const date = getDate(value);
-      const isThisYear = date.slice(0, 4) === today.slice(0, 4);
-      const pattern = t(
-        isThisYear ? 'datePatterns.thisYear' : 'datePatterns.otherYear',
+    function formatWithPattern(
+      value: string,
+      pattern: keyof (typeof en)['datePatterns'],
+    ): string {
+      return format(parseISO(getDate(value)), t(`datePatterns.${pattern}`), {
+        locale,
+      });
+    }
+
+    function isNearToday(value: string): boolean {
+      return (
+        Math.abs(countDaysBetween(today, getDate(value))) <=
+        MAX_DAYS_WITHOUT_YEAR
       );
-      return format(parseISO(date), pattern, { locale });
+    }
+
+    /** `9 Jan`, with the year if the date is months away. */
+    function formatDate(value: string): string {
+      return formatWithPattern(
+        value,
+        isNearToday(value) ? 'withoutYear' : 'withYear',
+      );
+    }
+
+    /** `5 – 11 Dec` or `27 Dec – 2 Jan`. */
+    function formatDateRange(start: string, end: string): string {
+      if (start === end) {
+        return formatDate(start);
+      }
+      const isOneMonth =
+        getDate(start).slice(0, 7) === getDate(end).slice(0, 7);
+      return isOneMonth && isNearToday(start)
+        ? `${formatWithPattern(start, 'rangeStart')} – ${formatWithPattern(
+            end,
+            'rangeEnd',
+          )}`
+        : `${formatDate(start)} – ${formatDate(end)}`;
     }
 
     /** `Yesterday`, `Today`, `Tomorrow` or the date. */
@@ -53,12 +84,8 @@ export function useCompanyDates() {
       formatTime,
       formatDateTime: (instant: string) =>
         `${formatRelativeDate(instant)} ${formatTime(instant)}`,
-      formatDateRange: (start: string, end: string) =>
-        start === end
-          ? formatDate(start)
-          : `${formatDate(start)} – ${formatDate(end)}`,
-      formatWeekdayDate: (value: string) =>
-        format(parseISO(getDate(value)), t('datePatterns.weekday'), { locale }),
+      formatDateRange,
+      formatWeekdayDate: (value: string) => formatWithPattern(value, 'weekday'),
     };
   }, [locale, t, timeZone, today]);
 }

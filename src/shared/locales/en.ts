@@ -17,8 +17,10 @@ export const en = {
   noResults: { title: 'No results', message: 'Try another search or filter.' },
   loadFailed: 'This couldn’t be loaded',
   datePatterns: {
-    thisYear: 'd MMM',
-    otherYear: 'd MMM yyyy',
+    rangeStart: 'd',
+    rangeEnd: 'd MMM',
+    withoutYear: 'd MMM',
+    withYear: 'd MMM yyyy',
     weekday: 'EEEE, d MMMM',
   },
   roles: {

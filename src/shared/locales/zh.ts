@@ -16,8 +16,10 @@ export const zh = {
   noResults: { title: '没有找到结果', message: '换个关键词或筛选条件试试。' },
   loadFailed: '加载失败',
   datePatterns: {
-    thisYear: 'M月d日',
-    otherYear: 'yyyy年M月d日',
+    rangeStart: 'M月d日',
+    rangeEnd: 'd日',
+    withoutYear: 'M月d日',
+    withYear: 'yyyy年M月d日',
     weekday: 'M月d日 EEEE',
   },
   roles: {

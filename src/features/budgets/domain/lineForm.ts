@@ -71,7 +71,10 @@ export type LineFormValues = z.input<typeof lineSchema>;
 export type LineFormOutput = z.output<typeof lineSchema>;
 
 /** Has the fields of both quantity modes, so that switching between them keeps what was typed. */
-export function createLineFormValues(line: BudgetLine, isNew: boolean) {
+export function createLineFormValues(
+  line: BudgetLine,
+  isNew: boolean,
+): LineFormValues {
   const { name, category, unit, note, isOwnerSupplied, qtyMode, formula } =
     line;
   return {
@@ -86,7 +89,7 @@ export function createLineFormValues(line: BudgetLine, isNew: boolean) {
     coveragePerUnit: line.coveragePerUnit
       ? formatDecimal(line.coveragePerUnit)
       : '',
-  };
+  } as LineFormValues;
 }
 
 export function getQuantityChanges(

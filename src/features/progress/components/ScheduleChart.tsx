@@ -31,7 +31,6 @@ interface Props {
 
 /** Each stage's plan above its actual or forecast dates, with a line for today. */
 export function ScheduleChart({ stages, onStagePress }: Props) {
-  const tCommon = useCommonText();
   const { today, formatDate } = useCompanyDates();
   const scale = createTimeScale(stages);
   const todayPosition = scale.getPosition(today);
@@ -57,6 +56,7 @@ export function ScheduleChart({ stages, onStagePress }: Props) {
             </View>
           ))}
         </View>
+        {todayPosition !== null && <TodayLine position={todayPosition} />}
         {stages.map(stage => (
           <ChartRow
             key={stage.id}
@@ -65,29 +65,30 @@ export function ScheduleChart({ stages, onStagePress }: Props) {
             onPress={() => onStagePress(stage)}
           />
         ))}
-        {todayPosition !== null && (
-          <>
-            <View className="h-6" />
-            <View
-              pointerEvents="none"
-              className="absolute bottom-0 top-6 -ml-6 w-12 items-center"
-              style={{ left: `${todayPosition}%` }}
-            >
-              <View className="w-px flex-1 bg-chart-red" />
-              <Text
-                variant="caption"
-                weight="semibold"
-                color="destructive"
-                allowFontScaling={false}
-              >
-                {tCommon('today')}
-              </Text>
-            </View>
-          </>
-        )}
+        {todayPosition !== null && <View className="h-6" />}
       </View>
       <Legend hasOriginalPlan={stages.some(stage => stage.originalStart)} />
     </Card>
+  );
+}
+
+function TodayLine({ position }: { position: number }) {
+  const tCommon = useCommonText();
+  return (
+    <View
+      className="absolute bottom-0 top-6 -ml-6 w-12 items-center"
+      style={{ left: `${position}%` }}
+    >
+      <View className="w-px flex-1 bg-chart-red" />
+      <Text
+        variant="caption"
+        weight="semibold"
+        color="destructive"
+        allowFontScaling={false}
+      >
+        {tCommon('today')}
+      </Text>
+    </View>
   );
 }
 
@@ -105,12 +106,12 @@ function ChartRow({
     stage;
   return (
     <PressableArea onPress={onPress} className="gap-1 pb-1 pt-2">
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row items-center justify-between gap-2">
         <Text
           variant="metadata"
           weight="semibold"
           numberOfLines={1}
-          className="flex-1"
+          className="shrink bg-card"
         >
           {stage.name}
         </Text>

@@ -55,7 +55,7 @@ export const siteLogSchema = z
   .object({
     id: z.string(),
     text: noteSchema,
-    roomName: z.string().nullable(),
+    roomName: z.string(),
     photos: z.array(z.custom<Photo>(isPhoto)),
   })
   .refine(({ text, photos }) => text !== '' || photos.length > 0, {

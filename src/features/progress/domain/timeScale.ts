@@ -2,6 +2,13 @@ import { addDaysToDate, countDaysBetween } from '../../../shared/domain/dates';
 import type { Stage } from './stage';
 
 const TICK_COUNT = 4;
+/** A tick further right has no room for its label. */
+const MAX_TICK_POSITION = 80;
+
+type StageDates = Pick<
+  Stage,
+  `${'original' | 'planned' | 'forecast'}${'Start' | 'End'}`
+>;
 
 /** Positions on the chart's horizontal axis are percentages of its width. */
 export interface TimeScale {
@@ -16,7 +23,7 @@ export interface TimeScale {
 }
 
 /** Returns a scale that covers every original, planned, actual and forecast date of `stages`. */
-export function createTimeScale(stages: readonly Stage[]): TimeScale {
+export function createTimeScale(stages: readonly StageDates[]): TimeScale {
   const dates = stages
     .flatMap(stage => [
       stage.originalStart ?? stage.plannedStart,
@@ -43,12 +50,9 @@ export function createTimeScale(stages: readonly Stage[]): TimeScale {
         ? convertToPercent(dayIndex + 0.5)
         : null;
     },
-    ticks: Array.from(
-      { length: Math.floor(dayCount / tickInterval - 0.75) + 1 },
-      (_value, index) => ({
-        date: addDaysToDate(firstDate, index * tickInterval),
-        left: convertToPercent(index * tickInterval),
-      }),
-    ),
+    ticks: Array.from({ length: TICK_COUNT }, (_value, index) => ({
+      date: addDaysToDate(firstDate, index * tickInterval),
+      left: convertToPercent(index * tickInterval),
+    })).filter(tick => tick.left <= MAX_TICK_POSITION),
   };
 }

@@ -20,7 +20,7 @@ export function useSiteLogForm(
   const { form, control, createSubmitHandler } = useSchemaForm(siteLogSchema, {
     id: siteLogId ?? newId,
     text: queuedBody?.text ?? '',
-    roomName: queuedBody?.roomName || null,
+    roomName: queuedBody?.roomName ?? '',
     photos: queuedBody?.photos ?? [],
   });
   const { clearDraft } = useFormDraft(`siteLog/${siteLogId ?? stage.id}`, form);
@@ -29,7 +29,7 @@ export function useSiteLogForm(
     const isSaved = await enqueueWrite({
       kind: 'siteLog',
       id,
-      body: { stageId: stage.id, text, roomName: roomName ?? '', photos },
+      body: { stageId: stage.id, text, roomName, photos },
       title: project.name,
       subtitle: joinDetails(stage.name, text),
       editRoute: {

@@ -111,6 +111,7 @@ export const en = {
     photos: 'Photos',
     photosHint: 'Photograph pipes and wiring before they are covered.',
     room: 'Room',
+    wholeHome: 'Whole home',
     submit: 'Save log',
     emptyTitle: 'No site logs yet',
     emptyMessage: 'Notes and photos from the site appear here.',

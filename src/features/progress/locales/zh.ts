@@ -98,6 +98,7 @@ export const zh = {
     photos: '照片',
     photosHint: '封槽前请拍下水管和电线的走向。',
     room: '房间',
+    wholeHome: '全屋',
     submit: '保存日志',
     emptyTitle: '还没有施工日志',
     emptyMessage: '现场的记录和照片会显示在这里。',

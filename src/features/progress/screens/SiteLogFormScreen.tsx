@@ -5,7 +5,7 @@ import { PhotoField } from '../../../shared/media/PhotoField';
 import type { ScreenProps } from '../../../shared/navigation/types';
 import { Button } from '../../../shared/ui/Button';
 import { FooterBar } from '../../../shared/ui/FooterBar';
-import { FormSelectField } from '../../../shared/ui/form/FormSelectField';
+import { FormChoiceChips } from '../../../shared/ui/form/FormChoiceChips';
 import { FormTextField } from '../../../shared/ui/form/FormTextField';
 import { Screen } from '../../../shared/ui/Screen';
 import { StackHeader } from '../../../shared/ui/StackHeader';
@@ -74,12 +74,14 @@ function SiteLogForm({
         multiline
       />
       {roomNames.length > 0 && (
-        <FormSelectField
+        <FormChoiceChips
           control={control}
           name="roomName"
           label={t('siteLog.room')}
-          options={roomNames.map(name => ({ value: name, label: name }))}
-          isClearable
+          options={[
+            { value: '', label: t('siteLog.wholeHome') },
+            ...roomNames.map(name => ({ value: name, label: name })),
+          ]}
         />
       )}
     </Screen>

@@ -83,6 +83,7 @@ function ConstructionCard({
       }
     >
       <ProgressRing
+        size={84}
         percent={schedule.percent}
         color={isDone ? 'chart-green' : 'chart-blue'}
         label={t('status.progress')}

@@ -99,7 +99,7 @@ export const en = {
     beforeConstruction: 'Before construction',
     afterHandover: 'After handover',
     noStage: 'No stage',
-    noRoom: 'No room',
+    noRoom: 'Whole home',
     sources: {
       measurement: 'Measurement',
       site_log: 'Site log',

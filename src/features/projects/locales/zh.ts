@@ -93,7 +93,7 @@ export const zh = {
     beforeConstruction: '开工前',
     afterHandover: '交付后',
     noStage: '未关联阶段',
-    noRoom: '未标注房间',
+    noRoom: '全屋',
     sources: {
       measurement: '量房',
       site_log: '施工日志',

@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 import { QueryScreen } from '../../../shared/components/QueryScreen';
-import { CustomerStatusBadge } from '../../../shared/components/statusBadges';
 import { formatArea } from '../../../shared/domain/decimals';
 import { joinDetails } from '../../../shared/domain/text';
 import type { Schemas } from '../../../shared/infrastructure/api/types';
@@ -50,7 +49,6 @@ function ConversionForm({ customer }: { customer: Schemas['Customer'] }) {
             customer.address,
             customer.areaM2 && formatArea(customer.areaM2),
           )}
-          trailing={<CustomerStatusBadge status={customer.status} />}
         />
       </RowGroup>
       <ProjectFields control={control} />

@@ -283,3 +283,27 @@ test('someone who does not manage the project gets no stage actions', async () =
     }),
   ).not.toBeOnTheScreen();
 });
+
+test('starting a stage warns of an unpaid due instalment', async () => {
+  const { admin, manager, projectId } = await createJob();
+  const { key } = await uploadPhoto(admin);
+  await unwrap(
+    admin.api.POST('/contracts/record-existing', {
+      body: {
+        id: randomUUID(),
+        projectId,
+        signingDate: TODAY,
+        durationDays: 90,
+        amount: '100000',
+        photos: [key],
+      },
+    }),
+  );
+  await openProgress(manager);
+
+  await pressButton('Start Demolition');
+
+  expect(
+    await screen.findByText('Start payment · ¥30,000.00'),
+  ).toBeOnTheScreen();
+});

@@ -10,6 +10,7 @@ from sqlalchemy import select
 
 from mortise.accounts.authentication import get_current_user
 from mortise.activity.service import record_activity
+from mortise.catalog.template_schemas import MAX_STAGE_DAYS, MAX_TEMPLATE_STAGES
 from mortise.core.errors import ConflictError, InvalidFieldError
 from mortise.core.extensions import db
 from mortise.core.records import add_record, apply_changes, delete_record
@@ -22,8 +23,7 @@ from mortise.projects.receivables import update_instalment_triggers
 from mortise.projects.schedule import ONE_DAY
 from mortise.stages.queries import get_pending_stages, list_stages
 
-MAX_STAGE_COUNT = 50
-MAX_STAGE_DAYS = 365
+MAX_STAGE_COUNT = MAX_TEMPLATE_STAGES
 
 
 class StageCreation(TypedDict):

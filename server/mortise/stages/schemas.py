@@ -1,6 +1,7 @@
 from marshmallow import fields
 
 from mortise.accounts.schemas import UserSummarySchema
+from mortise.catalog.template_schemas import MAX_STAGE_DAYS
 from mortise.core.fields import (
     MAX_LINE_NOTE_LENGTH,
     MAX_NAME_LENGTH,
@@ -24,7 +25,7 @@ from mortise.core.schemas import (
 )
 from mortise.media.schemas import MediaField, MediaKeyField
 from mortise.models.stages import Stage, StageState
-from mortise.stages.planning import MAX_STAGE_COUNT, MAX_STAGE_DAYS
+from mortise.stages.planning import MAX_STAGE_COUNT
 from mortise.stages.site_logs import MAX_SITE_LOG_PHOTOS
 
 

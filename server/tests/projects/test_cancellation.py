@@ -1,11 +1,7 @@
-from datetime import date
-from decimal import Decimal
-
-from mortise.models.payments import Payment, PaymentKind, PaymentMethod
 from mortise.models.projects import ProjectStage
+from tests.contracts.job import Job
 from tests.stages.factories import SiteLogFactory, create_defect, create_stages
 from tests.support.api import read_body, read_error, read_field_errors, read_items
-from tests.support.factories import session
 
 
 def cancel_project(team, project, reason="The flat was sold"):
@@ -87,18 +83,21 @@ def test_deletion_requires_the_name_of_the_project(team):
 
 
 def test_project_with_a_payment_cannot_be_deleted(team):
-    project = team.create_project()
-    session.add(
-        Payment(
-            company_id=team.company.id,
-            project_id=project.id,
-            author_id=team.owner.id,
-            kind=PaymentKind.DEPOSIT,
-            amount=Decimal(5000),
-            paid_on=date(2026, 1, 1),
-            method=PaymentMethod.CASH,
-        )
-    )
-    session.commit()
+    job = Job(team)
+    job.record_payment(5000)
 
-    assert read_error(delete_project(team, project)) == (409, "project_has_financial_records")
+    assert read_error(delete_project(team, job.project)) == (409, "project_has_financial_records")
+
+
+def test_project_with_a_signed_contract_cannot_be_deleted(team):
+    job = Job(team)
+    job.sign_contract()
+
+    assert read_error(delete_project(team, job.project)) == (409, "project_has_financial_records")
+
+
+def test_project_with_a_draft_contract_can_be_deleted(team):
+    job = Job(team)
+    job.draft_contract()
+
+    assert delete_project(team, job.project).status_code == 204

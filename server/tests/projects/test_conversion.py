@@ -4,9 +4,9 @@ from uuid import uuid4
 import pytest
 
 from mortise.models.customers import CustomerStatus
-from mortise.models.measurements import Measurement
+from tests.measurements.factories import create_submitted_measurement
 from tests.support.api import read_body, read_error, read_field_errors, read_items
-from tests.support.factories import reload_record, session
+from tests.support.factories import reload_record
 
 
 def post_project(team, customer, **values):
@@ -15,16 +15,7 @@ def post_project(team, customer, **values):
 
 
 def create_measurement(team, customer, submitted_at, **values):
-    measurement = Measurement(
-        company_id=team.company.id,
-        customer_id=customer.id,
-        author_id=team.designer.id,
-        submitted_at=submitted_at,
-        **values,
-    )
-    session.add(measurement)
-    session.commit()
-    return measurement
+    return create_submitted_measurement(team, customer.id, submitted_at=submitted_at, **values)
 
 
 @pytest.fixture

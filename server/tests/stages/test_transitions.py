@@ -4,6 +4,7 @@ import pytest
 
 from mortise.models.inspections import DefectState
 from mortise.models.projects import ProjectStage
+from tests.inspections.bodies import create_fixed_defect
 from tests.stages.factories import create_defect, create_stages
 from tests.support.api import (
     read_body,
@@ -149,6 +150,20 @@ def test_unverified_defect_keeps_construction_open(
     read_body(post_transition(manager, stage, "complete", acceptsUnresolvedDefects=True))
 
     assert reload_record(project).stage == "construction"
+
+
+def test_simultaneous_last_completion_and_verification_complete_the_project(
+    team, project, manager, create_past_stages
+):
+    [stage] = create_past_stages("active")
+    defect_id = create_fixed_defect(team, project)
+
+    send_concurrently(
+        lambda: post_transition(manager, stage, "complete"),
+        lambda: team.inspector.post(f"/defects/{defect_id}/verify", {}),
+    )
+
+    assert reload_record(project).stage == "completed"
 
 
 def test_completion_names_the_unverified_defects(team, project, manager, create_past_stages):

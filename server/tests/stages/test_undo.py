@@ -1,5 +1,6 @@
 from datetime import date
 
+from tests.handovers.bodies import hand_over
 from tests.stages.factories import create_stages
 from tests.support.api import read_body, read_error, read_field_errors, read_items
 from tests.support.factories import reload_record, update_record
@@ -53,6 +54,13 @@ def test_repeated_request_does_not_undo_a_second_transition(team, project):
     read_body(undo_transition(team, stage, "done"))
 
     assert read_error(undo_transition(team, stage, "done")) == (409, "not_latest_transition")
+
+
+def test_stage_of_a_handed_over_project_is_final(team, project):
+    [stage] = create_stages(team, project, "done")
+    hand_over(team, project)
+
+    assert read_error(undo_transition(team, stage, "done")) == (409, "project_handed_over")
 
 
 def test_undo_requires_a_reason(team, project):

@@ -29,7 +29,8 @@ class Scene(Enum):
 
 def store_picture(scene: Scene, variant: int = 0) -> str:
     """Return the media key of a new upload. Each `variant` looks slightly different."""
-    return store_upload(_render_scene(scene, variant % VARIANT_COUNT), scene.name.lower()).key
+    file_name = scene.name.replace("_", " ").capitalize()
+    return store_upload(_render_scene(scene, variant % VARIANT_COUNT), file_name).key
 
 
 def encode_image(image: Image.Image, image_format: str = "JPEG") -> bytes:

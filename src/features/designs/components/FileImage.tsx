@@ -6,8 +6,8 @@ import { PhotoImage } from '../../../shared/ui/photos/PhotoImage';
 
 const SIZE_CLASSES = {
   row: 'h-11 w-14 rounded-lg border border-border',
-  tile: 'aspect-[1.5] w-full',
-  cover: 'aspect-[1.5] w-full',
+  tile: 'aspect-[1.5]',
+  cover: 'aspect-[1.5]',
 };
 
 /** A picture, or the first page of a PDF. */

@@ -11,8 +11,8 @@ import { ReviewHistory } from '../../../shared/review/ReviewHistory';
 import { ReviewNotice } from '../../../shared/review/ReviewNotice';
 import { ReviewStateBadge } from '../../../shared/review/ReviewStateBadge';
 import { Button } from '../../../shared/ui/Button';
-import { ButtonRow } from '../../../shared/ui/ButtonRow';
 import { EmptyState } from '../../../shared/ui/EmptyState';
+import { IconButton } from '../../../shared/ui/IconButton';
 import { Screen } from '../../../shared/ui/Screen';
 import { StackHeader } from '../../../shared/ui/StackHeader';
 import { Text } from '../../../shared/ui/Text';
@@ -54,6 +54,15 @@ function DesignDetail({
           title={t('detail.title', { version: design.version })}
           subtitle={design.projectName}
           trailing={<ReviewStateBadge state={design.state} />}
+          actions={
+            isEditableDraft(design) && (
+              <IconButton
+                icon={Trash}
+                label={t('detail.delete')}
+                onPress={deleteDraft}
+              />
+            )
+          }
         />
       }
       footer={<ReviewFooter record={design} {...reviewHandlers} />}
@@ -75,20 +84,12 @@ function DesignDetail({
         />
       )}
       {isEditableDraft(design) && (
-        <ButtonRow>
-          <Button
-            label={t('detail.delete')}
-            icon={Trash}
-            variant="destructive"
-            onPress={deleteDraft}
-          />
-          <Button
-            label={t('detail.edit')}
-            icon={Pencil}
-            variant="secondary"
-            onPress={editDraft}
-          />
-        </ButtonRow>
+        <Button
+          label={t('detail.edit')}
+          icon={Pencil}
+          variant="secondary"
+          onPress={editDraft}
+        />
       )}
       <ReviewHistory record={design} />
     </Screen>

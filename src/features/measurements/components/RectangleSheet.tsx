@@ -4,7 +4,6 @@ import { z } from 'zod';
 import { useSchemaForm } from '../../../shared/forms/useSchemaForm';
 import { useCommonText } from '../../../shared/locales';
 import { Button } from '../../../shared/ui/Button';
-import { ButtonRow } from '../../../shared/ui/ButtonRow';
 import { FormNumberField } from '../../../shared/ui/form/FormNumberField';
 import type { IconComponent } from '../../../shared/ui/Icon';
 import { SegmentedControl } from '../../../shared/ui/SegmentedControl';
@@ -76,7 +75,7 @@ export function RectangleSheet<Kind extends string>({
       onClose={async () => (await confirmDiscard()) && onClose()}
       title={title}
       footer={
-        <ButtonRow>
+        <>
           {rectangle && (
             <Button
               label={tCommon('delete')}
@@ -85,7 +84,7 @@ export function RectangleSheet<Kind extends string>({
             />
           )}
           <Button label={t('room.done')} onPress={submit} />
-        </ButtonRow>
+        </>
       }
     >
       <SegmentedControl

@@ -24,8 +24,8 @@ const MAX_PLAN_LENGTH = 210;
 const MAX_PLAN_WIDTH = 140;
 const TOP_MARGIN = 27;
 const WALL_WIDTH = 5;
-/** A smaller room has no space for its area. */
-const MIN_LABELLED_SIZE = { length: 76, width: 56 };
+const AREA_LABEL_SIZE = { width: 76, height: 24 };
+const WIDTH_LABEL_SHIFT = 8;
 const PLACEHOLDER_PLAN = { lengthM: '4', widthM: '3' };
 
 interface Props {
@@ -45,10 +45,13 @@ export function RoomSketch({ plan, floorArea }: Props) {
   const { length, width, extent } = layout;
   const points = formatPolygonPoints(layout.outline);
   // The plan is left of the centre to leave space for the width's label.
-  const left = (VIEW_WIDTH - extent) / 2 - 8;
+  const left = (VIEW_WIDTH - extent) / 2 - (plan ? WIDTH_LABEL_SHIFT : 0);
   const top = TOP_MARGIN + (MAX_PLAN_WIDTH - width) / 2;
+  // The area is centred, unless a door's swing reaches the centre.
+  const swingTop = width - Math.max(0, ...layout.doors.map(door => door.size));
+  const areaY = Math.min(width / 2, swingTop - AREA_LABEL_SIZE.height / 2);
   const hasSpaceForArea =
-    length >= MIN_LABELLED_SIZE.length && width >= MIN_LABELLED_SIZE.width;
+    length >= AREA_LABEL_SIZE.width && areaY >= AREA_LABEL_SIZE.height / 2;
 
   return (
     <View
@@ -96,7 +99,7 @@ export function RoomSketch({ plan, floorArea }: Props) {
                 <SvgText
                   {...LABEL_FONT}
                   x={length / 2}
-                  y={width / 2 + 2}
+                  y={areaY + 5}
                   fontSize={14}
                   fill={colors.info}
                 >

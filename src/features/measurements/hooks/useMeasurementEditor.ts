@@ -1,8 +1,6 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { getFieldErrorMessage } from '../../../shared/errors/errorMessages';
 import { useIsAllowed } from '../../../shared/infrastructure/session/useSession';
-import { useConfirm } from '../../../shared/ui/useConfirm';
 import { useToast } from '../../../shared/ui/useToast';
 import {
   countPhotos,
@@ -11,6 +9,7 @@ import {
 } from '../domain/measurement';
 import { findIncompleteRoom, parseRooms } from '../domain/roomEvaluation';
 import { useMeasurementText } from '../locales';
+import { useEditorExit } from './useEditorExit';
 import { useMeasurementDraft } from './useMeasurementDraft';
 import { useMeasurementSave } from './useMeasurementSave';
 
@@ -22,8 +21,6 @@ export function useMeasurementEditor(
   draftKey: string,
 ) {
   const t = useMeasurementText();
-  const navigation = useNavigation();
-  const confirm = useConfirm();
   const showToast = useToast();
   const canMeasure = useIsAllowed('measure');
   const draftControls = useMeasurementDraft(measurement, draftKey);
@@ -31,7 +28,6 @@ export function useMeasurementEditor(
   const [openRoomId, openRoom] = useState<string | null>(null);
   /** The room whose blank fields show their errors, after a refused save. */
   const [checkedRoomId, setCheckedRoomId] = useState<string | null>(null);
-  const isLeaveAllowedRef = useRef(false);
 
   const { draft, isDirty, clearDraft } = draftControls;
   const isProjectCancelled =
@@ -72,42 +68,14 @@ export function useMeasurementEditor(
     return isQueued;
   }
 
-  /** Complete changes are saved. Incomplete ones stay on the phone as a draft. */
-  async function prepareToLeave(): Promise<boolean> {
-    if (
-      !measurement.updatedAt &&
-      measurement.rooms.length + draft.rooms.length + countPhotos(draft) === 0
-    ) {
-      await clearDraft();
-      return true;
-    }
-    const incompleteRoom = findIncompleteRoom(draft.rooms);
-    if (!incompleteRoom) {
-      return saveMeasurement(measurement.isSubmitted);
-    }
-    return confirm({
-      title: t('editor.leaveTitle', { name: incompleteRoom.name }),
-      message: t('editor.leaveMessage'),
-      confirmLabel: t('editor.leave'),
-      cancelLabel: t('editor.keepMeasuring'),
-    });
-  }
-
-  function leaveEditor() {
-    isLeaveAllowedRef.current = true;
-    navigation.goBack();
-  }
-
-  usePreventRemove(
-    currentRoom !== undefined || (isDirty && canEdit),
-    async ({ data }) => {
-      if (currentRoom) {
-        openRoom(null);
-      } else if (isLeaveAllowedRef.current || (await prepareToLeave())) {
-        navigation.dispatch(data.action);
-      }
-    },
-  );
+  const leaveEditor = useEditorExit({
+    measurement,
+    draft,
+    hasChanges: isDirty && canEdit,
+    closeRoom: currentRoom && (() => openRoom(null)),
+    saveChanges: () => saveMeasurement(measurement.isSubmitted),
+    clearDraft,
+  });
 
   async function saveAndLeave(isSubmitted: boolean) {
     if (await saveMeasurement(isSubmitted)) {

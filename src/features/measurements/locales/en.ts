@@ -29,8 +29,7 @@ export const en = {
     photos: 'Property photos',
     wholeHome: 'Whole home',
     emptyTitle: 'No rooms yet',
-    emptyMessage:
-      'Measure one room at a time. Areas are worked out as you type, with or without a signal.',
+    emptyMessage: 'Areas are worked out as you type, with or without a signal.',
     saveDraft: 'Save draft',
     saveChanges: 'Save changes',
     submit: 'Submit',
@@ -40,6 +39,10 @@ export const en = {
     leaveTitle: '{{name}} isn’t finished',
     leaveMessage:
       'Your changes stay on this phone. Your colleagues will see them once every room is complete and saved.',
+    saveTitle: 'Save your changes?',
+    saveMessage:
+      'This measurement is submitted, so your colleagues will see them.',
+    saveAndLeave: 'Save and leave',
     leave: 'Finish later',
     keepMeasuring: 'Keep measuring',
     sheet: 'Measurement sheet',

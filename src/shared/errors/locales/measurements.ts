@@ -5,7 +5,7 @@ export const en = {
   measurement_submitted: 'A submitted measurement can’t be deleted.',
   measurement_not_linkable:
     'Choose a submitted measurement that no other project uses.',
-  length_in_millimetres: 'Did you mean {{limit}} m?',
+  length_in_millimetres: 'Did you mean {{limit}}\u00a0m?',
   length_not_positive: 'Must be more than 0',
 };
 

@@ -1,0 +1,92 @@
+import type { Page } from '@playwright/test';
+import { openProject, pressButtons } from '../support/browser/projects';
+import type { Scenario } from '../support/browser/scenarios';
+
+async function openMeasurement(page: Page, ...buttonNames: string[]) {
+  await openProject(page, 'Orchid Garden 4-1101');
+  await pressButtons(page, '6 rooms', ...buttonNames);
+}
+
+async function startMeasurement(page: Page, ...buttonNames: string[]) {
+  await page
+    .getByRole('button', { name: /Chen Jing/ })
+    .first()
+    .click();
+  await pressButtons(page, 'Start measuring', ...buttonNames);
+}
+
+async function fillNewRoom(page: Page, valuesByLabel: Record<string, string>) {
+  await startMeasurement(page, 'Add room', 'Measure this room');
+  for (const [label, value] of Object.entries(valuesByLabel)) {
+    await page.getByRole('textbox', { name: label, exact: true }).fill(value);
+  }
+}
+
+export const scenarios: Scenario[] = [
+  { name: 'rooms', signInAs: 'designer', steps: page => openMeasurement(page) },
+  {
+    name: 'room',
+    signInAs: 'designer',
+    steps: page => openMeasurement(page, 'Living room'),
+  },
+  {
+    name: 'irregular-room',
+    signInAs: 'designer',
+    steps: page => openMeasurement(page, 'Kitchen'),
+  },
+  {
+    name: 'opening',
+    signInAs: 'designer',
+    steps: page => openMeasurement(page, 'Living room', 'Window'),
+  },
+  {
+    name: 'read-only-rooms',
+    signInAs: 'pm',
+    steps: page => openMeasurement(page),
+  },
+  {
+    name: 'read-only-room',
+    signInAs: 'pm',
+    steps: page => openMeasurement(page, 'Kitchen'),
+  },
+  {
+    name: 'empty',
+    signInAs: 'designer',
+    steps: page => startMeasurement(page),
+  },
+  {
+    name: 'new-room',
+    signInAs: 'designer',
+    steps: page => startMeasurement(page, 'Add room'),
+  },
+  {
+    name: 'room-errors',
+    signInAs: 'designer',
+    steps: page =>
+      fillNewRoom(page, { Length: '3500', Width: '3', Height: '7' }),
+  },
+  {
+    name: 'draft',
+    signInAs: 'designer',
+    async steps(page) {
+      await fillNewRoom(page, { Length: '4', Width: '3.5', Height: '2.8' });
+      await pressButtons(page, 'Next room', 'Measure this room', 'All rooms');
+    },
+  },
+  {
+    name: 'project-card',
+    signInAs: 'designer',
+    async steps(page) {
+      await openProject(page, 'Lakeview 2-601');
+      await page.getByText('6 rooms').scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'sheet',
+    signInAs: 'designer',
+    async steps(page) {
+      await openMeasurement(page, 'Measurement sheet');
+      await page.getByRole('button', { name: 'Share' }).waitFor();
+    },
+  },
+];

@@ -62,15 +62,16 @@ export const scenarios: Scenario[] = [
   {
     name: 'schedule',
     signInAs: 'pm',
-    steps: openProgress(RIVERSIDE, 'Schedule Forecast'),
+    steps: openProgress(RIVERSIDE, 'Schedule'),
+  },
+  {
+    name: 'schedule-finished',
+    signInAs: 'designer',
+    steps: openProgress('Jade Bay 6-301', 'Schedule'),
   },
   {
     name: 'delay',
     signInAs: 'pm',
-    steps: openProgress(
-      'Maple Court 3-502',
-      'Schedule Forecast',
-      'Record a delay',
-    ),
+    steps: openProgress('Maple Court 3-502', 'Schedule', 'Record a delay'),
   },
 ];

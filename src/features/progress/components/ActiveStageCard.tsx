@@ -49,7 +49,8 @@ export function ActiveStageCard({ stage, actions, dataUpdatedAt }: Props) {
             t('stage.planned', {
               range: formatDateRange(stage.plannedStart, stage.plannedEnd),
             }),
-            stage.actualStart &&
+            stage.actualStart !== stage.plannedStart &&
+              stage.actualStart &&
               t('stage.started', { date: formatDate(stage.actualStart) }),
           )}
         </Text>

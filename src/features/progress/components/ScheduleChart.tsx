@@ -1,4 +1,6 @@
 import clsx from 'clsx';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { View } from 'react-native';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
 import { useCommonText } from '../../../shared/locales';
@@ -14,7 +16,7 @@ const BAR_CLASSES = {
   planned: 'bg-muted-foreground/40',
   done: 'bg-chart-green',
   active: 'bg-chart-blue',
-  forecast: 'bg-chart-blue/30',
+  forecast: 'bg-chart-blue/40',
 };
 const BAR_KINDS = [
   'planned',
@@ -31,7 +33,8 @@ interface Props {
 
 /** Each stage's plan above its actual or forecast dates, with a line for today. */
 export function ScheduleChart({ stages, onStagePress }: Props) {
-  const { today, formatDate } = useCompanyDates();
+  const { today } = useCompanyDates();
+  const formatDate = useChartDateFormatter();
   const scale = createTimeScale(stages);
   const todayPosition = scale.getPosition(today);
 
@@ -72,6 +75,12 @@ export function ScheduleChart({ stages, onStagePress }: Props) {
   );
 }
 
+/** Omits the year, for which the chart has no space. */
+function useChartDateFormatter(): (date: string) => string {
+  const tCommon = useCommonText();
+  return date => format(parseISO(date), tCommon('datePatterns.withoutYear'));
+}
+
 function TodayLine({ position }: { position: number }) {
   const tCommon = useCommonText();
   return (
@@ -101,7 +110,8 @@ function ChartRow({
   scale: TimeScale;
   onPress: () => void;
 }) {
-  const { today, formatDateRange } = useCompanyDates();
+  const { today } = useCompanyDates();
+  const formatDate = useChartDateFormatter();
   const { state, originalStart, originalEnd, forecastStart, forecastEnd } =
     stage;
   return (
@@ -121,7 +131,7 @@ function ChartRow({
             forecastEnd > stage.plannedEnd ? 'warning' : 'muted-foreground'
           }
         >
-          {formatDateRange(forecastStart, forecastEnd)}
+          {`${formatDate(forecastStart)} – ${formatDate(forecastEnd)}`}
         </Text>
       </View>
       <View className="h-2">

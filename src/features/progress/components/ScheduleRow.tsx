@@ -1,14 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import ChartGantt from 'lucide-react-native/icons/chart-gantt';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { View } from 'react-native';
 import { ScheduleBadge } from '../../../shared/components/ScheduleBadge';
 import {
   areAllStagesDone,
   type Project,
 } from '../../../shared/domain/projects';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
+import { Card } from '../../../shared/ui/Card';
+import { Icon } from '../../../shared/ui/Icon';
 import { IconTile } from '../../../shared/ui/IconTile';
-import { ListRow } from '../../../shared/ui/ListRow';
-import { RowGroup } from '../../../shared/ui/RowGroup';
+import { Text } from '../../../shared/ui/Text';
 import { useProgressText } from '../locales';
 
 /** The forecast, which opens the schedule chart. */
@@ -22,24 +25,29 @@ export function ScheduleRow({ project }: { project: Project }) {
   }
   const date = formatDate(schedule.forecastEnd);
   return (
-    <RowGroup>
-      <ListRow
-        leading={<IconTile icon={ChartGantt} />}
-        title={t('schedule.title')}
-        subtitle={t(
-          areAllStagesDone(schedule)
-            ? 'schedule.finishedOn'
-            : 'schedule.forecastOn',
-          { date },
-        )}
-        trailing={
-          project.stage !== 'cancelled' && <ScheduleBadge schedule={schedule} />
-        }
-        hasChevron
-        onPress={() =>
-          navigation.navigate('Schedule', { projectId: project.id })
-        }
-      />
-    </RowGroup>
+    <Card
+      hasPadding={false}
+      className="flex-row items-center gap-3 px-4 py-3"
+      onPress={() => navigation.navigate('Schedule', { projectId: project.id })}
+    >
+      <IconTile icon={ChartGantt} />
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text weight="semibold">{t('schedule.title')}</Text>
+          {project.stage !== 'cancelled' && (
+            <ScheduleBadge schedule={schedule} />
+          )}
+        </View>
+        <Text variant="metadata" color="muted-foreground">
+          {t(
+            areAllStagesDone(schedule)
+              ? 'schedule.finishedOn'
+              : 'schedule.forecastOn',
+            { date },
+          )}
+        </Text>
+      </View>
+      <Icon icon={ChevronRight} size={18} color="muted-foreground" />
+    </Card>
   );
 }

@@ -79,7 +79,9 @@ function Schedule({ project, stages, onRefresh }: ScheduleProps) {
     >
       {schedule && stages.length > 0 ? (
         <>
-          <ForecastCard schedule={schedule} />
+          {project.stage !== 'cancelled' && (
+            <ForecastCard schedule={schedule} />
+          )}
           <ScheduleChart stages={stages} onStagePress={actions.openStage} />
           <DelayRows stages={stages} />
         </>

@@ -1,11 +1,13 @@
-import type { ReactNode } from 'react';
-import type { MemberContext } from '../../shared/infrastructure/session/useSession';
 import type { Feature } from '../../shared/navigation/types';
+import { InboxScreen } from './screens/InboxScreen';
+import { NotificationSettingsScreen } from './screens/NotificationSettingsScreen';
 
-export const notificationsFeature: Feature = { screens: {} };
+export { LiveUpdatesProvider } from './components/LiveUpdatesProvider';
+export { showNewNotifications } from './push/showNotifications';
 
-export const LiveUpdatesProvider = ({ children }: { children: ReactNode }) =>
-  children;
-export const showNewNotifications: (
-  context: MemberContext,
-) => Promise<void> = async () => {};
+export const notificationsFeature: Feature = {
+  screens: {
+    Notifications: InboxScreen,
+    NotificationSettings: NotificationSettingsScreen,
+  },
+};

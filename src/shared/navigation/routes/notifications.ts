@@ -1,3 +1,4 @@
 export type NotificationsRoutes = {
   Notifications: undefined;
+  NotificationSettings: undefined;
 };

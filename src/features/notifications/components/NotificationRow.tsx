@@ -1,0 +1,61 @@
+import { View } from 'react-native';
+import { RECORD_APPEARANCE } from '../../../shared/components/recordAppearance';
+import { joinDetails } from '../../../shared/domain/text';
+import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
+import { IconTile } from '../../../shared/ui/IconTile';
+import { ListRow } from '../../../shared/ui/ListRow';
+import { Text } from '../../../shared/ui/Text';
+import type { Tone } from '../../../shared/ui/theme/tones';
+import type { Notification, NotificationKind } from '../domain/notifications';
+import { useOpenNotification } from '../hooks/useOpenNotification';
+import { useNotificationText } from '../locales';
+
+/** Other kinds have the tone of their record. */
+const TONES_BY_KIND: Partial<Record<NotificationKind, Tone>> = {
+  review_approved: 'success',
+  review_rejected: 'destructive',
+  follow_up_due: 'info',
+  stage_late: 'destructive',
+  defect_overdue: 'destructive',
+};
+
+export function NotificationRow({
+  notification,
+}: {
+  notification: Notification;
+}) {
+  const t = useNotificationText();
+  const openNotification = useOpenNotification();
+  const { today, getDate, formatTime, formatRelativeDate } = useCompanyDates();
+  const { id, kind, refKind, refId, read, createdAt } = notification;
+  const { icon, tone } = RECORD_APPEARANCE[refKind];
+  const timeText =
+    getDate(createdAt) === today
+      ? formatTime(createdAt)
+      : formatRelativeDate(createdAt);
+
+  return (
+    <ListRow
+      title={notification.title}
+      titleColor={read ? 'muted-foreground' : 'foreground'}
+      subtitle={notification.body}
+      accessibilityLabel={joinDetails(
+        !read && t('inbox.unread'),
+        notification.text,
+        timeText,
+      )}
+      leading={<IconTile icon={icon} tone={TONES_BY_KIND[kind] ?? tone} />}
+      trailing={
+        <>
+          <Text variant="metadata" color="muted-foreground" isTabular>
+            {timeText}
+          </Text>
+          {!read && (
+            <View className="my-1 h-2.5 w-2.5 rounded-full bg-chart-blue" />
+          )}
+        </>
+      }
+      onPress={() => openNotification({ notificationId: id, refKind, refId })}
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import type { Control } from 'react-hook-form';
+import { Avatar } from '../../../shared/ui/Avatar';
+import { Card } from '../../../shared/ui/Card';
+import { EmptyState } from '../../../shared/ui/EmptyState';
+import { FormSelectField } from '../../../shared/ui/form/FormSelectField';
+import { KeyValueRow } from '../../../shared/ui/KeyValueRow';
+import {
+  REPLACEMENTS,
+  type AssignmentCounts,
+  type User,
+} from '../domain/staff';
+import { useSettingsText } from '../locales';
+
+interface Props {
+  colleagues: readonly User[];
+  counts: AssignmentCounts;
+  control: Control<
+    Record<(typeof REPLACEMENTS)[number]['name'], string | null>
+  >;
+}
+
+/** One card for each kind of work that the user has, with a picker of who takes it over. */
+export function ReplacementCards({ colleagues, counts, control }: Props) {
+  const t = useSettingsText();
+  const replacements = REPLACEMENTS.filter(({ countNames }) =>
+    countNames.some(countName => counts[countName] > 0),
+  );
+
+  if (replacements.length === 0) {
+    return (
+      <EmptyState
+        isCompact
+        illustration="done"
+        title={t('offboarding.noOpenWork')}
+      />
+    );
+  }
+  return replacements.map(({ name, roles, countNames }) => {
+    const options = colleagues
+      .filter(colleague => roles.some(role => colleague.roles.includes(role)))
+      .map(({ id, displayName }) => ({
+        value: id,
+        label: displayName,
+        leading: <Avatar name={displayName} />,
+      }));
+    return (
+      <Card key={name} className="gap-3">
+        {countNames.map(countName => (
+          <KeyValueRow
+            key={countName}
+            variant="plain"
+            label={t(`offboarding.counts.${countName}`)}
+            value={String(counts[countName])}
+          />
+        ))}
+        <FormSelectField
+          control={control}
+          name={name}
+          label={t(`offboarding.replacements.${name}`)}
+          placeholder={t('offboarding.keep')}
+          hint={options.length === 0 ? t('offboarding.nobody') : undefined}
+          options={options}
+          isClearable
+        />
+      </Card>
+    );
+  });
+}

@@ -1,0 +1,50 @@
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { calculateBudgetTotals } from '../../../shared/domain/budgets';
+import { formatMoney } from '../../../shared/domain/decimals';
+import { FormNumberField } from '../../../shared/ui/form/FormNumberField';
+import { KeyValueRow } from '../../../shared/ui/KeyValueRow';
+import { Notice } from '../../../shared/ui/Notice';
+import { RowGroup } from '../../../shared/ui/RowGroup';
+import { SectionLabel } from '../../../shared/ui/SectionLabel';
+import { CompanyFormScreen } from '../components/CompanyFormScreen';
+import { formatPercentageInput, ratesSchema } from '../domain/companyForms';
+import { useCompanyForm } from '../hooks/useCompanyForm';
+import { useSettingsText } from '../locales';
+
+const EXAMPLE_AMOUNTS = ['100000'];
+const EXAMPLE_ROWS = ['subtotal', 'fee', 'tax', 'total'] as const;
+
+export function FeeRatesScreen() {
+  const t = useSettingsText();
+  const { control, submit } = useCompanyForm(ratesSchema, company => ({
+    feeRate: formatPercentageInput(company.feeRate),
+    taxRate: formatPercentageInput(company.taxRate),
+  }));
+  const rates = ratesSchema.safeParse(useWatch({ control })).data;
+  const totals =
+    rates &&
+    calculateBudgetTotals(EXAMPLE_AMOUNTS, rates.feeRate, rates.taxRate);
+  const rateProps = { control, unit: '%', className: 'flex-1' };
+
+  return (
+    <CompanyFormScreen title={t('links.FeeRates')} onSave={submit}>
+      <View className="flex-row gap-3">
+        <FormNumberField {...rateProps} name="feeRate" label={t('rates.fee')} />
+        <FormNumberField {...rateProps} name="taxRate" label={t('rates.tax')} />
+      </View>
+      <Notice tone="info" message={t('rates.notice')} />
+      <SectionLabel title={t('rates.example')} />
+      <RowGroup>
+        {EXAMPLE_ROWS.map(name => (
+          <KeyValueRow
+            key={name}
+            variant="row"
+            label={t(`rates.${name}`)}
+            value={totals ? formatMoney(totals[name]) : '—'}
+          />
+        ))}
+      </RowGroup>
+    </CompanyFormScreen>
+  );
+}

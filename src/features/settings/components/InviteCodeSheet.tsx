@@ -41,7 +41,7 @@ export function InviteCodeSheet({ invite, onClose }: Props) {
         </>
       }
     >
-      <View className="items-center rounded-2xl bg-info-surface py-7">
+      <View className="items-center rounded-card bg-info-surface py-7">
         <Text
           variant="title"
           color="info"

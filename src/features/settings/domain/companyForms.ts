@@ -1,25 +1,16 @@
-import Big from 'big.js';
 import { z } from 'zod';
 import {
-  createDecimalSchema,
   createIntegerSchema,
+  describeIssue,
   nameSchema,
   noteSchema,
 } from '../../../shared/forms/fieldSchemas';
+import { optionalRateSchema } from '../../../shared/forms/rateSchemas';
 import type { Photo } from '../../../shared/media/photo';
 
 const warrantyYearsSchema = createIntegerSchema(1, 50);
 
-/** Converts a typed percentage, such as `3.41`, to the API's rate. */
-const percentageSchema = createDecimalSchema({
-  decimalCount: 2,
-  min: '0',
-  max: '100',
-}).transform(percentage => new Big(percentage).div(100).toFixed());
-
-export function formatPercentageInput(rate: string): string {
-  return new Big(rate).times(100).toFixed();
-}
+const rateSchema = optionalRateSchema.pipe(z.string(describeIssue('required')));
 
 export const profileSchema = z.object({
   name: nameSchema,
@@ -27,8 +18,8 @@ export const profileSchema = z.object({
 });
 
 export const ratesSchema = z.object({
-  feeRate: percentageSchema,
-  taxRate: percentageSchema,
+  feeRate: rateSchema,
+  taxRate: rateSchema,
 });
 
 export const documentSettingsSchema = z.object({

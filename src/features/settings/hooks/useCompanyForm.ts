@@ -35,7 +35,10 @@ export function useCompanyForm<Input extends FieldValues>(
   const { allowLeave } = useDiscardGuard(isDirty);
 
   const submit = createSubmitHandler(async values => {
-    const { logo, ...changes } = pickDirtyValues(values, dirtyFields);
+    const { logo, ...changes } = pickDirtyValues(
+      values,
+      dirtyFields as FieldValues,
+    );
     const body = {
       ...changes,
       logo: logo && (await uploadPhoto(logo)),

@@ -1,14 +1,15 @@
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { calculateBudgetTotals } from '../../../shared/domain/budgets';
+import { calculateTotals } from '../../../shared/domain/budgets';
 import { formatMoney } from '../../../shared/domain/decimals';
+import { formatPercentInput } from '../../../shared/forms/rateSchemas';
 import { FormNumberField } from '../../../shared/ui/form/FormNumberField';
 import { KeyValueRow } from '../../../shared/ui/KeyValueRow';
 import { Notice } from '../../../shared/ui/Notice';
 import { RowGroup } from '../../../shared/ui/RowGroup';
 import { SectionLabel } from '../../../shared/ui/SectionLabel';
 import { CompanyFormScreen } from '../components/CompanyFormScreen';
-import { formatPercentageInput, ratesSchema } from '../domain/companyForms';
+import { ratesSchema } from '../domain/companyForms';
 import { useCompanyForm } from '../hooks/useCompanyForm';
 import { useSettingsText } from '../locales';
 
@@ -18,13 +19,12 @@ const EXAMPLE_ROWS = ['subtotal', 'fee', 'tax', 'total'] as const;
 export function FeeRatesScreen() {
   const t = useSettingsText();
   const { control, submit } = useCompanyForm(ratesSchema, company => ({
-    feeRate: formatPercentageInput(company.feeRate),
-    taxRate: formatPercentageInput(company.taxRate),
+    feeRate: formatPercentInput(company.feeRate),
+    taxRate: formatPercentInput(company.taxRate),
   }));
   const rates = ratesSchema.safeParse(useWatch({ control })).data;
   const totals =
-    rates &&
-    calculateBudgetTotals(EXAMPLE_AMOUNTS, rates.feeRate, rates.taxRate);
+    rates && calculateTotals(EXAMPLE_AMOUNTS, rates.feeRate, rates.taxRate);
   const rateProps = { control, unit: '%', className: 'flex-1' };
 
   return (

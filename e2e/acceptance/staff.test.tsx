@@ -1,0 +1,162 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { Share } from 'react-native';
+import {
+  addMember,
+  createCompany,
+  signIn,
+  unwrap,
+  type Member,
+} from '../support/api';
+import { pressButton, pressTab, pressText } from '../support/interactions';
+import { renderApp } from '../support/renderApp';
+
+async function openStaff(admin: Member) {
+  await renderApp({ member: admin });
+  await pressTab('Me');
+  await pressText('Staff and invites');
+}
+
+async function toggleRole(name: string) {
+  await userEvent.press(await screen.findByRole('checkbox', { name }));
+}
+
+/** Presses the button of the confirmation with `title`, which repeats the screen's own. */
+async function confirmAction(title: string | RegExp, name: string) {
+  await screen.findByText(title);
+  await userEvent.press(screen.getAllByRole('button', { name }).at(-1)!);
+}
+
+async function createInvite(admin: Member) {
+  await openStaff(admin);
+  await pressButton('Invite a colleague');
+  await toggleRole('Designer');
+  await pressButton('Create invite code');
+  await screen.findByText('Invite code');
+  return (await unwrap(admin.api.GET('/invites'))).items[0].code;
+}
+
+function deactivateUser(admin: Member, { user }: Member) {
+  return unwrap(
+    admin.api.POST('/users/{user_id}/deactivate', {
+      params: { path: { user_id: user.id } },
+      body: {},
+    }),
+  );
+}
+
+test('a colleague who redeems an invite appears on the open staff list', async () => {
+  const code = await createInvite(await createCompany());
+  await pressButton('Close');
+  await pressTab('Staff');
+
+  const { api } = await signIn();
+  await unwrap(
+    api.POST('/invites/redeem', { body: { code, displayName: 'Zhao Yi' } }),
+  );
+
+  expect(await screen.findByText('Zhao Yi')).toBeOnTheScreen();
+  expect(screen.getByText('Designer')).toBeOnTheScreen();
+});
+
+test('an invite needs a role', async () => {
+  await openStaff(await createCompany());
+
+  await pressButton('Invite a colleague');
+  await pressButton('Create invite code');
+
+  expect(await screen.findByText('Choose at least one role')).toBeOnTheScreen();
+});
+
+test('the shared message has the code', async () => {
+  const share = jest
+    .spyOn(Share, 'share')
+    .mockResolvedValue({ action: 'sharedAction' });
+  const code = await createInvite(await createCompany());
+
+  await pressButton('Share');
+
+  expect(share).toHaveBeenCalledWith({
+    message: expect.stringContaining(code),
+  });
+});
+
+test('a revoked invite leaves the list', async () => {
+  const code = await createInvite(await createCompany());
+
+  await pressButton('Revoke');
+  await confirmAction(`Revoke ${code}?`, 'Revoke');
+
+  expect(await screen.findByText('No open invites')).toBeOnTheScreen();
+});
+
+test('the list shows saved roles', async () => {
+  const admin = await createCompany();
+  await addMember(admin, ['designer'], 'Zhao Yi');
+  await openStaff(admin);
+
+  await pressText('Zhao Yi');
+  await toggleRole('Reviewer');
+  await pressButton('Save roles');
+
+  expect(await screen.findByText('Designer, Reviewer')).toBeOnTheScreen();
+});
+
+test('the last admin is told to appoint another one first', async () => {
+  await openStaff(await createCompany({ roles: ['sales'] }));
+
+  await pressText('You');
+  await toggleRole('Admin');
+  await pressButton('Save roles');
+
+  expect(
+    await screen.findByText(/The company needs an admin/),
+  ).toBeOnTheScreen();
+});
+
+test('deactivation hands the customers to the chosen colleague', async () => {
+  const admin = await createCompany();
+  const sales = await addMember(admin, ['sales'], 'Li Na');
+  const body = { id: randomUUID(), name: 'Wang Lei', phone: '13800138000' };
+  await unwrap(sales.api.POST('/customers', { body }));
+  await openStaff(admin);
+
+  await pressText('Li Na');
+  await pressText('Deactivate');
+  await pressText('Don’t reassign');
+  await userEvent.press(
+    await screen.findByRole('radio', { name: 'Test Admin' }),
+  );
+  await pressButton('Deactivate');
+  await confirmAction('Deactivate Li Na?', 'Deactivate');
+
+  await screen.findByText('Li Na is deactivated');
+  const query = { ownerId: admin.user.id };
+  const { items } = await unwrap(
+    admin.api.GET('/customers', { params: { query } }),
+  );
+  expect(items).toMatchObject([{ name: 'Wang Lei' }]);
+});
+
+test('a deactivated user is signed out without touching the app', async () => {
+  const admin = await createCompany();
+  const sales = await addMember(admin, ['sales']);
+  await renderApp({ member: sales });
+  await screen.findByText('No tasks today');
+
+  await deactivateUser(admin, sales);
+
+  expect(await screen.findByLabelText('Phone number')).toBeOnTheScreen();
+});
+
+test('the admin reactivates a user', async () => {
+  const admin = await createCompany();
+  await deactivateUser(admin, await addMember(admin, ['sales'], 'Li Na'));
+  await openStaff(admin);
+
+  await pressTab('Deactivated');
+  await pressText('Li Na');
+  await pressButton('Reactivate');
+
+  expect(await screen.findByText('Li Na can sign in again')).toBeOnTheScreen();
+});

@@ -2,6 +2,7 @@ from uuid import UUID
 
 from flask_smorest import Blueprint
 
+from mortise.accounts.authentication import get_current_user
 from mortise.core.pagination import Page, create_page_schema
 from mortise.core.records import get_record
 from mortise.handovers import queries, schemas, service
@@ -20,6 +21,12 @@ blueprint = Blueprint("handovers", __name__)
 @blueprint.response(200, create_page_schema(schemas.HandoverSchema))
 def list_handovers(query: queries.HandoverQuery) -> Page[Handover]:
     return queries.list_handovers(query)
+
+
+@blueprint.get("/handovers/terms")
+@blueprint.response(200, schemas.HandoverTermsSchema)
+def get_handover_terms() -> service.HandoverTerms:
+    return service.calculate_terms(get_current_user().company)
 
 
 @blueprint.post("/handovers")

@@ -10,7 +10,13 @@ from mortise.core.fields import (
     NoteField,
 )
 from mortise.core.pagination import PageQuerySchema
-from mortise.core.schemas import CamelCaseSchema, CreationSchema, RecordSchema, UpdateSchema
+from mortise.core.schemas import (
+    CamelCaseSchema,
+    CreationSchema,
+    RecordSchema,
+    ResponseSchema,
+    UpdateSchema,
+)
 from mortise.core.signatures import SignatureField
 from mortise.handovers.policy import WarrantyTicketAction, get_ticket_actions
 from mortise.handovers.tickets import MAX_TICKET_PHOTOS
@@ -19,12 +25,15 @@ from mortise.models.handovers import WarrantyCategory, WarrantyTicketState
 from mortise.projects.schemas import ProjectReferenceSchema
 
 
-class HandoverSchema(RecordSchema):
-    project_id = fields.UUID()
-    author = fields.Nested(UserSummarySchema)
+class HandoverTermsSchema(ResponseSchema):
     handed_over_on = DateField()
     warranty_ends_on = DateField()
     waterproofing_warranty_ends_on = DateField()
+
+
+class HandoverSchema(HandoverTermsSchema, RecordSchema):
+    project_id = fields.UUID()
+    author = fields.Nested(UserSummarySchema)
     customer_signature = SignatureField()
     note = fields.String()
 

@@ -9,6 +9,7 @@ from mortise.core.errors import ConflictError
 from mortise.core.records import add_record
 from mortise.handovers.queries import count_unresolved_defects, find_handover
 from mortise.models.activity import ActivityVerb
+from mortise.models.companies import Company
 from mortise.models.handovers import Handover
 from mortise.models.projects import Project, ProjectStage
 
@@ -20,20 +21,27 @@ class HandoverCreation(TypedDict):
     note: str
 
 
+class HandoverTerms(TypedDict):
+    handed_over_on: date
+    warranty_ends_on: date
+    waterproofing_warranty_ends_on: date
+
+
+def calculate_terms(company: Company) -> HandoverTerms:
+    """Return the dates of a handover that is signed today."""
+    today = company.today
+    return {
+        "handed_over_on": today,
+        "warranty_ends_on": add_years(today, company.warranty_years),
+        "waterproofing_warranty_ends_on": add_years(today, company.waterproofing_warranty_years),
+    }
+
+
 def hand_over_project(project: Project, creation: HandoverCreation) -> Handover:
     _require_ready_for_handover(project)
     author = get_current_user()
-    company = author.company
-    today = company.today
-    handover = add_record(
-        Handover(
-            author_id=author.id,
-            handed_over_on=today,
-            warranty_ends_on=add_years(today, company.warranty_years),
-            waterproofing_warranty_ends_on=add_years(today, company.waterproofing_warranty_years),
-            **creation,
-        )
-    )
+    terms = calculate_terms(author.company)
+    handover = add_record(Handover(author_id=author.id, **terms, **creation))
     record_activity(
         ActivityVerb.SIGNED, handover, project, subject=project.name, note=handover.note
     )

@@ -20,7 +20,6 @@ from mortise.models.handovers import WarrantyCategory, WarrantyTicket, WarrantyT
 from mortise.models.notifications import NotificationKind
 from mortise.models.projects import Project
 from mortise.notifications.service import notify_users
-from mortise.projects.lifecycle import require_not_cancelled
 
 MAX_TICKET_PHOTOS = 12
 
@@ -47,10 +46,9 @@ class TicketUpdate(TypedDict):
 
 
 def lock_ticket_for(action: WarrantyTicketAction, ticket_id: UUID) -> WarrantyTicket:
-    project = lock_record(Project, get_record(WarrantyTicket, ticket_id).project_id)
+    lock_record(Project, get_record(WarrantyTicket, ticket_id).project_id)
     ticket = lock_record(WarrantyTicket, ticket_id)
     require_action(action, get_ticket_actions(get_current_user(), ticket))
-    require_not_cancelled(project)
     return ticket
 
 

@@ -2,6 +2,8 @@ import { usePrefetchQuery } from '@tanstack/react-query';
 import { BudgetSection } from '../../features/budgets';
 import { ContractCard } from '../../features/contracts';
 import { DesignsSection } from '../../features/designs';
+import { HandoverCard } from '../../features/handover';
+import { InspectionsSection } from '../../features/inspections';
 import { ProjectMeasurementCard } from '../../features/measurements';
 import { ProgressSection } from '../../features/progress';
 import { ProjectDetailScreen, ProjectOverview } from '../../features/projects';
@@ -17,7 +19,12 @@ function renderSection(section: ProjectSection, project: Project) {
       return (
         <ProjectOverview
           project={project}
-          leadingCards={<ContractCard project={project} />}
+          leadingCards={
+            <>
+              <HandoverCard project={project} />
+              <ContractCard project={project} />
+            </>
+          }
           trailingCards={<ProjectMeasurementCard project={project} />}
         />
       );
@@ -27,6 +34,8 @@ function renderSection(section: ProjectSection, project: Project) {
       return <BudgetSection project={project} />;
     case 'progress':
       return <ProgressSection project={project} />;
+    case 'inspections':
+      return <InspectionsSection project={project} />;
   }
 }
 

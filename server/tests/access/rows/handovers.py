@@ -20,6 +20,11 @@ def list_project_records(team, project, member):
     return Request(query={"projectId": project.id})
 
 
+@define_access("GET /handovers/terms", EVERYONE, has_ids=False)
+def get_terms(team, project, member):
+    return Request()
+
+
 @define_access("POST /handovers", {"admin", "project_manager"})
 def create_handover(team, project, member):
     return Request(json=create_handover_body(update_record(project, stage=ProjectStage.COMPLETED)))

@@ -1,7 +1,17 @@
+export type InspectionFormParams = {
+  /** Without it, the inspector picks the project. */
+  projectId?: string;
+  stageId?: string;
+  /** The request that the inspection fulfils. */
+  requestId?: string;
+  /** A queued inspection to correct. */
+  inspectionId?: string;
+};
+
 export type InspectionsRoutes = {
-  /** Without `projectId`, the inspector picks the project. */
-  InspectionForm: { projectId?: string } | undefined;
+  InspectionForm: InspectionFormParams | undefined;
   InspectionDetail: { inspectionId: string };
   InspectionRequest: { requestId: string };
+  InspectionRequestForm: { projectId: string };
   DefectDetail: { defectId: string };
 };

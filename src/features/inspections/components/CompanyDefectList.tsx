@@ -1,0 +1,56 @@
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { QueryList } from '../../../shared/components/QueryList';
+import {
+  DEFECT_COUNTS_QUERY,
+  getDefectsQuery,
+  getUnresolvedDefectsQuery,
+} from '../../../shared/queries/inspections';
+import { EmptyState } from '../../../shared/ui/EmptyState';
+import { FilterChips } from '../../../shared/ui/FilterChips';
+import { useInspectionText } from '../locales';
+import { DefectRow } from './DefectRow';
+
+const FILTERS = ['unresolved', 'open', 'fixed', 'verified'] as const;
+
+export function CompanyDefectList() {
+  const t = useInspectionText();
+  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('unresolved');
+  const { data: counts } = useQuery(DEFECT_COUNTS_QUERY);
+  const query = useInfiniteQuery(
+    filter === 'unresolved'
+      ? getUnresolvedDefectsQuery()
+      : getDefectsQuery({ state: filter }),
+  );
+  const countsByFilter = counts && {
+    ...counts,
+    unresolved: counts.open + counts.fixed,
+    verified: undefined,
+  };
+  return (
+    <QueryList
+      query={query}
+      header={
+        <FilterChips
+          options={FILTERS.map(value => ({
+            value,
+            label: t(`list.filters.${value}`),
+            count: countsByFilter?.[value],
+          }))}
+          value={filter}
+          onChange={setFilter}
+        />
+      }
+      renderItem={defect => (
+        <DefectRow defect={defect} subtitle={defect.project.name} />
+      )}
+      empty={
+        <EmptyState
+          illustration="done"
+          title={t(`list.noDefects.${filter}`)}
+          message={t('list.noDefectsMessage')}
+        />
+      }
+    />
+  );
+}

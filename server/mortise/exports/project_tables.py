@@ -12,6 +12,7 @@ from mortise.exports.tables import (
 from mortise.models.companies import User
 from mortise.models.customers import Customer
 from mortise.models.designs import Design
+from mortise.models.handovers import Handover, WarrantyTicket
 from mortise.models.inspections import Defect, Inspection
 from mortise.models.projects import Project
 from mortise.models.stages import SiteLog, Stage
@@ -122,4 +123,41 @@ DEFECT_TABLE = ExportTable(
     ],
 )
 
-TABLES = (PROJECT_TABLE, DESIGN_TABLE, STAGE_TABLE, SITE_LOG_TABLE, INSPECTION_TABLE, DEFECT_TABLE)
+HANDOVER_TABLE = ExportTable(
+    Label("Handovers", "竣工交付"),
+    select_by_project(Handover),
+    [
+        *PROJECT_COLUMNS,
+        define_column("Date", "交付日期", Handover.handed_over_on),
+        define_column("Warranty ends", "保修截止", Handover.warranty_ends_on),
+        define_column(
+            "Waterproofing ends", "防水保修截止", Handover.waterproofing_warranty_ends_on
+        ),
+        define_wide_column("Note", "备注", Handover.note),
+    ],
+)
+
+WARRANTY_TICKET_TABLE = ExportTable(
+    Label("Warranty tickets", "保修单"),
+    select_by_project(WarrantyTicket, WarrantyTicket.created_at).join(WarrantyTicket.assignee),
+    [
+        *PROJECT_COLUMNS,
+        define_wide_column("Problem", "问题", WarrantyTicket.title),
+        define_column("Assignee", "负责人", User.display_name),
+        define_column("Reported", "报修日期", WarrantyTicket.reported_on),
+        define_column("Due", "期限", WarrantyTicket.due_date),
+        define_column("Status", "状态", WarrantyTicket.state),
+        define_wide_column("Resolution", "处理结果", WarrantyTicket.resolution_note),
+    ],
+)
+
+TABLES = (
+    PROJECT_TABLE,
+    DESIGN_TABLE,
+    STAGE_TABLE,
+    SITE_LOG_TABLE,
+    INSPECTION_TABLE,
+    DEFECT_TABLE,
+    HANDOVER_TABLE,
+    WARRANTY_TICKET_TABLE,
+)

@@ -34,6 +34,7 @@ VALUE_LABELS = {
     "referral": Label("Referral", "转介绍"),
     "refund": Label("Refund", "退款"),
     "rejected": Label("Rejected", "已驳回"),
+    "resolved": Label("Resolved", "已解决"),
     "signed": Label("Signed", "已签约"),
     "submitted": Label("In review", "待审核"),
     "verified": Label("Verified", "已复验"),

@@ -9,7 +9,13 @@ from mortise.core.extensions import db
 from mortise.customers.schemas import CustomerCreationSchema
 from mortise.imports.fields import FieldName, ImportField, remove_phone_decoration
 from mortise.imports.records import Reading, Record, RowIssue
-from mortise.imports.target import PREVIEW_ROW_COUNT, ImportPlan, ImportTarget, PreviewRow
+from mortise.imports.target import (
+    PREVIEW_ROW_COUNT,
+    ImportPlan,
+    ImportTarget,
+    PreviewRow,
+    split_batches,
+)
 from mortise.models.activity import ActivityVerb
 from mortise.models.customers import Customer, CustomerSource
 
@@ -74,11 +80,16 @@ class CustomerTarget(ImportTarget):
 
     def plan_import(self, reading: Reading) -> ImportPlan:
         records, duplicate_issues = _remove_duplicates(reading.records)
+
+        def apply() -> None:
+            for batch in split_batches(records):
+                _create_customers(batch)
+
         return ImportPlan(
             created_count=len(records),
             rows=[_create_preview_row(record) for record in records[:PREVIEW_ROW_COUNT]],
             issues=reading.issues + duplicate_issues,
-            apply=lambda: _create_customers(records),
+            apply=apply,
         )
 
 

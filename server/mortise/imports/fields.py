@@ -25,6 +25,7 @@ UNITS_BY_SPELLING = {
 }
 # A spreadsheet program saves a phone as 13800138001.0, ="13800138001" or '13800138001.
 PHONE_DECORATION_PATTERN = re.compile(r"""^[='"]+|"$|\.0+$""")
+FOREIGN_CURRENCY_PATTERN = re.compile(r"[$€£]|USD|EUR|美元|港币")
 
 
 class FieldName(StrEnum):
@@ -84,6 +85,8 @@ class ImportField:
 def _create_number_error(cell: Cell, values: set[Decimal]) -> ValidationError:
     if values:
         return create_field_error("ambiguous_number", f"The decimal mark of {cell} is ambiguous.")
+    if FOREIGN_CURRENCY_PATTERN.search(str(cell)):
+        return create_field_error("foreign_currency", f"{cell} is not in CNY.")
     return create_field_error("invalid_number", f"{cell} is not a number.")
 
 

@@ -13,7 +13,13 @@ from mortise.core.localization import Language
 from mortise.imports import item_fields
 from mortise.imports.fields import FieldName, ImportField, normalize_unit
 from mortise.imports.records import Reading, Record, RowIssue
-from mortise.imports.target import PREVIEW_ROW_COUNT, ImportPlan, ImportTarget, PreviewRow
+from mortise.imports.target import (
+    PREVIEW_ROW_COUNT,
+    ImportPlan,
+    ImportTarget,
+    PreviewRow,
+    split_batches,
+)
 from mortise.models.catalog import PriceItem, PriceItemKey
 
 DEFAULT_CATEGORY = {Language.ENGLISH: "Other", Language.CHINESE: "其他"}
@@ -60,9 +66,11 @@ class PriceListTarget(ImportTarget):
         ]
 
         def apply() -> None:
-            db.session.add_all(
-                PriceItem(**key._asdict(), **_get_updated_values(records[key])) for key in new_keys
-            )
+            for keys in split_batches(new_keys):
+                db.session.add_all(
+                    PriceItem(**key._asdict(), **_get_updated_values(records[key])) for key in keys
+                )
+                db.session.flush()
             for item, changes in updates:
                 for name, value in changes.items():
                     setattr(item, name, value)

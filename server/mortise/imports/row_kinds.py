@@ -12,7 +12,9 @@ TOTAL_LABEL_PATTERN = re.compile(
     r"|total\b|directcost|managementfee|^tax|discount|amountpayable|amountinwords"
 )
 DIRECT_COST_LABEL_PATTERN = re.compile(r"直接费|directcost")
-REMARK_PATTERN = re.compile(r"#|(注|备注|说明|制表人?|审核人?|日期|.*签[字名]|notes?|remarks?):")
+REMARK_PATTERN = re.compile(
+    r"#|.*(签[字名章]|signature)|(注|备注|说明|制表人?|审核人?|日期|notes?|remarks?|date):"
+)
 SECTION_NUMBER_PATTERN = re.compile(
     r"[(（][一二三四五六七八九十]+[)）]\s*|[一二三四五六七八九十]+(?:[、.．\s]\s*|$)|[A-Z][.、]\s*"
 )
@@ -50,13 +52,15 @@ def find_section_title(row: Row, mapping: ColumnMapping, has_section_column: boo
     if any(row.get_cell(mapping.get(name)) != "" for name in VALUE_FIELD_NAMES):
         return None
     texts = [str(cell) for cell in row.cells if cell != "" and not is_number(cell)]
-    text = " ".join(dict.fromkeys(texts))
+    if not texts:
+        return None
+    text, *other_texts = texts
     if numbering := SECTION_NUMBER_PATTERN.match(text) or DIGIT_PREFIX_PATTERN.match(text):
-        return text[numbering.end() :] or text
-    if len(set(texts)) != 1:
-        return None
-    # A name beside a serial number, or in a table with its own section column, lacks its price.
-    is_name = format_cell(row.get_cell(mapping[FieldName.NAME])) == text
-    if is_name and (has_section_column or any(map(is_number, row.cells))):
-        return None
-    return text
+        # The numbering may have its own cell.
+        return text[numbering.end() :] or next(iter(other_texts), text)
+    name = format_cell(row.get_cell(mapping[FieldName.NAME]))
+    if name == "":
+        return text
+    # A name beside any other cell, or in a table with a section column, is an item with no price.
+    is_only_cell = all(cell in ("", name) for cell in row.cells)
+    return name if is_only_cell and not has_section_column else None

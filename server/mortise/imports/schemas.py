@@ -1,5 +1,5 @@
 from flask_smorest.fields import Upload
-from marshmallow import fields
+from marshmallow import EXCLUDE, fields
 
 from mortise.core.fields import BoundedList, DecimalField, EnumField, IntegerField, MoneyField
 from mortise.core.schemas import CamelCaseSchema, ResponseSchema
@@ -11,6 +11,10 @@ MAX_INDEX = 20_000
 
 
 class ImportFormSchema(CamelCaseSchema):
+    class Meta:
+        # Every upload of the app also sends `fileName`. The format is detected from the content.
+        unknown = EXCLUDE
+
     kind = EnumField(ImportKind, required=True)
     budget_id = fields.UUID(load_default=None)
 

@@ -1,14 +1,18 @@
 """What each kind of import implements."""
 
 from abc import ABC, abstractmethod
-from collections.abc import Callable, Sequence
+from collections.abc import Callable, Iterator, Sequence
 from dataclasses import dataclass
 from decimal import Decimal
+from typing import TypeVar
 
 from mortise.imports.fields import FieldName, ImportField
 from mortise.imports.records import Reading, RowIssue
 
 PREVIEW_ROW_COUNT = 100
+INSERT_BATCH_SIZE = 500
+
+ItemT = TypeVar("ItemT")
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -53,3 +57,9 @@ class ImportTarget(ABC):
 
     @abstractmethod
     def plan_import(self, reading: Reading) -> ImportPlan: ...
+
+
+def split_batches(items: Sequence[ItemT]) -> Iterator[Sequence[ItemT]]:
+    """Flushing each batch lets the session release its records, which bounds the memory."""
+    for start in range(0, len(items), INSERT_BATCH_SIZE):
+        yield items[start : start + INSERT_BATCH_SIZE]

@@ -37,7 +37,7 @@ def save_workbook(workbook):
 
 
 def upload_file(member, content, kind="price_list", **form):
-    data = {"kind": kind, "file": (BytesIO(content), "upload"), **form}
+    data = {"kind": kind, "file": (BytesIO(content), "upload"), "fileName": "upload", **form}
     return member.request("POST", "/imports", data=data)
 
 

@@ -1,5 +1,6 @@
 import pytest
 
+from mortise.core.localization import Language
 from tests.budgets.factories import create_submitted_budget, fetch_budget, post_budget
 from tests.catalog.factories import PriceItemFactory
 from tests.imports.flow import (
@@ -11,7 +12,9 @@ from tests.imports.flow import (
     send_step,
     upload_file,
 )
+from tests.media.files import download_file
 from tests.support.api import read_body, read_error, send_concurrently
+from tests.support.factories import update_record
 
 HEADER = "item,unit,quantity,unit price"
 QUOTATION = read_sample("quotation-by-room.xlsx")
@@ -62,6 +65,19 @@ def test_preview_reports_that_the_sheets_direct_cost_differs(team, draft):
         "total": "2957.21",
         "differingDirectCost": "2485.33",
     }
+
+
+@pytest.mark.parametrize("language", Language)
+def test_exported_quotation_imports_with_the_same_rooms_and_total(team, draft, language):
+    update_record(team.company, language=language)
+    source = import_lines(team, read_body(post_budget(team, team.create_project())), QUOTATION)
+    quotation = team.admin.post(f"/budgets/{source['id']}/quotation", {"format": "xlsx"})
+
+    preview = preview_lines(team, draft, download_file(team.app, read_body(quotation)["url"]).data)
+
+    assert preview["issues"] == []
+    assert [row["details"][0] for row in preview["rows"]] == ["厨房", "厨房", "阳台", "阳台"]
+    assert preview["budget"]["total"] == source["total"]
 
 
 def test_equal_direct_cost_is_not_reported(team, draft):

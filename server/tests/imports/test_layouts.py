@@ -71,6 +71,13 @@ def test_vertically_merged_cell_applies_to_each_of_its_rows(team):
     assert [row["unit"] for row in preview["rows"]] == ["m²", "m²"]
 
 
+@pytest.mark.parametrize("heading", ["一、瓦工,,,,已核对", "瓦工,,,,已核对", ",瓦工,,,"])
+def test_section_heading_gives_the_category(team, heading):
+    content = create_csv("序号,项目,单位,单价,核对", heading, "1,地砖铺贴,㎡,60,")
+
+    assert list_rows(preview_file(team.admin, content)) == [("瓦工", "地砖铺贴", "m²", "60.00")]
+
+
 def test_section_number_in_its_own_column_is_not_part_of_the_category(team):
     content = create_csv("序号,项目,单位,单价", "一,瓦工,,", "1,地砖铺贴,㎡,60", "2,,,")
 
@@ -87,6 +94,7 @@ def test_section_number_in_its_own_column_is_not_part_of_the_category(team):
         ("Tiling,,m²,35", ("name", "required")),
         ("Tiling,Screed,,35", ("unit", "required")),
         ("Tiling,Screed,m²,35.125", ("unit_price", "too_many_decimals")),
+        ("Tiling,Screed,m²,$35", ("unit_price", "foreign_currency")),
         ("Tiling,Screed,m²,-35", ("unit_price", "too_small")),
         ("Tiling,Screed,m²,1e12", ("unit_price", "too_large")),
         ("Tiling,#REF!,m²,35", ("name", "formula_error")),

@@ -48,6 +48,12 @@ def test_sample_gives_its_items(team, file_name):
     assert set(list_price_items(team)) == EXPECTED_ITEMS_BY_SAMPLE[file_name]
 
 
+def test_xls_copy_gives_the_same_items_as_the_xlsx(team):
+    import_file(team.admin, read_sample("prices-merged-header.xls"))
+
+    assert set(list_price_items(team)) == EXPECTED_ITEMS_BY_SAMPLE["prices-merged-header.xlsx"]
+
+
 def test_price_that_is_not_a_number_is_reported_with_its_row(team):
     preview = preview_file(team.admin, read_sample("prices-merged-header.xlsx"))
 

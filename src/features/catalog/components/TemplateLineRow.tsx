@@ -1,6 +1,7 @@
 import Link from 'lucide-react-native/icons/link';
 import { View } from 'react-native';
 import { formatDecimal } from '../../../shared/domain/decimals';
+import { useFormulaText } from '../../../shared/formulas/locales';
 import { UnitPrice } from '../../../shared/pickers/prices/UnitPrice';
 import { ListRow } from '../../../shared/ui/ListRow';
 import { StatusBadge } from '../../../shared/ui/StatusBadge';
@@ -17,6 +18,7 @@ export function TemplateLineRow({
   onPress,
 }: Props) {
   const t = useCatalogText();
+  const tFormula = useFormulaText();
 
   function renderQuantity() {
     if (source === 'fixed') {
@@ -26,7 +28,7 @@ export function TemplateLineRow({
     }
     const label = heightM
       ? t('budgets.wallTo', { height: formatDecimal(heightM) })
-      : t(`formulas.${source}`);
+      : tFormula(source);
     return <StatusBadge tone="info" icon={Link} label={label} />;
   }
 

@@ -1,6 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { formatDecimal } from '../../../shared/domain/decimals';
 import { useSchemaForm } from '../../../shared/forms/useSchemaForm';
+import { useFormulaText } from '../../../shared/formulas/locales';
 import { FormChoiceChips } from '../../../shared/ui/form/FormChoiceChips';
 import { FormNumberField } from '../../../shared/ui/form/FormNumberField';
 import {
@@ -20,6 +21,7 @@ interface Props {
 
 export function TemplateLineSheet({ line, onSave, ...sheetProps }: Props) {
   const t = useCatalogText();
+  const tFormula = useFormulaText();
   const { form, control } = useSchemaForm(lineQuantitySchema, {
     source: line.source,
     heightM: line.heightM ? formatDecimal(line.heightM) : '',
@@ -40,7 +42,7 @@ export function TemplateLineSheet({ line, onSave, ...sheetProps }: Props) {
         label={t('budgets.quantitySource')}
         options={getQuantitySources(line.scope).map(value => ({
           value,
-          label: t(value === 'fixed' ? 'budgets.fixed' : `formulas.${value}`),
+          label: value === 'fixed' ? t('budgets.fixed') : tFormula(value),
         }))}
       />
       {source === 'fixed' && (

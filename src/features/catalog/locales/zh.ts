@@ -94,15 +94,4 @@ export const zh = {
     other: '其他房间',
     home: '全屋',
   },
-  formulas: {
-    floor: '地面面积',
-    ceiling: '顶面面积',
-    wall: '墙面面积',
-    wall_to_height: '指定高度墙面',
-    perimeter: '周长',
-    skirting: '踢脚线长度',
-    door_count: '门数量',
-    window_count: '窗数量',
-    property_area: '建筑面积',
-  },
 };

@@ -5,6 +5,7 @@ import Share from 'lucide-react-native/icons/share';
 import { View } from 'react-native';
 import { QueryList } from '../../../shared/components/QueryList';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
+import { useSpreadsheetExport } from '../../../shared/hooks/useSpreadsheetExport';
 import { useCommonText } from '../../../shared/locales';
 import type { ScreenProps } from '../../../shared/navigation/types';
 import { PriceItemFilters } from '../../../shared/pickers/prices/PriceItemFilters';
@@ -17,7 +18,6 @@ import { Screen } from '../../../shared/ui/Screen';
 import { Spinner } from '../../../shared/ui/Spinner';
 import { StackHeader } from '../../../shared/ui/StackHeader';
 import { PriceItemRow } from '../components/PriceItemRow';
-import { usePriceListExport } from '../hooks/usePriceListExport';
 import { useCatalogText } from '../locales';
 
 export function PriceListScreen({ navigation }: ScreenProps<'PriceList'>) {
@@ -25,7 +25,9 @@ export function PriceListScreen({ navigation }: ScreenProps<'PriceList'>) {
   const tCommon = useCommonText();
   const search = usePriceItemSearch();
   const menu = useDisclosure();
-  const { exportPriceList, isExporting } = usePriceListExport();
+  const { startExport, isExporting } = useSpreadsheetExport(
+    '/exports/price-list',
+  );
   const count = search.categories.reduce(
     (sum, { itemCount }) => sum + itemCount,
     0,
@@ -101,7 +103,7 @@ export function PriceListScreen({ navigation }: ScreenProps<'PriceList'>) {
             icon: Share,
             label: t('prices.export'),
             description: t('prices.exportDescription'),
-            onPress: exportPriceList,
+            onPress: startExport,
           },
         ]}
       />

@@ -79,12 +79,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'editor',
     signInAs: 'designer',
-    steps: openBudget(
-      DRAFT_PROJECT,
-      'Demolition',
-      'Plumbing and wiring',
-      'Waterproofing ¥',
-    ),
+    steps: openBudget(DRAFT_PROJECT, 'Demolition'),
   },
   {
     name: 'editor-by-room',

@@ -25,6 +25,8 @@ WHOLE_HOME = Label("Whole home", "全屋")
 OTHER_CATEGORY = Label("Other", "其他")
 GROUP_SUBTOTAL = Label("Subtotal", "小计")
 
+SUMMARY = Label("Summary", "报价汇总")
+SECTION = Label("Room or group", "房间或分组")
 DIRECT_COST = Label("Direct cost", "直接费")
 FEE = Label("Management fee ({rate})", "管理费（{rate}）")
 TAX = Label("Tax ({rate})", "税金（{rate}）")

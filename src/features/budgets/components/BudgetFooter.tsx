@@ -1,9 +1,14 @@
+import { View } from 'react-native';
 import { formatMoney } from '../../../shared/domain/decimals';
 import { joinDetails } from '../../../shared/domain/text';
-import { isEditableDraft } from '../../../shared/review/reviewable';
+import {
+  isActionAllowed,
+  isEditableDraft,
+} from '../../../shared/review/reviewable';
 import { ReviewFooter } from '../../../shared/review/ReviewFooter';
 import { Figure } from '../../../shared/ui/Figure';
 import { PressableArea } from '../../../shared/ui/PressableArea';
+import { Text } from '../../../shared/ui/Text';
 import { hasDiscount, type Budget } from '../domain/budget';
 import type { AutosaveState } from '../domain/BudgetAutosave';
 import { useBudgetActions } from '../hooks/useBudgetActions';
@@ -31,6 +36,10 @@ export function BudgetFooter({ budget, saveState, onEditAdjustments }: Props) {
     t(hasDiscount(budget) ? 'totals.amountPayable' : 'totals.total'),
     canEdit && t(`autosave.${getSaveStatus(saveState)}`),
   );
+  const amount = formatMoney(budget.amountPayable);
+  // Above the reviewer's two buttons, the amount has a row of its own.
+  const isDecisionPending =
+    budget.state === 'submitted' && isActionAllowed(budget, 'review');
   return (
     <ReviewFooter
       record={budget}
@@ -40,11 +49,16 @@ export function BudgetFooter({ budget, saveState, onEditAdjustments }: Props) {
         </PressableArea>
       }
       leading={
-        <Figure
-          label={label}
-          labelPosition="above"
-          value={formatMoney(budget.amountPayable)}
-        />
+        isDecisionPending ? (
+          <View className="flex-row items-center justify-between gap-3">
+            <Text weight="semibold">{label}</Text>
+            <Text variant="figure" isTabular>
+              {amount}
+            </Text>
+          </View>
+        ) : (
+          <Figure label={label} labelPosition="above" value={amount} />
+        )
       }
       onSubmit={actions.submitBudget}
       onApprove={actions.approveBudget}

@@ -39,12 +39,12 @@ export function LinePreview({ control, line, property }: Props) {
       aria-live="polite"
       className="gap-1 rounded-control bg-info-surface px-3 py-2.5"
     >
-      <View className="flex-row items-center gap-3">
+      <View className="min-h-6 flex-row items-center gap-3">
         <Text variant="control" color="info" className="flex-1">
           {preview ? formatPricing(preview) : t('line.incomplete')}
         </Text>
         <Text variant="heading" color="info" isTabular>
-          {preview ? formatMoney(preview.amount) : '—'}
+          {preview ? formatMoney(preview.amount) : ''}
         </Text>
       </View>
       {working ? (

@@ -4,7 +4,6 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { formatMoney } from '../../../shared/domain/decimals';
-import { joinDetails } from '../../../shared/domain/text';
 import { PressableArea } from '../../../shared/ui/PressableArea';
 import { StatusBadge } from '../../../shared/ui/StatusBadge';
 import { Text } from '../../../shared/ui/Text';
@@ -22,13 +21,21 @@ interface Props {
   onPress: (line: BudgetLine) => void;
 }
 
-export const LineRow = memo(LineRowView);
+/** Each save returns a new copy of every line, so props are compared by value. */
+function arePropsEqual(previous: Props, next: Props): boolean {
+  return (
+    previous.onPress === next.onPress &&
+    JSON.stringify(previous) === JSON.stringify(next)
+  );
+}
+
+export const LineRow = memo(LineRowView, arePropsEqual);
 
 function LineRowView({ line, grouping, isLast, onPress }: Props) {
   const t = useBudgetText();
   const { formatFormula, formatWorking, formatLocation } = useLineText();
   const working = formatWorking(line);
-  const location = grouping === 'category' && formatLocation(line);
+  const location = grouping === 'category' ? formatLocation(line) : undefined;
 
   function renderQuantitySource() {
     if (line.isRoomDeleted) {
@@ -41,15 +48,10 @@ function LineRowView({ line, grouping, isLast, onPress }: Props) {
       );
     }
     if (line.formula) {
-      const isProperty =
-        line.formula.kind === 'property_area' && !line.groupName;
-      const label = joinDetails(
-        !isProperty && location,
-        formatFormula(line.formula),
-      );
+      const label = formatFormula(line.formula, location);
       return <StatusBadge label={label} tone="info" icon={Link} />;
     }
-    return <StatusBadge label={location || t('line.qtyModes.manual')} />;
+    return <StatusBadge label={location ?? t('line.qtyModes.manual')} />;
   }
 
   return (

@@ -1,7 +1,5 @@
 import clsx from 'clsx';
 import { View } from 'react-native';
-import { formatDecimal } from '../../../shared/domain/decimals';
-import { joinDetails } from '../../../shared/domain/text';
 import type { Schemas } from '../../../shared/infrastructure/api/types';
 import { SectionLabel } from '../../../shared/ui/SectionLabel';
 import { StatusBadge } from '../../../shared/ui/StatusBadge';
@@ -40,13 +38,13 @@ export function TakeOffRow({
           name={item.name}
           figure={formatQuantity(item.qty, item.unit)}
         />
-        <Text variant="metadata" color="muted-foreground">
-          {joinDetails(
-            ...item.lines.map(
-              line => `${formatLocation(line)} ${formatDecimal(line.qty)}`,
-            ),
-          )}
-        </Text>
+        <View className="flex-row flex-wrap gap-x-3">
+          {item.lines.map((line, index) => (
+            <Text key={index} variant="metadata" color="muted-foreground">
+              {formatLocation(line)} {formatQuantity(line.qty, item.unit)}
+            </Text>
+          ))}
+        </View>
         {item.isOwnerSupplied && (
           <StatusBadge label={t('line.ownerSupplied')} tone="violet" />
         )}

@@ -1,6 +1,9 @@
 import Big from 'big.js';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { View } from 'react-native';
 import { formatMoney, formatRate } from '../../../shared/domain/decimals';
+import { isEditableDraft } from '../../../shared/review/reviewable';
+import { Icon } from '../../../shared/ui/Icon';
 import { Text } from '../../../shared/ui/Text';
 import { hasDiscount, type Budget } from '../domain/budget';
 import { useBudgetText } from '../locales';
@@ -28,6 +31,7 @@ export function TotalsBreakdown({ budget }: { budget: Budget }) {
         }
         amount={budget[name]}
         isHighlighted={isOverridden}
+        isEditable={isEditableDraft(budget)}
       />
     );
   }
@@ -55,16 +59,23 @@ interface RowProps {
   label: string;
   amount: string;
   isHighlighted?: boolean;
+  isEditable?: boolean;
 }
 
-function TotalRow({ label, amount, isHighlighted }: RowProps) {
+function TotalRow({ label, amount, isHighlighted, isEditable }: RowProps) {
   const color = isHighlighted ? 'warning' : 'muted-foreground';
   return (
-    <View className="flex-row gap-3">
-      <Text variant="metadata" color={color} className="flex-1">
+    <View className="flex-row items-center gap-1.5">
+      <Text variant="metadata" color={color} className="shrink">
         {label}
       </Text>
-      <Text variant="metadata" color={color} isTabular>
+      {isEditable && <Icon icon={Pencil} size={12} color="info" />}
+      <Text
+        variant="metadata"
+        color={color}
+        isTabular
+        className="grow text-right"
+      >
         {formatMoney(amount)}
       </Text>
     </View>

@@ -1,5 +1,8 @@
 import { useErrorToast } from '../../../shared/errors/useErrorToast';
-import { unwrapResult } from '../../../shared/infrastructure/api/ApiError';
+import {
+  isClientError,
+  unwrapResult,
+} from '../../../shared/infrastructure/api/ApiError';
 import { invalidateKinds } from '../../../shared/infrastructure/query/invalidation';
 import type { Session } from '../../../shared/infrastructure/session/SessionStore';
 import { useSession } from '../../../shared/infrastructure/session/useSession';
@@ -22,7 +25,13 @@ function createServerPorts(
     sendUpdate: body =>
       unwrapResult(
         connection.api.PATCH('/budgets/{budget_id}', { params, body }),
-      ),
+      ).catch(error => {
+        // A refusal may mean that the draft was submitted or deleted, which the screen must show.
+        if (isClientError(error)) {
+          void invalidateKinds(queryClient, ['budget']);
+        }
+        throw error;
+      }),
     async cacheBudget(budget) {
       // A read that started before the save would bring back the older copy.
       await queryClient.cancelQueries(query);

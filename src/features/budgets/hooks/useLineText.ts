@@ -1,19 +1,28 @@
 import { formatDecimal, formatRate } from '../../../shared/domain/decimals';
+import { joinDetails } from '../../../shared/domain/text';
+import { useFormulaText } from '../../../shared/formulas/locales';
 import type { BudgetLine } from '../domain/budget';
 import { FORMULA_UNITS, formatQuantity } from '../domain/lineText';
 import { useBudgetText } from '../locales';
 
 export function useLineText() {
   const t = useBudgetText();
+  const tFormula = useFormulaText();
 
-  /** `floor`, or `wall to 1.2 m` */
-  function formatFormula({
-    kind,
-    heightM,
-  }: NonNullable<BudgetLine['formula']>): string {
-    return kind === 'wall_to_height' && heightM
-      ? t('line.wallToHeight', { height: formatDecimal(heightM) })
-      : t(`formulaLabels.${kind}`);
+  /** `Floor area`, or `Living room · floor` with `location`. */
+  function formatFormula(
+    { kind, heightM }: NonNullable<BudgetLine['formula']>,
+    location?: string,
+  ): string {
+    if (kind === 'wall_to_height' && heightM) {
+      const height = formatDecimal(heightM);
+      return location
+        ? joinDetails(location, t('shortFormulas.wallUpTo', { height }))
+        : t('line.wallUpTo', { height });
+    }
+    return location && kind !== 'property_area'
+      ? joinDetails(location, t(`shortFormulas.${kind}`))
+      : tFormula(kind);
   }
 
   /** `14.00 m² + 5% wastage`, or null if the quantity is the formula's plain result. */

@@ -104,16 +104,17 @@ export const en = {
     ownerSupplied: 'Owner-supplied',
     ownerSuppliedHint: 'A label only. The amount stays the same.',
     incomplete: 'Enter a quantity and a price',
-    wallToHeight: 'wall to {{height}} m',
+    wallUpTo: 'Wall up to {{height}} m',
     withWastage: '{{base}} + {{rate}} wastage',
-    withCoverage: '{{gross}} ÷ {{coverage}} per {{unit}}, rounded up',
+    withCoverage: '{{gross}} ÷ {{coverage}}/{{unit}}, rounded up',
     roomDeleted: 'Room deleted',
     roomDeletedHelp:
       '“{{room}}” is no longer in the measurement. This line keeps its last quantity. Tap Done to accept it.',
     deleted: 'Deleted {{name}}',
     undo: 'Undo',
   },
-  formulaLabels: {
+  shortFormulas: {
+    wallUpTo: 'wall to {{height}} m',
     floor: 'floor',
     ceiling: 'ceiling',
     wall: 'wall',
@@ -122,7 +123,6 @@ export const en = {
     skirting: 'skirting',
     door_count: 'doors',
     window_count: 'windows',
-    property_area: 'Property area',
   },
   menu: {
     pdf: 'Quotation PDF',

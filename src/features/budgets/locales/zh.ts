@@ -6,7 +6,7 @@ export const zh = {
   lineCount_other: '{{count}} 项',
   section: {
     empty: '还没有预算',
-    emptyForEditor: '按报价模板，一步生成每个房间的项目。',
+    emptyForEditor: '按模板一步生成各房间的报价。',
     emptyForReader: '预算由本项目的设计师编制。',
     createEmpty: '新建空白预算',
     open: '打开预算 v{{version}}',
@@ -94,16 +94,17 @@ export const zh = {
     ownerSupplied: '甲供',
     ownerSuppliedHint: '仅作标注，不改变金额。',
     incomplete: '请填写数量和单价',
-    wallToHeight: '墙面至 {{height}} m',
+    wallUpTo: '墙面至 {{height}} m',
     withWastage: '{{base}} + 损耗 {{rate}}',
-    withCoverage: '{{gross}} ÷ 每{{unit}} {{coverage}}，向上取整',
+    withCoverage: '{{gross}} ÷ {{coverage}}/{{unit}}，向上取整',
     roomDeleted: '房间已删除',
     roomDeletedHelp:
       '量房记录中已没有“{{room}}”，本项保留了原数量。点“完成”即表示确认。',
     deleted: '已删除{{name}}',
     undo: '撤销',
   },
-  formulaLabels: {
+  shortFormulas: {
+    wallUpTo: '墙面至 {{height}} m',
     floor: '地面',
     ceiling: '顶面',
     wall: '墙面',
@@ -112,7 +113,6 @@ export const zh = {
     skirting: '踢脚线',
     door_count: '门',
     window_count: '窗',
-    property_area: '建筑面积',
   },
   menu: {
     pdf: '报价单 PDF',

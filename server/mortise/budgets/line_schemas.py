@@ -2,7 +2,7 @@ from typing import Any
 
 from marshmallow import ValidationError, fields, post_load, validates_schema
 
-from mortise.catalog.price_item_schemas import MAX_UNIT_LENGTH, CoverageField
+from mortise.catalog.price_item_schemas import CoverageField
 from mortise.core.fields import (
     MAX_LINE_NOTE_LENGTH,
     MAX_NAME_LENGTH,
@@ -15,7 +15,13 @@ from mortise.core.fields import (
     TextField,
 )
 from mortise.core.schemas import CamelCaseSchema, ResponseSchema
-from mortise.models.budgets import MAX_QUANTITY, BudgetLine, LineFormula, QuantityMode
+from mortise.models.budgets import (
+    MAX_QUANTITY,
+    MAX_UNIT_LENGTH,
+    BudgetLine,
+    LineFormula,
+    QuantityMode,
+)
 from mortise.models.measurements import FormulaKind
 from mortise.quantities.schemas import MAX_HEIGHT_M, LengthField
 

@@ -39,7 +39,6 @@ function BudgetEditor({ budget, editor: { query, saveState } }: EditorProps) {
   const t = useBudgetText();
   const adjustments = useDisclosure();
   const [openLine, setOpenLine] = useState<BudgetLine | null>(null);
-  const closeLine = () => setOpenLine(null);
 
   return (
     <Screen
@@ -71,15 +70,32 @@ function BudgetEditor({ budget, editor: { query, saveState } }: EditorProps) {
         onOpenLine={setOpenLine}
         onRefresh={query.refetch}
       />
-      {openLine &&
-        (isEditableDraft(budget) ? (
-          <LineSheet draft={budget} line={openLine} onClose={closeLine} />
-        ) : (
-          <LineDetailSheet line={openLine} onClose={closeLine} />
-        ))}
+      {openLine && (
+        <OpenLineSheet
+          budget={budget}
+          line={openLine}
+          onClose={() => setOpenLine(null)}
+        />
+      )}
       {adjustments.props.isOpen && (
         <AdjustmentsSheet draft={budget} onClose={adjustments.props.onClose} />
       )}
     </Screen>
+  );
+}
+
+interface OpenLineProps {
+  budget: Budget;
+  line: BudgetLine;
+  onClose: () => void;
+}
+
+function OpenLineSheet({ budget, line, onClose }: OpenLineProps) {
+  // The form stays open if a colleague submits the draft, so that what was typed is kept.
+  const [wasEditable] = useState(isEditableDraft(budget));
+  return wasEditable ? (
+    <LineSheet draft={budget} line={line} onClose={onClose} />
+  ) : (
+    <LineDetailSheet line={line} onClose={onClose} />
   );
 }

@@ -49,9 +49,13 @@ function createFixture(storedEdits: readonly BudgetEdit[] = []) {
   const autosave = new BudgetAutosave(
     {
       readBudget: async () => state.cached,
-      cacheBudget: async budget => void (state.cached = budget),
+      cacheBudget: async budget => {
+        state.cached = budget;
+      },
       sendUpdate,
-      storeEdits: edits => void (state.storedEdits = edits),
+      storeEdits: edits => {
+        state.storedEdits = edits;
+      },
     },
     storedEdits,
   );

@@ -2,6 +2,7 @@ import { expect, test } from '@playwright/test';
 import { createPngBytes } from '../../dev/fakes/createPngBytes';
 import { addMember, createCompany, unwrap } from '../support/api';
 import { openApp } from '../support/browser/openApp';
+import { pressButtons } from '../support/browser/projects';
 import { createSite } from '../support/sync/createSite';
 
 test('acceptance check 9: a site log with a photo is pending in airplane mode, and syncs when back online', async ({
@@ -11,19 +12,17 @@ test('acceptance check 9: a site log with a photo is pending in airplane mode, a
   const admin = await createCompany();
   const manager = await addMember(admin, ['pm']);
   const { project, stageId } = await createSite(admin, manager);
-  const pressButton = (name: string) =>
-    page.getByRole('button', { name }).last().click();
   await openApp(page, manager.phone);
   await page.getByRole('tab', { name: 'Projects' }).click();
-  await pressButton(project.name);
+  await pressButtons(page, project.name);
   await page.getByRole('tab', { name: 'Progress' }).click();
-  await pressButton('Post log');
+  await pressButtons(page, 'Post log');
 
   await context.setOffline(true);
-  await pressButton('Add photo');
+  await pressButtons(page, 'Add photo');
   const [fileChooser] = await Promise.all([
     page.waitForEvent('filechooser'),
-    pressButton('Take photo'),
+    pressButtons(page, 'Take photo'),
   ]);
   await fileChooser.setFiles({
     name: 'wall.png',
@@ -31,7 +30,7 @@ test('acceptance check 9: a site log with a photo is pending in airplane mode, a
     buffer: Buffer.from(createPngBytes(0x8fa3ad)),
   });
   await page.getByRole('button', { name: 'Photo 1 of 1' }).waitFor();
-  await pressButton('Save log');
+  await pressButtons(page, 'Save log');
   await expect(page.getByText('Offline · 1 pending')).toBeVisible();
 
   await context.setOffline(false);

@@ -8,6 +8,7 @@ import {
 } from '../../src/shared/infrastructure/sync/queue/records';
 import { getKeyPrefix } from '../../src/shared/infrastructure/sync/queue/storageKeys';
 import { addMember, createCompany, type Member } from '../support/api';
+import { pressButtons } from '../support/browser/projects';
 import type { Scenario } from '../support/browser/scenarios';
 import { createSite, type Site } from '../support/sync/createSite';
 import {
@@ -120,12 +121,6 @@ const createOrphanedWrites = () => [
 const createConflict = async (admin: Member, site: Site) => [
   await createConflictingEdit(admin, site),
 ];
-
-async function pressButtons(page: Page, ...names: string[]) {
-  for (const name of names) {
-    await page.getByRole('button', { name }).first().click();
-  }
-}
 
 export const scenarios: Scenario[] = [
   defineScenario('offline', createPendingWrites, {

@@ -9,7 +9,8 @@ import {
 import type { QueuedBody } from '../../../src/shared/infrastructure/sync/queuedBodies';
 import { findPhotos, type Photo } from '../../../src/shared/media/photo';
 import { storePhoto } from '../../../src/shared/media/storePhoto';
-import { createRoom, type Site } from './createSite';
+import { createRoom } from '../measurements';
+import type { Site } from './createSite';
 import type { FaultyPhone } from './FaultyPhone';
 
 interface ExpectedRecord {
@@ -80,7 +81,7 @@ export class Workload {
       case 'measurement':
         return {
           customerId: customer.id,
-          rooms: [createRoom(text)],
+          rooms: [createRoom({ name: text })],
           photos: [...earlierPhotos, await this.takePhoto()],
         } satisfies QueuedBody<'measurement'>;
       case 'inspection': {

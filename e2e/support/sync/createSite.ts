@@ -1,10 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createRandomPhone, unwrap, type Member } from '../api';
-
-export function createRoom(name = 'Living room', lengthM = '4') {
-  const size = { lengthM, widthM: '3.5', heightM: '2.8' };
-  return { id: randomUUID(), name, type: 'living' as const, ...size };
-}
+import { createMeasurement } from '../measurements';
 
 export function createCustomer({ api }: Member, name: string) {
   const body = { id: randomUUID(), name, phone: createRandomPhone() };
@@ -20,16 +16,7 @@ export async function createSite(
   const { api } = admin;
   const customer = await createCustomer(admin, 'Sun Hao');
   const customerId = customer.id;
-  const measurement = await unwrap(
-    api.POST('/measurements', {
-      body: {
-        id: randomUUID(),
-        customerId,
-        rooms: [createRoom()],
-        isSubmitted: true,
-      },
-    }),
-  );
+  const measurement = await createMeasurement(admin, customerId);
   const project = await unwrap(
     api.POST('/projects', {
       body: { id: randomUUID(), customerId, name, pmId: manager.user.id },

@@ -6,8 +6,9 @@ import type {
 } from '../../../src/shared/infrastructure/sync/queue/records';
 import type { SyncScope } from '../../../src/shared/infrastructure/sync/queue/storageKeys';
 import { unwrap, type Member } from '../api';
+import { createRoom } from '../measurements';
 import { getServerUrl } from '../startServer';
-import { createRoom, type Site } from './createSite';
+import type { Site } from './createSite';
 
 export async function fetchScope({ api, user }: Member): Promise<SyncScope> {
   const { membership } = await unwrap(api.GET('/me'));
@@ -42,7 +43,7 @@ export async function createConflictingEdit(
   { measurement, customer }: Site,
 ): Promise<NewWrite> {
   const { id, updatedAt } = measurement;
-  const room = { ...createRoom(), id: measurement.rooms[0].id };
+  const room = createRoom({ id: measurement.rooms[0].id });
   await unwrap(
     api.PATCH('/measurements/{measurement_id}', {
       params: { path: { measurement_id: id } },
@@ -52,7 +53,7 @@ export async function createConflictingEdit(
   const openings = [{ kind: 'door', widthM: '0.9', heightM: '2.1' }];
   const rooms = [
     { ...room, lengthM: '4.2', openings },
-    createRoom('Study', '3'),
+    createRoom({ name: 'Study', lengthM: '3' }),
   ];
   return createWrite(
     'measurement',

@@ -9,6 +9,7 @@ import { SyncQueueContext } from '../../../shared/infrastructure/sync/SyncContex
 import { useDeviceServices } from '../../../shared/ports/DeviceServices';
 import { useOutcomeInvalidation } from '../hooks/useOutcomeInvalidation';
 import { useQueueTriggers } from '../hooks/useQueueTriggers';
+import { useWorkPrefetch } from '../hooks/useWorkPrefetch';
 
 /** Runs the member's queue. It renders `children` once the drafts are readable. */
 export function SyncProvider({ children }: { children: ReactNode }) {
@@ -19,6 +20,7 @@ export function SyncProvider({ children }: { children: ReactNode }) {
   const [isStarted, setIsStarted] = useState(false);
   useQueueTriggers(queue);
   useOutcomeInvalidation(queue);
+  useWorkPrefetch();
 
   useEffect(() => {
     // If loading fails, the next save loads again and reports the failure.

@@ -1,0 +1,34 @@
+import { getBookedVisitsQuery, getCustomerQuery, getCustomerTimelineQuery } from '../../../shared/queries/customers';
+import {
+  getInspectionsQuery,
+  getOpenInspectionRequestsQuery,
+  getUnresolvedDefectsQuery,
+} from '../../../shared/queries/inspections';
+import { getCustomerMeasurementsQuery } from '../../../shared/queries/measurements';
+import { getSiteLogsQuery, getStagesQuery } from '../../../shared/queries/progress';
+import { getCustomerProjectsQuery, getProjectQuery } from '../../../shared/queries/projects';
+import type { QueryLoader } from './QueryLoader';
+
+export async function prefetchCustomer(loader: QueryLoader, customerId: string): Promise<void> {
+  await Promise.all([
+    loader.loadQuery(getCustomerQuery(customerId)),
+    loader.loadQuery(getBookedVisitsQuery({ customerId })),
+    loader.loadQuery(getCustomerMeasurementsQuery(customerId)),
+    loader.loadPage(getCustomerTimelineQuery(customerId)),
+    loader.loadPage(getCustomerProjectsQuery(customerId)),
+  ]);
+}
+
+export async function prefetchProject(loader: QueryLoader, projectId: string): Promise<void> {
+  const [{ items: stages }] = await Promise.all([
+    loader.loadQuery(getStagesQuery(projectId)),
+    loader.loadQuery(getProjectQuery(projectId)),
+    loader.loadPage(getUnresolvedDefectsQuery(projectId)),
+    loader.loadPage(getInspectionsQuery(projectId)),
+    loader.loadPage(getOpenInspectionRequestsQuery(projectId)),
+  ]);
+  const activeStage = stages.find(({ state }) => state === 'active');
+  if (activeStage) {
+    await loader.loadPage(getSiteLogsQuery(activeStage.id));
+  }
+}

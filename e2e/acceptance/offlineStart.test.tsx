@@ -17,11 +17,15 @@ let site: Site;
 async function restartOffline(member: Member) {
   const { services, unmount } = await renderApp({ member });
   await waitFor(async () =>
-    expect((await services.keyValueStore.getAllKeys()).join()).toContain(LAST_QUERY_KEY),
+    expect((await services.keyValueStore.getAllKeys()).join()).toContain(
+      LAST_QUERY_KEY,
+    ),
   );
   unmount();
   services.network.setOnline(false);
-  await renderApp({ services: createFakeServices({ previousServices: services }) });
+  await renderApp({
+    services: createFakeServices({ previousServices: services }),
+  });
   await screen.findByText('Offline');
 }
 
@@ -40,20 +44,29 @@ describe('after a start with no network, on screens never opened before', () => 
     await pressTab('Progress');
     await pressButton('Post log');
 
-    expect(await screen.findByRole('button', { name: 'Save log' })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: 'Save log' }),
+    ).toBeOnTheScreen();
   });
 
   test('a designer can start measuring for a visit', async () => {
     const designer = await addMember(admin, ['designer']);
     const at = new Date(Date.now() + 60_000).toISOString();
-    const body = { id: randomUUID(), customerId: site.customer.id, designerId: designer.user.id, at };
+    const body = {
+      id: randomUUID(),
+      customerId: site.customer.id,
+      designerId: designer.user.id,
+      at,
+    };
     await unwrap(admin.api.POST('/appointments', { body }));
     await restartOffline(designer);
 
     await pressText('Measure for Sun Hao');
     await pressButton('Start measuring');
 
-    expect(await screen.findByRole('button', { name: /Add .*room/ })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: 'Add room' }),
+    ).toBeOnTheScreen();
   });
 
   test('an inspector can pick a project and answer a checklist', async () => {

@@ -6,20 +6,36 @@ const PROJECT_WITH_BUDGET = 'Cedar Heights 7-704';
 
 async function openQuotation(page: Page, format: 'PDF' | 'Excel') {
   await openProject(page, PROJECT_WITH_BUDGET, 'Budget');
-  await pressButtons(page, 'Open budget', 'More actions', `Quotation ${format}`);
+  await pressButtons(
+    page,
+    'Open budget',
+    'More actions',
+    `Quotation ${format}`,
+  );
   await page.getByRole('button', { name: 'Share', exact: true }).waitFor();
 }
 
 async function openPhotoSources(page: Page) {
   await page.getByRole('tab', { name: 'Projects' }).click();
-  await page.getByRole('button', { name: /stage \d+ of/ }).first().click();
+  await page
+    .getByRole('button', { name: /stage \d+ of/ })
+    .first()
+    .click();
   await page.getByRole('tab', { name: 'Progress' }).click();
   await pressButtons(page, 'Post log', 'Add photo');
 }
 
 export const scenarios: Scenario[] = [
-  { name: 'pdf', signInAs: 'designer', steps: page => openQuotation(page, 'PDF') },
-  { name: 'spreadsheet', signInAs: 'designer', steps: page => openQuotation(page, 'Excel') },
+  {
+    name: 'pdf',
+    signInAs: 'designer',
+    steps: page => openQuotation(page, 'PDF'),
+  },
+  {
+    name: 'spreadsheet',
+    signInAs: 'designer',
+    steps: page => openQuotation(page, 'Excel'),
+  },
   {
     name: 'pdf-error',
     signInAs: 'designer',
@@ -33,7 +49,9 @@ export const scenarios: Scenario[] = [
     name: 'camera-denied',
     signInAs: 'pm',
     async steps(page) {
-      await page.evaluate(() => localStorage.setItem('SETTING_KEY', 'true'));
+      await page.evaluate(() =>
+        localStorage.setItem('preview:camera-denied', 'true'),
+      );
       await openPhotoSources(page);
       await pressButtons(page, 'Take photo');
     },

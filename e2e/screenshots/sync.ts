@@ -122,7 +122,19 @@ const createConflict = async (admin: Member, site: Site) => [
   await createConflictingEdit(admin, site),
 ];
 
+async function openProjectOffline(page: Page) {
+  // The list of all projects is among the last requests of a prefetch.
+  await page.waitForResponse(/\/projects\??$/);
+  await page.context().setOffline(true);
+  await page.getByRole('tab', { name: 'Projects' }).click();
+  await page
+    .getByRole('button', { name: /stage \d+ of/ })
+    .first()
+    .click();
+}
+
 export const scenarios: Scenario[] = [
+  { name: 'project-offline', signInAs: 'pm', steps: openProjectOffline },
   defineScenario('offline', createPendingWrites, {
     beforeStart: page =>
       page.route(/\/(media|follow-ups)$/, route => route.abort()),

@@ -81,7 +81,7 @@ export class Workload {
       case 'measurement':
         return {
           customerId: customer.id,
-          rooms: [createRoom({ name: text })],
+          rooms: [{ ...createRoom({ name: text }), photos: [] }],
           photos: [...earlierPhotos, await this.takePhoto()],
         } satisfies QueuedBody<'measurement'>;
       case 'inspection': {

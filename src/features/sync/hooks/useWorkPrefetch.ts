@@ -1,6 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useMembership, useSession } from '../../../shared/infrastructure/session/useSession';
+import {
+  useMembership,
+  useSession,
+} from '../../../shared/infrastructure/session/useSession';
 import { WORKBENCH_QUERY } from '../../../shared/queries/workbench';
 import { prefetchWork } from '../prefetch/prefetchWork';
 import { useIsOnline } from './useIsOnline';
@@ -25,7 +28,10 @@ export function useWorkPrefetch(): void {
     const controller = new AbortController();
     // After a failure or an abort, the next run continues with what is still missing.
     const timer = setTimeout(
-      () => prefetchWork(queryClient, membership, controller.signal).catch(() => undefined),
+      () =>
+        prefetchWork(queryClient, membership, controller.signal).catch(
+          () => undefined,
+        ),
       PREFETCH_DELAY_MS,
     );
     return () => {

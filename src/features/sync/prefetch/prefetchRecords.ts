@@ -1,15 +1,28 @@
-import { getBookedVisitsQuery, getCustomerQuery, getCustomerTimelineQuery } from '../../../shared/queries/customers';
+import {
+  getBookedVisitsQuery,
+  getCustomerQuery,
+  getCustomerTimelineQuery,
+} from '../../../shared/queries/customers';
 import {
   getInspectionsQuery,
   getOpenInspectionRequestsQuery,
   getUnresolvedDefectsQuery,
 } from '../../../shared/queries/inspections';
 import { getCustomerMeasurementsQuery } from '../../../shared/queries/measurements';
-import { getSiteLogsQuery, getStagesQuery } from '../../../shared/queries/progress';
-import { getCustomerProjectsQuery, getProjectQuery } from '../../../shared/queries/projects';
+import {
+  getSiteLogsQuery,
+  getStagesQuery,
+} from '../../../shared/queries/progress';
+import {
+  getCustomerProjectsQuery,
+  getProjectQuery,
+} from '../../../shared/queries/projects';
 import type { QueryLoader } from './QueryLoader';
 
-export async function prefetchCustomer(loader: QueryLoader, customerId: string): Promise<void> {
+export async function prefetchCustomer(
+  loader: QueryLoader,
+  customerId: string,
+): Promise<void> {
   await Promise.all([
     loader.loadQuery(getCustomerQuery(customerId)),
     loader.loadQuery(getBookedVisitsQuery({ customerId })),
@@ -19,7 +32,10 @@ export async function prefetchCustomer(loader: QueryLoader, customerId: string):
   ]);
 }
 
-export async function prefetchProject(loader: QueryLoader, projectId: string): Promise<void> {
+export async function prefetchProject(
+  loader: QueryLoader,
+  projectId: string,
+): Promise<void> {
   const [{ items: stages }] = await Promise.all([
     loader.loadQuery(getStagesQuery(projectId)),
     loader.loadQuery(getProjectQuery(projectId)),

@@ -4,13 +4,20 @@ import type { RecordKind } from '../../../shared/infrastructure/api/types';
 import { createQuery } from '../../../shared/infrastructure/query/queryKeys';
 import type { Membership } from '../../../shared/infrastructure/session/useSession';
 import { getChecklistTemplatesQuery } from '../../../shared/queries/catalog';
-import { getBookedVisitsQuery, getCustomersQuery, getVisitQuery } from '../../../shared/queries/customers';
+import {
+  getBookedVisitsQuery,
+  getCustomersQuery,
+  getVisitQuery,
+} from '../../../shared/queries/customers';
 import {
   getInspectionsQuery,
   getOpenInspectionRequestsQuery,
   getUnresolvedDefectsQuery,
 } from '../../../shared/queries/inspections';
-import { getProjectsQuery, PICKABLE_PROJECTS_QUERY } from '../../../shared/queries/projects';
+import {
+  getProjectsQuery,
+  PICKABLE_PROJECTS_QUERY,
+} from '../../../shared/queries/projects';
 import { WORKBENCH_QUERY } from '../../../shared/queries/workbench';
 import { prefetchCustomer, prefetchProject } from './prefetchRecords';
 import { QueryLoader } from './QueryLoader';
@@ -30,28 +37,48 @@ export async function prefetchWork(
   // These lists decide what is prefetched, so they are fetched whenever they are stale.
   const listLoader = new QueryLoader(queryClient, 0, signal);
   const isInspector = allowedActions.includes('inspect');
-  const [{ tasks }, { items: visits }, ownSites, ownProjects, otherSites] = await Promise.all([
-    loader.loadQuery(WORKBENCH_QUERY),
-    listLoader.loadQuery(getBookedVisitsQuery({ designerId: user.id })),
-    listLoader.loadPage(getProjectsQuery({ isMine: true, stage: 'construction' })),
-    listLoader.loadPage(getProjectsQuery({ isMine: true })),
-    isInspector ? listLoader.loadPage(getProjectsQuery({ stage: 'construction' })) : [],
-    isInspector && listLoader.loadQuery(getChecklistTemplatesQuery()),
-    isInspector && listLoader.loadPage(PICKABLE_PROJECTS_QUERY),
-  ]);
+  const [{ tasks }, { items: visits }, ownSites, ownProjects, otherSites] =
+    await Promise.all([
+      loader.loadQuery(WORKBENCH_QUERY),
+      listLoader.loadQuery(getBookedVisitsQuery({ designerId: user.id })),
+      listLoader.loadPage(
+        getProjectsQuery({ isMine: true, stage: 'construction' }),
+      ),
+      listLoader.loadPage(getProjectsQuery({ isMine: true })),
+      isInspector
+        ? listLoader.loadPage(getProjectsQuery({ stage: 'construction' }))
+        : [],
+      isInspector && listLoader.loadQuery(getChecklistTemplatesQuery()),
+      isInspector && listLoader.loadPage(PICKABLE_PROJECTS_QUERY),
+    ]);
 
-  const getTaskIds = (kind: RecordKind) => tasks.filter(task => task.refKind === kind).map(task => task.refId);
-  const visitIds = [...getTaskIds('appointment'), ...visits.map(visit => visit.id)];
-  const customerIds = [...visits.map(visit => visit.customerId), ...getTaskIds('customer')];
+  const getTaskIds = (kind: RecordKind) =>
+    tasks.filter(task => task.refKind === kind).map(task => task.refId);
+  const visitIds = [
+    ...getTaskIds('appointment'),
+    ...visits.map(visit => visit.id),
+  ];
+  const customerIds = [
+    ...visits.map(visit => visit.customerId),
+    ...getTaskIds('customer'),
+  ];
   const projectIds = [...ownSites, ...ownProjects, ...otherSites]
     .filter(({ stage }) => stage !== 'completed' && stage !== 'cancelled')
     .map(project => project.id);
 
-  await prefetchEach(visitIds, MAX_CUSTOMER_COUNT, id => loader.loadQuery(getVisitQuery(id)));
-  await prefetchEach(customerIds, MAX_CUSTOMER_COUNT, id => prefetchCustomer(loader, id));
-  await prefetchEach(projectIds, MAX_PROJECT_COUNT, id => prefetchProject(loader, id));
+  await prefetchEach(visitIds, MAX_CUSTOMER_COUNT, id =>
+    loader.loadQuery(getVisitQuery(id)),
+  );
+  await prefetchEach(customerIds, MAX_CUSTOMER_COUNT, id =>
+    prefetchCustomer(loader, id),
+  );
+  await prefetchEach(projectIds, MAX_PROJECT_COUNT, id =>
+    prefetchProject(loader, id),
+  );
   await prefetchEach(getTaskIds('stage'), MAX_PROJECT_COUNT, id =>
-    loader.loadQuery(createQuery('/stages/{stage_id}', { path: { stage_id: id } })),
+    loader.loadQuery(
+      createQuery('/stages/{stage_id}', { path: { stage_id: id } }),
+    ),
   );
   await Promise.all([
     loader.loadPage(getProjectsQuery({})),

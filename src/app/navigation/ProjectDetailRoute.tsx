@@ -21,8 +21,8 @@ function renderSection(section: ProjectSection, project: Project) {
           project={project}
           leadingCards={
             <>
-              <HandoverCard project={project} />
               <ContractCard project={project} />
+              <HandoverCard project={project} />
             </>
           }
           trailingCards={<ProjectMeasurementCard project={project} />}

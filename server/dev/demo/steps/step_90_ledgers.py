@@ -3,6 +3,8 @@
 from decimal import Decimal
 from uuid import uuid4
 
+from sqlalchemy import select
+
 from dev.demo.context import CONSTRUCTION_DAY, Demo, Job, Milestone
 from dev.demo.ledger import create_signature, record_demo_payment
 from dev.demo.pictures import Scene, store_picture
@@ -12,15 +14,18 @@ from mortise.contracts.cost_summary import summarize_costs
 from mortise.contracts.costs import record_cost
 from mortise.contracts.payments import void_payment
 from mortise.contracts.queries import get_contract_lines, get_signed_contract
+from mortise.core.extensions import db
 from mortise.models.companies import Role
 from mortise.models.contracts import ChangeOrder
 from mortise.models.costs import CostKind
 from mortise.models.payments import PaymentMethod
+from mortise.models.stages import Stage
 from mortise.projects.receivables import list_instalments
 from mortise.reviews.service import approve_submission
 
 MIN_DAYS_FOR_CHANGES = 30
-COST_INTERVAL_DAYS = 7
+# The first category runs over its budget.
+COST_FACTORS = [Decimal(factor) for factor in ("1.42", "0.86", "1.05", "0.94")]
 PAYEES = {
     CostKind.MATERIAL: ["Hongxing Building Supplies", "Dongfang Timber", "Jinhua Hardware"],
     CostKind.LABOUR: ["Master Wu's crew", "Old Chen", "Liang Brothers"],
@@ -36,7 +41,7 @@ def create_records(demo: Demo) -> None:
         if start_days_ago >= MIN_DAYS_FOR_CHANGES:
             _create_change_orders(demo, job, start_days_ago)
         _pay_instalments(demo, job)
-        _record_costs(demo, job, start_days_ago)
+        _record_costs(demo, job)
 
 
 def _create_change_orders(demo: Demo, job: Job, start_days_ago: int) -> None:
@@ -110,13 +115,16 @@ def _pay_instalments(demo: Demo, job: Job) -> None:
         record_demo_payment(demo, job, days_ago, amount, PaymentMethod.BANK_TRANSFER)
 
 
-def _record_costs(demo: Demo, job: Job, start_days_ago: int) -> None:
+def _record_costs(demo: Demo, job: Job) -> None:
+    """Record costs for each budget category whose stage of the same name has started."""
+    stages = db.session.scalars(select(Stage).filter_by(project_id=job.project.id))
+    start_dates = {stage.name: stage.actual_start for stage in stages}
     for index, budgeted in enumerate(summarize_costs(job.project).categories):
-        days_ago = start_days_ago - 2 - index * COST_INTERVAL_DAYS
-        if days_ago < 0 or budgeted.budget_amount <= 0:
+        start_date = start_dates.get(budgeted.category)
+        if start_date is None:
             continue
-        # The second category runs over its budget.
-        factor = Decimal("1.42") if index == 1 else 1
+        days_ago = (demo.get_date(0) - start_date).days
+        factor = COST_FACTORS[index % len(COST_FACTORS)]
         for kind, share in COST_SHARES.items():
             with demo.act_as(demo.staff[Role.PM], days_ago, hour=17):
                 record_cost(

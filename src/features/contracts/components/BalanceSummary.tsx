@@ -45,7 +45,7 @@ export function BalanceSummary({ ledger, hasChevron }: Props) {
         >
           {contractAmount
             ? formatMoney(contractAmount)
-            : t('summary.noContract')}
+            : t(ledger.contract ? 'summary.unsigned' : 'summary.noContract')}
         </Text>
         {note && (
           <Text variant="metadata" color="muted-foreground">

@@ -8,6 +8,7 @@ import { PriceItemPickerSheet } from '../../../shared/pickers/prices/PriceItemPi
 import { ActionTile } from '../../../shared/ui/ActionTile';
 import { Notice } from '../../../shared/ui/Notice';
 import { Text } from '../../../shared/ui/Text';
+import { listCategories } from '../domain/categories';
 import { createLineFromPriceItem } from '../domain/changeOrders';
 import { getContractLinesQuery } from '../domain/queries';
 import type {
@@ -97,7 +98,7 @@ export function ChangeLinesEditor({
         {contract.budgetId && (
           <ActionTile
             icon={FilePenLine}
-            label={t('line.revise')}
+            label={t('line.reviseQuantity')}
             onPress={() => setSheet({ kind: 'contractLines' })}
           />
         )}
@@ -111,7 +112,7 @@ export function ChangeLinesEditor({
         <FreeLineSheet
           {...editorProps}
           line={sheet.line}
-          categories={contractLines.map(({ category }) => category)}
+          categories={listCategories(contractLines)}
         />
       )}
       {sheet?.kind === 'contractLines' && (

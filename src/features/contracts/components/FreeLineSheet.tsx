@@ -3,12 +3,14 @@ import { View } from 'react-native';
 import { formatDecimal } from '../../../shared/domain/decimals';
 import { useNewRecordId } from '../../../shared/forms/useNewRecordId';
 import { useSchemaForm } from '../../../shared/forms/useSchemaForm';
+import { FormSuggestionField } from '../../../shared/pickers/prices/FormSuggestionField';
+import { FormUnitField } from '../../../shared/pickers/prices/FormUnitField';
 import { FormNumberField } from '../../../shared/ui/form/FormNumberField';
 import { FormTextField } from '../../../shared/ui/form/FormTextField';
 import { isNegative } from '../domain/amounts';
 import { freeLineSchema, LINE_DIRECTIONS } from '../domain/forms';
 import { useContractText } from '../locales';
-import { FormCategoryField, FormSegmentedControl } from './formFields';
+import { FormSegmentedControl } from './formFields';
 import { LineSheet, type LineEditorProps } from './LineSheet';
 
 interface Props extends LineEditorProps {
@@ -61,23 +63,20 @@ export function FreeLineSheet({ categories, onSave, ...sheetProps }: Props) {
           label={t('line.qty')}
           className="flex-1"
         />
-        <FormTextField
+        <FormNumberField
           control={control}
-          name="unit"
-          label={t('line.unit')}
+          name="unitPrice"
+          label={t('line.unitPrice')}
+          unit={t('fields.currency')}
           className="flex-1"
         />
       </View>
-      <FormNumberField
-        control={control}
-        name="unitPrice"
-        label={t('line.unitPrice')}
-        unit={t('fields.currency')}
-      />
-      <FormCategoryField
+      <FormUnitField control={control} name="unit" />
+      <FormSuggestionField
         control={control}
         name="category"
-        categories={categories}
+        label={t('fields.category')}
+        suggestions={categories}
       />
     </LineSheet>
   );

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import { formatMoney } from '../../../shared/domain/decimals';
-import { joinDetails } from '../../../shared/domain/text';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { IconTile } from '../../../shared/ui/IconTile';
 import { ListRow } from '../../../shared/ui/ListRow';
 import { RowGroup } from '../../../shared/ui/RowGroup';
 import { StatusBadge } from '../../../shared/ui/StatusBadge';
+import { Text } from '../../../shared/ui/Text';
 import type { Ledger, PaymentSummary } from '../domain/types';
 import { useContractText } from '../locales';
 import { AmountText } from './AmountText';
@@ -44,10 +44,7 @@ function PaymentRow({ payment }: { payment: PaymentSummary }) {
   return (
     <ListRow
       title={t(`payment.kinds.${payment.kind}`)}
-      subtitle={joinDetails(
-        formatRelativeDate(payment.paidOn),
-        t(`payment.methods.${payment.method}`),
-      )}
+      subtitle={t(`payment.methods.${payment.method}`)}
       leading={
         <IconTile
           icon={isRefund ? ArrowUpRight : ArrowDownLeft}
@@ -59,7 +56,13 @@ function PaymentRow({ payment }: { payment: PaymentSummary }) {
           <AmountText isVoided={isVoided}>
             {formatMoney(payment.signedAmount)}
           </AmountText>
-          {isVoided && <StatusBadge label={t('voiding.voided')} />}
+          {isVoided ? (
+            <StatusBadge label={t('voiding.voided')} />
+          ) : (
+            <Text variant="metadata" color="muted-foreground">
+              {formatRelativeDate(payment.paidOn)}
+            </Text>
+          )}
         </>
       }
       onPress={() =>

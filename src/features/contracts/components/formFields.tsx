@@ -1,16 +1,12 @@
-import { useController, type FieldValues } from 'react-hook-form';
-import { View } from 'react-native';
+import type { FieldValues } from 'react-hook-form';
 import { PhotoField } from '../../../shared/media/PhotoField';
-import { Chip } from '../../../shared/ui/Chip';
 import type { FieldProps } from '../../../shared/ui/FieldFrame';
-import { FormTextField } from '../../../shared/ui/form/FormTextField';
 import {
   useFieldBinding,
   type ControlProps,
 } from '../../../shared/ui/form/useFieldBinding';
 import type { Option } from '../../../shared/ui/Option';
 import { SegmentedControl } from '../../../shared/ui/SegmentedControl';
-import { useContractText } from '../locales';
 
 export function FormPhotoField<Values extends FieldValues, Output>({
   control,
@@ -28,33 +24,5 @@ export function FormSegmentedControl<Values extends FieldValues, Output>({
   const { value, onChange } = useFieldBinding(controlProps);
   return (
     <SegmentedControl options={options} value={value} onChange={onChange} />
-  );
-}
-
-/** A text field with `categories` as one-tap choices, so that names match the budget's. */
-export function FormCategoryField<Values extends FieldValues, Output>({
-  categories,
-  ...controlProps
-}: ControlProps<Values, Output> & { categories: readonly string[] }) {
-  const t = useContractText();
-  const { field } = useController(controlProps);
-  const choices = [...new Set(categories)].filter(Boolean);
-  return (
-    <View className="gap-2">
-      <FormTextField {...controlProps} label={t('fields.category')} />
-      {choices.length > 0 && (
-        <View className="flex-row flex-wrap gap-x-2">
-          {choices.map(category => (
-            <Chip
-              key={category}
-              role="radio"
-              label={category}
-              isSelected={category === field.value}
-              onPress={() => field.onChange(category)}
-            />
-          ))}
-        </View>
-      )}
-    </View>
   );
 }

@@ -14,6 +14,7 @@ import {
   requiredNoteSchema,
 } from '../../../shared/forms/fieldSchemas';
 import type { Photo } from '../../../shared/media/photo';
+import { MAX_UNIT_LENGTH } from '../../../shared/pickers/prices/FormUnitField';
 import type { ChangeLine } from './types';
 
 export const PAYMENT_KINDS = ['payment', 'deposit', 'refund'] as const;
@@ -34,7 +35,6 @@ export const MAX_SCHEDULE_ITEM_COUNT = 12;
 const MAX_DAY_COUNT = 1000;
 const MAX_ADDED_DAY_COUNT = 365;
 const MAX_LINE_COUNT = 200;
-const MAX_UNIT_LENGTH = 20;
 const QUANTITY_LIMITS = { decimalCount: 3, min: '0', max: '9999999.999' };
 const DAY_LIMITS = { decimalCount: 0, min: '0', max: String(MAX_DAY_COUNT) };
 

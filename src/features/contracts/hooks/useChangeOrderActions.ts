@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { useOpenDocument } from '../../../shared/hooks/useOpenDocument';
 import { useApiWrite } from '../../../shared/infrastructure/query/useApiWrite';
 import type { ChangeOrder, Evidence } from '../domain/types';
 import { useContractText } from '../locales';
 import { useDeletion } from './useDeletion';
-import { useOpenDocument } from './useOpenDocument';
 
 const KINDS = ['change_order'] as const;
 

@@ -7,6 +7,7 @@ import { useDiscardGuard } from '../../../shared/ui/useDiscardGuard';
 import { calculateChangeTotals } from '../domain/changeOrders';
 import { changeOrderSchema } from '../domain/forms';
 import type { ChangeLine, ChangeOrder, ContractSummary } from '../domain/types';
+import { useBaseVersion } from './useBaseVersion';
 
 export interface ChangeOrderFormOptions {
   projectId: string;
@@ -26,6 +27,7 @@ export function useChangeOrderForm({
   const write = useApiWrite();
   const id = useNewRecordId();
   const draft = isCopy ? undefined : source;
+  const sendEdit = useBaseVersion(draft?.updatedAt);
   const { form, control, createSubmitHandler } = useSchemaForm(
     changeOrderSchema,
     {
@@ -49,14 +51,20 @@ export function useChangeOrderForm({
 
   const submit = createSubmitHandler(async values => {
     const body = { ...values, lines: values.lines.map(toLineInput) };
-    await write(['change_order'], api =>
-      draft
-        ? api.PATCH('/change-orders/{change_order_id}', {
+    if (draft) {
+      await sendEdit(draft, updatedAt =>
+        write(['change_order'], api =>
+          api.PATCH('/change-orders/{change_order_id}', {
             params: { path: { change_order_id: draft.id } },
-            body: { ...body, updatedAt: draft.updatedAt },
-          })
-        : api.POST('/change-orders', { body: { ...body, id, projectId } }),
-    );
+            body: { ...body, updatedAt },
+          }),
+        ),
+      );
+    } else {
+      await write(['change_order'], api =>
+        api.POST('/change-orders', { body: { ...body, id, projectId } }),
+      );
+    }
     allowLeave();
     // A form with a source was opened from a change order's screen, which `popTo` reuses.
     const createAction = source ? StackActions.popTo : StackActions.replace;

@@ -7,10 +7,12 @@ import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
 import { useApiWrite } from '../../../shared/infrastructure/query/useApiWrite';
 import { useMediaUpload } from '../../../shared/media/useMediaUpload';
 import { useDiscardGuard } from '../../../shared/ui/useDiscardGuard';
+import { listCategories } from '../domain/categories';
 import { costSchema } from '../domain/forms';
 import { getCostSummaryQuery } from '../domain/queries';
 import type { Cost } from '../domain/types';
 import { useContractText } from '../locales';
+import { useBaseVersion } from './useBaseVersion';
 import { useDeletion } from './useDeletion';
 
 /** Changes `cost`, or records one if it is undefined. */
@@ -21,6 +23,7 @@ export function useCostForm(projectId: string, cost?: Cost) {
   const confirmDeletion = useDeletion();
   const { uploadPhoto } = useMediaUpload();
   const id = useNewRecordId();
+  const sendEdit = useBaseVersion(cost?.updatedAt);
   const { today } = useCompanyDates();
   const { data: summary } = useQuery(getCostSummaryQuery(projectId));
   const { form, control, createSubmitHandler } = useSchemaForm(costSchema, {
@@ -37,14 +40,20 @@ export function useCostForm(projectId: string, cost?: Cost) {
   const submit = createSubmitHandler(async ({ photos, ...values }) => {
     const [receipt = null] = await Promise.all(photos.map(uploadPhoto));
     const body = { ...values, receipt };
-    await write(['cost'], api =>
-      cost
-        ? api.PATCH('/costs/{cost_id}', {
+    if (cost) {
+      await sendEdit(cost, updatedAt =>
+        write(['cost'], api =>
+          api.PATCH('/costs/{cost_id}', {
             params: { path: { cost_id: cost.id } },
-            body: { ...body, updatedAt: cost.updatedAt },
-          })
-        : api.POST('/costs', { body: { ...body, id, projectId } }),
-    );
+            body: { ...body, updatedAt },
+          }),
+        ),
+      );
+    } else {
+      await write(['cost'], api =>
+        api.POST('/costs', { body: { ...body, id, projectId } }),
+      );
+    }
     allowLeave();
     navigation.goBack();
   });
@@ -66,7 +75,7 @@ export function useCostForm(projectId: string, cost?: Cost) {
   return {
     control,
     projectName: summary?.projectName,
-    categories: summary?.categories.map(({ category }) => category) ?? [],
+    categories: listCategories(summary?.categories ?? []),
     submit,
     deleteCost,
   };

@@ -8,10 +8,12 @@ import { getStageTemplatesQuery } from '../../../shared/queries/catalog';
 import { useDiscardGuard } from '../../../shared/ui/useDiscardGuard';
 import { scheduleSchema, sumPercentages } from '../domain/forms';
 import type { InstalmentSchedule } from '../domain/types';
+import { useBaseVersion } from './useBaseVersion';
 
 export function useScheduleForm(schedule: InstalmentSchedule) {
   const navigation = useNavigation();
   const write = useApiWrite();
+  const sendEdit = useBaseVersion(schedule.updatedAt);
   const { data: templates } = useQuery(getStageTemplatesQuery());
   const { form, control, createSubmitHandler } = useSchemaForm(scheduleSchema, {
     items: schedule.items.map(item => ({
@@ -43,10 +45,12 @@ export function useScheduleForm(schedule: InstalmentSchedule) {
   }
 
   const submit = createSubmitHandler(async ({ items }) => {
-    await write(['instalment_schedule'], api =>
-      api.PATCH('/instalment-schedule', {
-        body: { items, updatedAt: schedule.updatedAt },
-      }),
+    await sendEdit(schedule, updatedAt =>
+      write(['instalment_schedule'], api =>
+        api.PATCH('/instalment-schedule', {
+          body: { items, updatedAt },
+        }),
+      ),
     );
     allowLeave();
     navigation.goBack();

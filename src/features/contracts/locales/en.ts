@@ -13,6 +13,7 @@ export const en = {
   summary: {
     contractAmount: 'Contract amount',
     noContract: 'No contract yet',
+    unsigned: 'Not signed yet',
     received: 'Received',
     outstanding: 'Outstanding',
     refundDue: 'Refund due',
@@ -22,7 +23,7 @@ export const en = {
     awaitingSignature: 'A draft for {{amount}} is waiting to be signed',
     typedAmount: 'Entered on the project, with no signed contract',
     budgetApproved: 'Budget v{{version}} is approved and ready to sign',
-    budgetMissing: 'It follows an approved budget',
+    budgetMissing: 'It can be created once a budget is approved',
   },
   ledger: {
     title: 'Contract and payments',
@@ -203,8 +204,7 @@ export const en = {
     refunded: 'Refunded',
     recordedBy: 'Recorded by',
     recordedAt: 'Recorded',
-    immutable:
-      'An entry can’t be edited. If it is wrong, an admin can void it.',
+    immutable: 'Entries can’t be edited. An admin can void a wrong one.',
     void: 'Void entry',
     voidMessage: 'It stays in the list with your reason, and no longer counts.',
   },
@@ -249,6 +249,7 @@ export const en = {
     add: 'Enter a line',
     fromPriceList: 'From price list',
     revise: 'Revise a contract line',
+    reviseQuantity: 'Revise quantity',
     editTitle: 'Edit line',
     save: 'Save line',
     search: 'Search by item or room',
@@ -258,7 +259,6 @@ export const en = {
     },
     name: 'Item',
     qty: 'Quantity',
-    unit: 'Unit',
     defaultUnit: 'item',
     unitPrice: 'Unit price',
     contractQty: 'Contract quantity',

@@ -13,6 +13,7 @@ export const zh = {
   summary: {
     contractAmount: '合同金额',
     noContract: '尚未签订合同',
+    unsigned: '待客户签字',
     received: '已收',
     outstanding: '待收',
     refundDue: '应退',
@@ -233,6 +234,7 @@ export const zh = {
     add: '手动添加',
     fromPriceList: '从价目表选',
     revise: '调整合同项目',
+    reviseQuantity: '调整工程量',
     editTitle: '编辑项目',
     save: '保存项目',
     search: '搜索项目或房间',
@@ -242,7 +244,6 @@ export const zh = {
     },
     name: '项目名称',
     qty: '数量',
-    unit: '单位',
     defaultUnit: '项',
     unitPrice: '单价',
     contractQty: '合同数量',

@@ -9,7 +9,8 @@ import type { ScreenProps } from '../../../shared/navigation/types';
 import { isEditableDraft } from '../../../shared/review/reviewable';
 import { ReviewHistory } from '../../../shared/review/ReviewHistory';
 import { ReviewNotice } from '../../../shared/review/ReviewNotice';
-import { ActionTile } from '../../../shared/ui/ActionTile';
+import { Button } from '../../../shared/ui/Button';
+import { ButtonRow } from '../../../shared/ui/ButtonRow';
 import { Card } from '../../../shared/ui/Card';
 import { Figure } from '../../../shared/ui/Figure';
 import { Notice } from '../../../shared/ui/Notice';
@@ -116,20 +117,22 @@ function ChangeOrderDetail({ changeOrder, onRefresh }: Props) {
             : t('changeOrder.keepsCompletion')}
         </Text>
       </Card>
-      <View className="flex-row gap-2">
+      <ButtonRow>
         {isEditable && (
-          <ActionTile
+          <Button
+            variant="secondary"
             icon={Pencil}
             label={t('changeOrder.edit')}
             onPress={editDraft}
           />
         )}
-        <ActionTile
+        <Button
+          variant="secondary"
           icon={FileText}
           label={t('changeOrder.pdf')}
           onPress={openPdf}
         />
-      </View>
+      </ButtonRow>
       {lines.length > 0 && (
         <>
           <SectionLabel title={t('changeOrder.lines')} />

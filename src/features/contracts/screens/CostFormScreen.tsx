@@ -4,6 +4,7 @@ import { QueryScreen } from '../../../shared/components/QueryScreen';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
 import { useCommonText } from '../../../shared/locales';
 import type { ScreenProps } from '../../../shared/navigation/types';
+import { FormSuggestionField } from '../../../shared/pickers/prices/FormSuggestionField';
 import { Button } from '../../../shared/ui/Button';
 import { FooterBar } from '../../../shared/ui/FooterBar';
 import { FormDateField } from '../../../shared/ui/form/FormDateField';
@@ -12,11 +13,7 @@ import { FormTextField } from '../../../shared/ui/form/FormTextField';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { Screen } from '../../../shared/ui/Screen';
 import { StackHeader } from '../../../shared/ui/StackHeader';
-import {
-  FormCategoryField,
-  FormPhotoField,
-  FormSegmentedControl,
-} from '../components/formFields';
+import { FormPhotoField, FormSegmentedControl } from '../components/formFields';
 import { COST_KINDS } from '../domain/forms';
 import { getCostQuery } from '../domain/queries';
 import type { Cost } from '../domain/types';
@@ -88,10 +85,11 @@ function CostForm({ projectId, cost }: { projectId: string; cost?: Cost }) {
         unit={t('fields.currency')}
       />
       <FormTextField control={control} name="payee" label={t('cost.payee')} />
-      <FormCategoryField
+      <FormSuggestionField
         control={control}
         name="category"
-        categories={categories}
+        label={t('fields.category')}
+        suggestions={categories}
       />
       <FormDateField
         control={control}

@@ -1,19 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import Signature from 'lucide-react-native/icons/signature';
+import { View } from 'react-native';
 import { QueryScreen } from '../../../shared/components/QueryScreen';
 import type { ScreenProps } from '../../../shared/navigation/types';
 import { getLedgerQuery } from '../../../shared/queries/contracts';
 import { Card } from '../../../shared/ui/Card';
 import { Notice } from '../../../shared/ui/Notice';
 import { Screen } from '../../../shared/ui/Screen';
-import { SegmentedControl } from '../../../shared/ui/SegmentedControl';
+import { SectionTabs } from '../../../shared/ui/SectionTabs';
 import { StackHeader } from '../../../shared/ui/StackHeader';
 import { BalanceSummary } from '../components/BalanceSummary';
 import { ChangeOrdersSection } from '../components/ChangeOrdersSection';
 import { InstalmentsSection } from '../components/InstalmentsSection';
 import { LedgerFooter } from '../components/LedgerFooter';
-import { LedgerTiles } from '../components/LedgerTiles';
+import { LedgerLinks } from '../components/LedgerLinks';
 import { PaymentsSection } from '../components/PaymentsSection';
 import type { Ledger } from '../domain/types';
 import { useContractText } from '../locales';
@@ -48,15 +49,17 @@ export function LedgerScreen({ route, navigation }: ScreenProps<'Ledger'>) {
           <Card>
             <BalanceSummary ledger={ledger} />
           </Card>
-          <LedgerTiles ledger={ledger} />
-          <SegmentedControl
-            options={SECTIONS.map(value => ({
-              value,
-              label: t(`ledger.sections.${value}`),
-            }))}
-            value={section}
-            onChange={value => navigation.setParams({ section: value })}
-          />
+          <LedgerLinks ledger={ledger} />
+          <View className="-mx-5 -mb-1">
+            <SectionTabs
+              options={SECTIONS.map(value => ({
+                value,
+                label: t(`ledger.sections.${value}`),
+              }))}
+              value={section}
+              onChange={value => navigation.setParams({ section: value })}
+            />
+          </View>
           <Section ledger={ledger} />
         </Screen>
       )}

@@ -5,7 +5,7 @@ import importlib.util
 from datetime import timedelta
 from pathlib import Path
 
-from flask import Flask
+from flask import Flask, Response
 from flask_smorest import Api
 from werkzeug.middleware.proxy_fix import ProxyFix
 
@@ -15,6 +15,7 @@ from mortise.accounts.commands import issue_code_command
 from mortise.accounts.sessions import REFRESH_TOKEN_LIFETIME
 from mortise.core.error_handlers import ErrorSchema, register_error_handlers
 from mortise.core.extensions import db, jwt, migrate
+from mortise.core.logs import register_request_logging
 from mortise.core.settings import Settings
 from mortise.core.transactions import commit_successful_request
 from mortise.notifications.setup import set_up_notifications
@@ -36,6 +37,8 @@ def create_app(
     db.init_app(app)
     migrate.init_app(app, db, directory=str(PACKAGE_DIRECTORY / "migrations"))
     jwt.init_app(app)
+    register_request_logging(app)
+    app.after_request(_add_security_headers)
     app.before_request(authenticate_request)
     app.after_request(commit_successful_request)
     app.cli.add_command(issue_code_command)
@@ -55,8 +58,17 @@ def _configure_app(app: Flask, settings: Settings) -> None:
         SECRET_KEY=settings.secret_key,
         MAX_CONTENT_LENGTH=MAX_JSON_BODY_BYTES,
         SQLALCHEMY_DATABASE_URI=settings.database_url,
-        # Parameters hold phone numbers, which must not reach the logs.
-        SQLALCHEMY_ENGINE_OPTIONS={"hide_parameters": True, "pool_size": 10},
+        SQLALCHEMY_ENGINE_OPTIONS={
+            # Parameters hold phone numbers, which must not reach the logs.
+            "hide_parameters": True,
+            "pool_size": 10,
+            # Without these, a request waits for minutes on a database host that has vanished.
+            "connect_args": {
+                "connect_timeout": 5,
+                "tcp_user_timeout": 10_000,
+                "keepalives_idle": 10,
+            },
+        },
         JWT_ACCESS_TOKEN_EXPIRES=timedelta(minutes=15),
         JWT_REFRESH_TOKEN_EXPIRES=REFRESH_TOKEN_LIFETIME,
         API_TITLE="Mortise",
@@ -68,6 +80,12 @@ def _configure_app(app: Flask, settings: Settings) -> None:
         },
     )
     app.json.ensure_ascii = False  # type: ignore[attr-defined]
+
+
+def _add_security_headers(response: Response) -> Response:
+    response.headers.setdefault("Cache-Control", "no-store")
+    response.headers["X-Content-Type-Options"] = "nosniff"
+    return response
 
 
 class _MortiseApi(Api):  # type: ignore[misc]

@@ -5,27 +5,20 @@ import secrets
 
 import flask_migrate
 import pytest
-from sqlalchemy import create_engine, make_url, text
 
 from mortise import create_app
 from mortise.core.extensions import db
 from mortise.core.settings import Settings
 from tests.support import factories
 from tests.support.api import RecordingCodeSender
+from tests.support.databases import create_throwaway_database
 from tests.support.team import Team
 
 
 @pytest.fixture(scope="session")
 def database_url():
-    server_url = make_url(os.environ.get("DATABASE_URL", "postgresql:///postgres"))
-    name = f"mortise_test_{secrets.token_hex(6)}"
-    engine = create_engine(server_url.set(database="postgres"), isolation_level="AUTOCOMMIT")
-    with engine.connect() as connection:
-        connection.execute(text(f"CREATE DATABASE {name} ENCODING 'UTF8' TEMPLATE template0"))
-        connection.execute(text(f"ALTER DATABASE {name} SET synchronous_commit = off"))
-        yield server_url.set(database=name).render_as_string(hide_password=False)
-        connection.execute(text(f"DROP DATABASE {name} WITH (FORCE)"))
-    engine.dispose()
+    with create_throwaway_database() as url:
+        yield url
 
 
 @pytest.fixture(scope="session")

@@ -75,6 +75,7 @@ def load_session(session_id: UUID) -> tuple[UUID, User | None]:
 
 def set_current_user(user: User) -> None:
     g.user = user
+    g.user_id = user.id
     set_company_scope(user.company_id)
 
 

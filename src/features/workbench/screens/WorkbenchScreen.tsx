@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { View } from 'react-native';
+import { NotificationBell } from '../../../shared/components/NotificationBell';
 import { QueryContent } from '../../../shared/components/QueryContent';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
@@ -44,6 +45,7 @@ export function WorkbenchScreen() {
                   onPress={() => navigation.navigate('Reports')}
                 />
               )}
+              <NotificationBell />
             </View>
           }
         />

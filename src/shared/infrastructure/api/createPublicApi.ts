@@ -15,12 +15,17 @@ export async function sendRequest(
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
   request.headers.set('Accept-Language', i18n.language);
+  // A response that was in flight when the connection dropped proves nothing.
+  const wasOffline = !onlineManager.isOnline();
   try {
     const response = await services.fetch(
       new Request(request, { signal: controller.signal }),
     );
     // A captive portal answers too, but not with JSON.
-    if (response.headers.get('Content-Type') === 'application/json') {
+    if (
+      wasOffline &&
+      response.headers.get('Content-Type') === 'application/json'
+    ) {
       onlineManager.setOnline(true);
     }
     return response;

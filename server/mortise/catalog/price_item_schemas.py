@@ -20,8 +20,7 @@ from mortise.core.schemas import (
     ResponseSchema,
     UpdateSchema,
 )
-
-MAX_UNIT_LENGTH = 20
+from mortise.models.budgets import MAX_UNIT_LENGTH
 
 
 class UnitField(TextField):

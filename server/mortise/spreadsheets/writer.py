@@ -5,15 +5,19 @@ from dataclasses import dataclass
 from datetime import date, datetime
 from decimal import Decimal
 from io import BytesIO
+from pathlib import Path
 from typing import Any
 
 from openpyxl import Workbook
 from openpyxl.cell import WriteOnlyCell
 from openpyxl.cell.cell import ILLEGAL_CHARACTERS_RE, Cell
+from openpyxl.drawing.image import Image
 from openpyxl.styles import Alignment, Font, PatternFill
 from openpyxl.utils import get_column_letter
 
 MONEY_FORMAT = "#,##0.00"
+LOGO_HEIGHT_PIXELS = 60
+POINTS_PER_PIXEL = 0.75
 
 _BOLD_FONT = Font(bold=True)
 _HEADER_FILL = PatternFill("solid", fgColor="E8F0FE")
@@ -49,6 +53,8 @@ class Sheet:
     rows: Iterable[Row]
     title_rows: Sequence[Row] = ()
     """Rows above the header row."""
+    logo_path: Path | None = None
+    """An image for the last column of the first title row."""
 
 
 def write_workbook(sheets: Iterable[Sheet]) -> bytes:
@@ -67,6 +73,9 @@ def _write_sheet(worksheet: Any, sheet: Sheet) -> None:
     worksheet.print_title_rows = f"{header_row_number}:{header_row_number}"
     worksheet.sheet_properties.pageSetUpPr.fitToPage = True
     worksheet.page_setup.fitToHeight = 0
+    worksheet.oddFooter.center.text = "&P / &N"
+    if sheet.logo_path:
+        _add_logo(worksheet, sheet.logo_path, len(sheet.columns))
     for number, column in enumerate(sheet.columns, start=1):
         worksheet.column_dimensions[get_column_letter(number)].width = column.width
 
@@ -78,13 +87,25 @@ def _write_sheet(worksheet: Any, sheet: Sheet) -> None:
     worksheet.append(header_cells)
 
     for row in sheet.rows:
-        cells = _create_cells(worksheet, row)
-        for cell, column in zip(cells, sheet.columns, strict=False):
-            if column.number_format:
-                cell.number_format = column.number_format
-            if column.is_wrapped:
-                cell.alignment = _WRAPPED_ALIGNMENT
-        worksheet.append(cells)
+        worksheet.append(_create_body_row(worksheet, row, sheet.columns))
+
+
+def _add_logo(worksheet: Any, logo_path: Path, column_number: int) -> None:
+    logo = Image(logo_path)
+    logo.width = round(logo.width * LOGO_HEIGHT_PIXELS / logo.height)
+    logo.height = LOGO_HEIGHT_PIXELS
+    worksheet.row_dimensions[1].height = LOGO_HEIGHT_PIXELS * POINTS_PER_PIXEL
+    worksheet.add_image(logo, f"{get_column_letter(column_number)}1")
+
+
+def _create_body_row(worksheet: Any, row: Row, columns: Sequence[Column]) -> list[Cell]:
+    cells = _create_cells(worksheet, row)
+    for cell, column in zip(cells, columns, strict=False):
+        if column.number_format:
+            cell.number_format = column.number_format
+        if column.is_wrapped:
+            cell.alignment = _WRAPPED_ALIGNMENT
+    return cells
 
 
 def _create_cells(worksheet: Any, row: Row) -> list[Cell]:

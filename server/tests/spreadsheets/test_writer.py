@@ -1,10 +1,12 @@
 from decimal import Decimal
 from io import BytesIO
+from zipfile import ZipFile
 
 import pytest
 from openpyxl import load_workbook
 
 from mortise.spreadsheets.writer import Column, Sheet, write_workbook
+from tests.media.files import create_image
 
 
 def write_cell(value):
@@ -25,3 +27,12 @@ def test_control_character_becomes_a_space():
 
 def test_decimal_is_a_number():
     assert write_cell(Decimal("80.50")).value == 80.5
+
+
+def test_logo_is_embedded(tmp_path):
+    logo_path = tmp_path / "original"
+    logo_path.write_bytes(create_image())
+
+    content = write_workbook([Sheet("Sheet", [Column("Title")], [], [["Name"]], logo_path)])
+
+    assert "xl/media/image1.jpeg" in ZipFile(BytesIO(content)).namelist()

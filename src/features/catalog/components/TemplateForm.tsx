@@ -32,8 +32,8 @@ export function TemplateForm<Item extends { id: string }>({
         name="name"
         label={t('template.name')}
       />
-      {editor.isMissingItems && (
-        <Notice tone="destructive" message={t('template.itemsRequired')} />
+      {editor.itemsError && (
+        <Notice tone="destructive" message={editor.itemsError} />
       )}
       {children}
     </FormScreen>

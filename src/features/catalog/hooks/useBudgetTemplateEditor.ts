@@ -12,6 +12,7 @@ export function useBudgetTemplateEditor(template?: BudgetTemplate) {
   return useTemplateEditor<EditedLine>({
     template,
     savedItems: template ? getEditedLines(template) : [],
+    maxItemCount: 500,
     createTemplate: (id, name, lines) =>
       write(['budget_template'], api =>
         api.POST('/budget-templates', {

@@ -7,6 +7,7 @@ export function useChecklistEditor(template?: ChecklistTemplate) {
   return useTemplateEditor<ChecklistItem>({
     template,
     savedItems: template?.items ?? [],
+    maxItemCount: 200,
     createTemplate: (id, name, items) =>
       write(['checklist_template'], api =>
         api.POST('/checklist-templates', { body: { id, name, items } }),

@@ -15,6 +15,7 @@ export function useStageTemplateEditor(template?: StageTemplate) {
         ...stage,
         id: String(index),
       })) ?? [],
+    maxItemCount: 50,
     createTemplate: (id, name, stages) =>
       write(['stage_template'], api =>
         api.POST('/stage-templates', {

@@ -18,6 +18,7 @@ interface Options<Item> {
   /** Undefined for a new template. */
   template?: { id: string; name: string; updatedAt: string };
   savedItems: Item[];
+  maxItemCount: number;
   createTemplate: (id: string, name: string, items: Item[]) => Promise<unknown>;
   updateTemplate: (
     id: string,
@@ -35,6 +36,7 @@ export type TemplateEditor<Item extends { id: string }> = ReturnType<
 export function useTemplateEditor<Item extends { id: string }>({
   template,
   savedItems,
+  maxItemCount,
   createTemplate,
   updateTemplate,
   deleteTemplate,
@@ -58,6 +60,13 @@ export function useTemplateEditor<Item extends { id: string }>({
     setEdit({ updatedAt: template?.updatedAt, ...edit, items: nextItems });
   }
 
+  function getItemsError() {
+    if (items.length > maxItemCount) {
+      return t('template.tooManyItems', { limit: maxItemCount });
+    }
+    return items.length === 0 ? t('template.itemsRequired') : undefined;
+  }
+
   async function saveTemplate(values: { name: string }) {
     if (!template) {
       return createTemplate(id, values.name, items);
@@ -77,7 +86,7 @@ export function useTemplateEditor<Item extends { id: string }>({
   }
 
   const submit = createSubmitHandler(async values => {
-    if (items.length > 0) {
+    if (!getItemsError()) {
       await saveTemplate(values);
       showToast({ message: tCommon('saved'), tone: 'success' });
       allowLeave();
@@ -96,7 +105,7 @@ export function useTemplateEditor<Item extends { id: string }>({
     submit,
     deleteTemplate: template && (() => confirmDeletion(template.name)),
     items,
-    isMissingItems: isSubmitted && items.length === 0,
+    itemsError: isSubmitted ? getItemsError() : undefined,
     setItems,
     /** Replaces the item with the same id, or appends it. */
     putItem: (item: Item) =>

@@ -34,6 +34,8 @@ export const en = {
     name: 'Template name',
     add: 'New template',
     deleteMessage: 'Projects that already used this template stay as they are.',
+    tooManyItems:
+      'A template holds at most {{limit}} items. Remove some before saving.',
     itemsRequired: 'Add at least one item before saving.',
     done: 'Done',
     remove: 'Remove',

@@ -31,6 +31,7 @@ export const zh = {
     name: '模板名称',
     add: '新建模板',
     deleteMessage: '已使用该模板的项目不受影响。',
+    tooManyItems: '一个模板最多 {{limit}} 项，请移除一些再保存。',
     itemsRequired: '请至少添加一项再保存。',
     done: '完成',
     remove: '移除',

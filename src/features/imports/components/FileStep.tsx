@@ -1,5 +1,6 @@
 import Upload from 'lucide-react-native/icons/upload';
 import { View } from 'react-native';
+import { getErrorMessage } from '../../../shared/errors/errorMessages';
 import { Button } from '../../../shared/ui/Button';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { FooterBar } from '../../../shared/ui/FooterBar';
@@ -7,13 +8,14 @@ import { Notice } from '../../../shared/ui/Notice';
 import { Screen } from '../../../shared/ui/Screen';
 import { SectionLabel } from '../../../shared/ui/SectionLabel';
 import type { TargetName } from '../domain/targets';
+import type { UploadFailure } from '../hooks/useSpreadsheetUpload';
 import { useImportText } from '../locales';
 import { ExampleTable } from './ExampleTable';
 import { StepHeader } from './StepHeader';
 
 interface Props {
   target: TargetName;
-  failure?: { fileName: string; message: string };
+  failure?: UploadFailure;
   onChooseFile: () => unknown;
 }
 
@@ -36,7 +38,7 @@ export function FileStep({ target, failure, onChooseFile }: Props) {
         <Notice
           tone="destructive"
           title={t('file.failed', { name: failure.fileName })}
-          message={failure.message}
+          message={getErrorMessage(failure.error)}
         />
       )}
       <View>

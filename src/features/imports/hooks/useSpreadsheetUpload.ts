@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { getErrorMessage } from '../../../shared/errors/errorMessages';
 import { useErrorToast } from '../../../shared/errors/useErrorToast';
 import { useMediaUpload } from '../../../shared/media/useMediaUpload';
 import { useDeviceServices } from '../../../shared/ports/DeviceServices';
@@ -12,16 +11,18 @@ export interface UploadedSpreadsheet {
   proposal: ImportProposal;
 }
 
+export interface UploadFailure {
+  fileName: string;
+  error: unknown;
+}
+
 /** Picks a file and uploads it. Cancelling the picker keeps the current file. */
 export function useSpreadsheetUpload(target: ImportTarget) {
   const { documentPicker } = useDeviceServices();
   const { uploadPickedFile } = useMediaUpload();
   const showError = useErrorToast();
   const [spreadsheet, setSpreadsheet] = useState<UploadedSpreadsheet>();
-  const [failure, setFailure] = useState<{
-    fileName: string;
-    message: string;
-  }>();
+  const [failure, setFailure] = useState<UploadFailure>();
 
   async function uploadSpreadsheet(file: PickedFile) {
     setFailure(undefined);
@@ -33,7 +34,7 @@ export function useSpreadsheetUpload(target: ImportTarget) {
       setSpreadsheet({ fileName: file.name, proposal });
     } catch (error) {
       setSpreadsheet(undefined);
-      setFailure({ fileName: file.name, message: getErrorMessage(error) });
+      setFailure({ fileName: file.name, error });
     }
   }
 

@@ -57,7 +57,7 @@ export const en = {
     optional: 'Optional',
     column: 'Column {{letter}}',
     choose: 'Choose a column',
-    none: 'Not in this sheet',
+    none: 'No column',
     fromHeadings: 'Taken from the sheet’s section headings, if it has any',
     ambiguous: 'Could be {{titles}}',
     unanswered: 'Choose the column for this',
@@ -84,7 +84,7 @@ export const en = {
     moreRows_one: 'and {{count}} more row',
     moreRows_other: 'and {{count}} more rows',
     skippedHint:
-      'These rows won’t be imported. You can correct them in the file and import it again.',
+      'These rows won’t be imported. To include them, correct the file, go back and choose it again.',
     emptyTitle: 'No rows to import',
     emptyMessage: 'Go back and check the sheet and its columns.',
     upToDate: 'Already up to date',

@@ -4,7 +4,7 @@ export const zh = {
   categories: '类别',
   add_other: '添加 {{count}} 项',
   selectItems: '请选择项目',
-  perUnit: '每{{unit}}',
+  perUnit: '/{{unit}}',
   unit: '单位',
   units: { piece: '个', set: '套', item: '项' },
   suggestions: '常用{{label}}',

@@ -1,0 +1,145 @@
+import type { Page } from '@playwright/test';
+import { createPngBytes } from '../../dev/fakes/createPngBytes';
+import { drawSignature, drawStroke } from '../support/browser/drawing';
+import { openProject, pressButtons } from '../support/browser/projects';
+import type { Scenario } from '../support/browser/scenarios';
+
+const PROJECT_NAME = 'Riverside 12-1803';
+const FIXED_DEFECT = 'No hollow or cracked wall tiles';
+const REOPENED_DEFECT = 'Corners and pipe roots are reinforced';
+
+function openTab(page: Page) {
+  return page.getByRole('tab', { name: 'Inspections' }).click();
+}
+
+async function openDefects(page: Page, ...buttonNames: string[]) {
+  await openTab(page);
+  await page.getByRole('tab', { name: 'Defects' }).click();
+  await pressButtons(page, ...buttonNames);
+}
+
+async function openSetup(page: Page) {
+  await openProject(page, PROJECT_NAME, 'Inspections');
+  await pressButtons(page, 'New inspection');
+  await page.getByRole('radio', { name: 'Tiling', checked: true }).waitFor();
+}
+
+function answerItem(page: Page, text: string, name: string) {
+  const options = page.getByRole('radiogroup', { name: text });
+  return options.getByRole('radio', { name }).click();
+}
+
+async function annotateFailure(page: Page) {
+  await openSetup(page);
+  await pressButtons(page, 'Start inspection');
+  await answerItem(page, FIXED_DEFECT, 'Fail');
+  await page.getByLabel('Note').fill('Cracked tile left of the kitchen window');
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButtons(page, 'Add photo', 'Take photo');
+  const buffer = Buffer.from(createPngBytes(0xd9d2c3));
+  await (await fileChooser).setFiles({ name: 'wall.png', mimeType: 'image/png', buffer });
+  await pressButtons(page, 'Mark the defect');
+  await drawStroke(page, 'annotation-canvas', [[0.55, 0.4], [0.75, 0.4]]);
+  await page.getByRole('radio', { name: 'Arrow' }).click();
+  await drawStroke(page, 'annotation-canvas', [[0.15, 0.85], [0.38, 0.6]]);
+}
+
+async function answerItems(page: Page, ...passedTexts: string[]) {
+  await annotateFailure(page);
+  await pressButtons(page, 'Done');
+  for (const text of passedTexts) {
+    await answerItem(page, text, 'Pass');
+  }
+}
+
+async function finishInspection(page: Page) {
+  await answerItems(page, 'Plumb', 'Flat', 'Lippage', 'Floor slopes');
+  await pressButtons(page, 'Finish', 'Add customer signature');
+  await drawSignature(page);
+}
+
+export const scenarios: Scenario[] = [
+  { name: 'tab', signInAs: 'inspector', steps: openTab },
+  { name: 'empty', signInAs: 'new-company', steps: openTab },
+  { name: 'defects', signInAs: 'pm', steps: openDefects },
+  { name: 'defects-empty', signInAs: 'new-company', steps: openDefects },
+  {
+    name: 'project-section',
+    signInAs: 'pm',
+    steps: page => openProject(page, PROJECT_NAME, 'Inspections'),
+  },
+  { name: 'setup', signInAs: 'inspector', steps: openSetup },
+  {
+    name: 'checklist',
+    signInAs: 'inspector',
+    steps: page => answerItems(page, 'Plumb'),
+  },
+  {
+    name: 'checklist-incomplete',
+    signInAs: 'inspector',
+    async steps(page) {
+      await openSetup(page);
+      await pressButtons(page, 'Start inspection');
+      await answerItem(page, FIXED_DEFECT, 'Pass');
+      await answerItem(page, 'Plumb', 'Fail');
+      await pressButtons(page, 'Next unanswered');
+    },
+  },
+  { name: 'annotation', signInAs: 'inspector', steps: annotateFailure },
+  { name: 'submission', signInAs: 'inspector', steps: finishInspection },
+  {
+    name: 'pending',
+    signInAs: 'inspector',
+    async steps(page) {
+      await finishInspection(page);
+      await page.context().setOffline(true);
+      await pressButtons(page, 'Submit inspection');
+    },
+  },
+  {
+    name: 'detail',
+    signInAs: 'admin',
+    steps: page => openDefects(page, FIXED_DEFECT, 'View inspection'),
+  },
+  {
+    name: 'defect-fixed',
+    signInAs: 'inspector',
+    steps: page => openDefects(page, FIXED_DEFECT),
+  },
+  {
+    name: 'defect-open',
+    signInAs: 'pm',
+    steps: page => openDefects(page, REOPENED_DEFECT),
+  },
+  {
+    name: 'defect-read-only',
+    signInAs: 'reviewer',
+    steps: page => openDefects(page, REOPENED_DEFECT),
+  },
+  {
+    name: 'defect-photo',
+    signInAs: 'pm',
+    steps: page => openDefects(page, FIXED_DEFECT, 'View photo: Found'),
+  },
+  {
+    name: 'defect-reopening',
+    signInAs: 'inspector',
+    steps: page => openDefects(page, FIXED_DEFECT, 'Reopen'),
+  },
+  {
+    name: 'request-form',
+    signInAs: 'pm',
+    async steps(page) {
+      await openProject(page, PROJECT_NAME, 'Inspections');
+      await pressButtons(page, 'Request inspection');
+    },
+  },
+  {
+    name: 'request',
+    signInAs: 'admin',
+    async steps(page) {
+      await openTab(page);
+      await page.getByRole('button', { name: /^Tiling Riverside/ }).click();
+    },
+  },
+];

@@ -101,7 +101,7 @@ test('a warranty ticket with a photo is resolved from its assignee’s Workbench
   adminApp.unmount();
 
   await renderApp({ member: site.manager });
-  await pressText(TICKET_TITLE);
+  await pressText(`Warranty: ${TICKET_TITLE}`);
   await screen.findByRole('button', { name: 'Photo 1 of 1' });
   await pressButton('Resolve ticket');
   await fillField('What was done', 'Resealed the drain');

@@ -1,8 +1,4 @@
-import {
-  screen,
-  userEvent,
-  within,
-} from '@testing-library/react-native';
+import { screen, userEvent, within } from '@testing-library/react-native';
 import { subDays } from 'date-fns';
 import { Image } from 'react-native';
 import {

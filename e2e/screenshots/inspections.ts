@@ -37,11 +37,19 @@ async function annotateFailure(page: Page) {
   const fileChooser = page.waitForEvent('filechooser');
   await pressButtons(page, 'Add photo', 'Take photo');
   const buffer = Buffer.from(createPngBytes(0xd9d2c3));
-  await (await fileChooser).setFiles({ name: 'wall.png', mimeType: 'image/png', buffer });
+  await (
+    await fileChooser
+  ).setFiles({ name: 'wall.png', mimeType: 'image/png', buffer });
   await pressButtons(page, 'Mark the defect');
-  await drawStroke(page, 'annotation-canvas', [[0.55, 0.4], [0.75, 0.4]]);
+  await drawStroke(page, 'annotation-canvas', [
+    [0.55, 0.4],
+    [0.75, 0.4],
+  ]);
   await page.getByRole('radio', { name: 'Arrow' }).click();
-  await drawStroke(page, 'annotation-canvas', [[0.15, 0.85], [0.38, 0.6]]);
+  await drawStroke(page, 'annotation-canvas', [
+    [0.15, 0.85],
+    [0.38, 0.6],
+  ]);
 }
 
 async function answerItems(page: Page, ...passedTexts: string[]) {

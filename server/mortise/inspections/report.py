@@ -22,7 +22,6 @@ from mortise.pdf import (
     Block,
     Cell,
     Column,
-    Content,
     Facts,
     Heading,
     Label,
@@ -41,6 +40,7 @@ TITLE = Label("Inspection report", "巡检报告")
 INSPECTOR = Label("Inspector", "监理")
 CUSTOMER = Label("Customer", "客户")
 CRITICAL_ITEM = Label("Critical item", "主控项目")
+NOT_PASSED = Label("Not passed: a critical item failed", "结论：未通过，有主控项目不合格")
 VOID_NOTICE = Label("This inspection is void: {reason}", "本次巡检已作废：{reason}")
 DEFECT_TITLE = Label("Defect at item {number}: {text}", "第 {number} 项整改：{text}")
 DEFECT_STATUS = Label("{state} · Due {due_date}", "{state} · 整改期限 {due_date}")
@@ -69,17 +69,14 @@ EVENT_LABELS = {
     DefectEventKind.REOPENED: Label("Reopened", "退回"),
 }
 # A defect's heading stays on the page of its first row of photos.
-DEFECT_SECTION_HEIGHT = 250
+DEFECT_SECTION_HEIGHT = 275
 
 
 def store_inspection_report(inspection: Inspection) -> Media:
-    blocks: list[Block] = []
-    if inspection.voided_at:
-        notice = VOID_NOTICE.format(reason=inspection.void_reason)
-        blocks.append(Text(notice, Tone.DESTRUCTIVE, is_bold=True))
     numbered_results = list(enumerate(inspection.results, start=1))
-    blocks += [
+    blocks: list[Block] = [
         _create_facts(inspection),
+        _create_outcome(inspection),
         Table(COLUMNS, [_create_row(number, result) for number, result in numbered_results]),
     ]
     defects_by_item_id = {defect.item_id: defect for defect in inspection.defects}
@@ -101,19 +98,22 @@ def _create_facts(inspection: Inspection) -> Facts:
             (Label("Date", "巡检日期"), _format_instant(inspection.at)),
             (INSPECTOR, inspection.inspector.display_name),
             (Label("Score", "得分"), "" if inspection.score is None else str(inspection.score)),
-            (Label("Defects", "整改项"), str(len(inspection.defects))),
-            (Label("Outcome", "结论"), _describe_outcome(inspection)),
-        ],
-        column_count=4,
+        ]
     )
 
 
-def _describe_outcome(inspection: Inspection) -> Content:
-    if inspection.has_critical_failure:
-        return Label("Not passed", "未通过")
-    if inspection.defects:
-        return Label("Passed with defects", "通过，需整改")
-    return "" if inspection.score is None else Label("Passed", "通过")
+def _create_outcome(inspection: Inspection) -> Text:
+    if inspection.voided_at:
+        label, tone = VOID_NOTICE.format(reason=inspection.void_reason), Tone.DESTRUCTIVE
+    elif inspection.has_critical_failure:
+        label, tone = NOT_PASSED, Tone.DESTRUCTIVE
+    elif inspection.defects:
+        label, tone = Label("Passed with defects", "结论：通过，需整改"), Tone.PRIMARY
+    elif inspection.score is None:
+        label, tone = Label("Not scored", "结论：未评分"), Tone.MUTED
+    else:
+        label, tone = Label("Passed", "结论：通过"), Tone.SUCCESS
+    return Text(label, tone, is_bold=True)
 
 
 def _create_row(number: int, result: InspectionResult) -> Row:
@@ -143,10 +143,16 @@ def _create_defect_blocks(number: int, defect: Defect) -> list[Block]:
     return [
         Heading(DEFECT_TITLE.format(number=number, text=defect.item_text), DEFECT_SECTION_HEIGHT),
         Text(defect.note),
-        Photos([found_photo, *later_photos]),
-        *(Text(comment, Tone.MUTED) for comment in comments),
         Text(status, tone, is_bold=True),
+        Photos([found_photo, *later_photos]),
+        Text(_join_lines(comments), Tone.MUTED),
     ]
+
+
+def _join_lines(lines: list[Label]) -> Label:
+    return Label(
+        "\n".join(line.english for line in lines), "\n".join(line.chinese for line in lines)
+    )
 
 
 def _create_caption(event: DefectEvent) -> Label:

@@ -35,10 +35,11 @@ class Failure:
 
 CIRCLE = AnnotationShape(kind=ShapeKind.CIRCLE, start_x=0.5, start_y=0.48, end_x=0.74, end_y=0.48)
 ARROW = AnnotationShape(kind=ShapeKind.ARROW, start_x=0.3, start_y=0.85, end_x=0.55, end_y=0.5)
+LOW_ARROW = AnnotationShape(kind=ShapeKind.ARROW, start_x=0.3, start_y=0.94, end_x=0.5, end_y=0.75)
 CRACKED_TILE = Failure(0, "Cracked tile left of the kitchen window", Scene.CRACKED_TILES, CIRCLE)
 LIPPAGE = Failure(3, "1.5 mm step between two tiles by the door", Scene.TILES, ARROW)
 CONDUITS = Failure(3, "Data cable touches the power conduit", Scene.PIPES, ARROW)
-PIPE_ROOT = Failure(3, "No mesh around the floor drain", Scene.WATERPROOFING, CIRCLE)
+BARE_CORNER = Failure(3, "No mesh where the wall meets the floor", Scene.WATERPROOFING, LOW_ARROW)
 
 
 def create_records(demo: Demo) -> None:
@@ -75,7 +76,7 @@ def _inspect_active_stage(demo: Demo, stage: Stage, template: ChecklistTemplate)
         with demo.act_as(manager, 1, hour=15.17):
             fix_defect(defect, store_picture(Scene.TILES), "Tile replaced and regrouted.")
     elif stage.name == "Waterproofing":
-        (defect,) = _inspect_stage(demo, stage, template, 5, [PIPE_ROOT]).defects
+        (defect,) = _inspect_stage(demo, stage, template, 5, [BARE_CORNER]).defects
         with demo.act_as(manager, 3, hour=16):
             fix_defect(defect, store_picture(Scene.WATERPROOFING, 1), "Coated again.")
         with demo.act_as(demo.staff[Role.INSPECTOR], 2):

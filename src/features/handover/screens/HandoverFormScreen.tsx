@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useController } from 'react-hook-form';
 import { QueryContent } from '../../../shared/components/QueryContent';
+import { joinDetails } from '../../../shared/domain/text';
 import type { ScreenProps } from '../../../shared/navigation/types';
 import { HANDOVER_TERMS_QUERY } from '../../../shared/queries/handover';
 import { getProjectQuery } from '../../../shared/queries/projects';
@@ -48,19 +49,18 @@ export function HandoverFormScreen({ route }: ScreenProps<'HandoverForm'>) {
           </RowGroup>
         )}
       </QueryContent>
+      <SignaturePad
+        label={joinDetails(t('form.signature'), project?.customer.name)}
+        strokes={signature.field.value}
+        onChange={signature.field.onChange}
+        error={signature.fieldState.error?.message}
+      />
       <FormTextField
         control={control}
         name="note"
         label={t('form.note')}
         placeholder={t('form.notePlaceholder')}
         multiline
-      />
-      <SignaturePad
-        label={t('form.signature')}
-        hint={project?.customer.name}
-        strokes={signature.field.value}
-        onChange={signature.field.onChange}
-        error={signature.fieldState.error?.message}
       />
     </Screen>
   );

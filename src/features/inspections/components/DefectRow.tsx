@@ -30,6 +30,7 @@ export function FailureRow({ photo, annotation, defect, ...rowProps }: Props) {
           )}
         </View>
       }
+      hasChevron={false}
       onPress={
         defect &&
         (() => navigation.navigate('DefectDetail', { defectId: defect.id }))

@@ -1,12 +1,13 @@
 import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
 import X from 'lucide-react-native/icons/x';
+import { View } from 'react-native';
 import { joinDetails } from '../../../shared/domain/text';
 import { Icon } from '../../../shared/ui/Icon';
-import { ListRow } from '../../../shared/ui/ListRow';
 import { RowGroup } from '../../../shared/ui/RowGroup';
 import { SectionLabel } from '../../../shared/ui/SectionLabel';
 import { SignatureView } from '../../../shared/ui/SignatureView';
+import { Text } from '../../../shared/ui/Text';
 import type { InspectionBody } from '../domain/checklist';
 import type { Inspection } from '../domain/inspections';
 import { useInspectionText } from '../locales';
@@ -57,16 +58,7 @@ export function InspectionResults({
       <SectionLabel title={t('setup.checklist')} />
       <RowGroup>
         {results.map(item => (
-          <ListRow
-            key={item.itemId}
-            leading={<Icon {...RESULT_ICONS[item.result]} />}
-            title={item.text}
-            subtitle={joinDetails(
-              t(`results.${item.result}`),
-              item.isCritical && t('critical'),
-            )}
-            trailing={`×${item.weight}`}
-          />
+          <ResultRow key={item.itemId} item={item} />
         ))}
       </RowGroup>
       {customerSignature && (
@@ -76,5 +68,27 @@ export function InspectionResults({
         </>
       )}
     </>
+  );
+}
+
+/** Unlike a ListRow, it never truncates the item's text. */
+function ResultRow({ item }: { item: InspectionBody['results'][number] }) {
+  const t = useInspectionText();
+  return (
+    <View className="flex-row items-center gap-3 px-4 py-3">
+      <Icon {...RESULT_ICONS[item.result]} />
+      <View className="flex-1 gap-0.5">
+        <Text weight="medium">{item.text}</Text>
+        <Text variant="metadata" color="muted-foreground">
+          {joinDetails(
+            t(`results.${item.result}`),
+            item.isCritical && t('critical'),
+          )}
+        </Text>
+      </View>
+      <Text variant="metadata" color="muted-foreground" isTabular>
+        ×{item.weight}
+      </Text>
+    </View>
   );
 }

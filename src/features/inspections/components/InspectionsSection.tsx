@@ -1,5 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useInfiniteQuery } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
 import Plus from 'lucide-react-native/icons/plus';
 import Send from 'lucide-react-native/icons/send';
 import { QueryContent } from '../../../shared/components/QueryContent';
@@ -13,6 +16,7 @@ import { Button } from '../../../shared/ui/Button';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { RowGroup } from '../../../shared/ui/RowGroup';
 import { SectionLabel } from '../../../shared/ui/SectionLabel';
+import type { Defect } from '../domain/inspections';
 import { useInspectionList } from '../hooks/useInspectionList';
 import { useInspectionText } from '../locales';
 import { DefectRow } from './DefectRow';
@@ -25,12 +29,15 @@ export function InspectionsSection({ project }: { project: Project }) {
   const navigation = useNavigation();
   const projectId = project.id;
   const { query, inspections } = useInspectionList(projectId);
+  const defectsQuery = useInfiniteQuery(getUnresolvedDefectsQuery(projectId));
   const canInspect = isProjectActionAvailable(project, 'inspect');
 
   return (
     <>
       <UnfinishedInspections projects={[project]} />
-      <UnresolvedDefects projectId={projectId} />
+      {(query.data || defectsQuery.data) && (
+        <UnresolvedDefects query={defectsQuery} />
+      )}
       <OpenRequests projectId={projectId} />
       {inspections.length > 0 ? (
         <>
@@ -79,9 +86,12 @@ export function InspectionsSection({ project }: { project: Project }) {
   );
 }
 
-function UnresolvedDefects({ projectId }: { projectId: string }) {
+function UnresolvedDefects({
+  query,
+}: {
+  query: UseInfiniteQueryResult<Defect[]>;
+}) {
   const t = useInspectionText();
-  const query = useInfiniteQuery(getUnresolvedDefectsQuery(projectId));
   return (
     <QueryContent query={query}>
       {defects =>

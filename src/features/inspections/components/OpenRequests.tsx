@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
+import { View } from 'react-native';
 import { RECORD_APPEARANCE } from '../../../shared/components/recordAppearance';
 import { joinDetails } from '../../../shared/domain/text';
 import { getOpenInspectionRequestsQuery } from '../../../shared/queries/inspections';
@@ -32,13 +33,16 @@ export function OpenRequests({ projectId }: { projectId?: string }) {
               projectId ? request.requester.displayName : request.project.name,
               request.inspector?.displayName,
             )}
-            trailing={<DueDateBadge dueDate={request.dueDate} />}
             onPress={() =>
               navigation.navigate('InspectionRequest', {
                 requestId: request.id,
               })
             }
-          />
+          >
+            <View className="items-start pt-1">
+              <DueDateBadge dueDate={request.dueDate} />
+            </View>
+          </ListRow>
         ))}
       </RowGroup>
       <ShowMoreButton query={query} />

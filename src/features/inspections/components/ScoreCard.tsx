@@ -43,7 +43,7 @@ export function ScoreCard({ inspection, results }: Props) {
           text={score}
           color={RING_COLORS[tone]}
         />
-        <View className="flex-1 gap-1">
+        <View className="flex-1 gap-0.5">
           <Text variant="heading" color={TONES[tone].color}>
             {t(`outcomes.${outcome}`)}
           </Text>
@@ -51,13 +51,17 @@ export function ScoreCard({ inspection, results }: Props) {
             <Text variant="metadata">{t('criticalFailure')}</Text>
           )}
           <Text variant="metadata" color="muted-foreground">
-            {joinDetails(
-              formatDateTime(inspection.at),
-              inspection.inspector?.displayName,
-              inspection.stageName &&
-                t('stageName', { name: inspection.stageName }),
-            )}
+            {formatDateTime(inspection.at)}
           </Text>
+          {inspection.inspector && (
+            <Text variant="metadata" color="muted-foreground">
+              {joinDetails(
+                inspection.inspector.displayName,
+                inspection.stageName &&
+                  t('stageName', { name: inspection.stageName }),
+              )}
+            </Text>
+          )}
         </View>
       </View>
       <ResultFigures items={results} />

@@ -43,7 +43,7 @@ export const zh = {
       fixed: '没有待复验的整改',
       verified: '还没有复验通过的整改',
     },
-    noDefectsMessage: '巡检中不合格的检查项会生成整改项。',
+    noDefectsMessage: '不合格的检查项会生成整改项。',
   },
   setup: {
     checklist: '检查表',

@@ -23,6 +23,21 @@ async function fillNewRoom(page: Page, valuesByLabel: Record<string, string>) {
 }
 
 export const scenarios: Scenario[] = [
+  {
+    name: 'customer-section',
+    signInAs: 'designer',
+    async steps(page) {
+      await page.getByRole('tab', { name: 'Customers' }).click();
+      await page.getByPlaceholder('Search name').fill('Wang Lei');
+      await pressButtons(page, 'Wang Lei');
+      await page.getByText('6 rooms').waitFor();
+    },
+  },
+  {
+    name: 'narrow-room',
+    signInAs: 'designer',
+    steps: page => openMeasurement(page, 'Balcony'),
+  },
   { name: 'rooms', signInAs: 'designer', steps: page => openMeasurement(page) },
   {
     name: 'room',

@@ -8,7 +8,7 @@ export const zh = {
     add: '添加设计方案',
     versions: '全部版本',
     emptyTitle: '还没有设计方案',
-    emptyMessage: '上传平面图和效果图，然后提交审核。',
+    emptyMessage: '上传平面图和效果图并提交审核。',
     emptyReadOnlyMessage: '设计师的方案会显示在这里。',
   },
   detail: {

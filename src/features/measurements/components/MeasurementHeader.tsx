@@ -11,7 +11,6 @@ import { StackHeader } from '../../../shared/ui/StackHeader';
 import type { useMeasurementActions } from '../hooks/useMeasurementActions';
 import type { MeasurementEditor } from '../hooks/useMeasurementEditor';
 import { useMeasurementText } from '../locales';
-import { MeasurementBadge } from './MeasurementBadge';
 
 interface Props {
   editor: MeasurementEditor;
@@ -22,18 +21,12 @@ export function MeasurementHeader({ editor, actions }: Props) {
   const t = useMeasurementText();
   const tCommon = useCommonText();
   const menu = useDisclosure();
-  const { customer, measurement, isDirty } = editor;
+  const { customer, isDirty } = editor;
   return (
     <>
       <StackHeader
         title={t('title')}
         subtitle={joinDetails(customer?.name, isDirty && t('savedOnPhone'))}
-        trailing={
-          <MeasurementBadge
-            isSubmitted={measurement.isSubmitted}
-            syncStatus={actions.syncStatus}
-          />
-        }
         actions={
           <IconButton
             icon={Ellipsis}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { Photo } from '../../../shared/media/photo';
 import { PhotoField } from '../../../shared/media/PhotoField';
 import { PhotoGallery } from '../../../shared/media/PhotoGallery';
@@ -8,24 +9,21 @@ interface Props {
   /** How many more the whole measurement can take. */
   remainingCount: number;
   /** Undefined for a read-only measurement. */
-  onChange: ((photos: Photo[]) => void) | undefined;
+  onChange: ((changes: { photos: Photo[] }) => void) | undefined;
 }
 
-export function MeasurementPhotos({
-  label,
-  photos,
-  remainingCount,
-  onChange,
-}: Props) {
-  return onChange ? (
-    <PhotoField
-      label={label}
-      isLabelHidden
-      photos={photos}
-      maxCount={photos.length + remainingCount}
-      onChange={onChange}
-    />
-  ) : (
-    <PhotoGallery photos={photos} size="medium" />
-  );
-}
+export const MeasurementPhotos = memo(
+  ({ label, photos, remainingCount, onChange }: Props) => {
+    return onChange ? (
+      <PhotoField
+        label={label}
+        isLabelHidden
+        photos={photos}
+        maxCount={photos.length + remainingCount}
+        onChange={newPhotos => onChange({ photos: newPhotos })}
+      />
+    ) : (
+      <PhotoGallery photos={photos} size="medium" />
+    );
+  },
+);

@@ -3,12 +3,14 @@ import { View } from 'react-native';
 import { joinDetails } from '../../../shared/domain/text';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
 import { ConflictCopyNotice } from '../../../shared/infrastructure/sync/ConflictCopyNotice';
+import { useQueuedWrite } from '../../../shared/infrastructure/sync/useLocalWrites';
 import { Card } from '../../../shared/ui/Card';
 import { Notice } from '../../../shared/ui/Notice';
 import { Text } from '../../../shared/ui/Text';
 import { sumFigures } from '../domain/roomEvaluation';
 import type { MeasurementEditor } from '../hooks/useMeasurementEditor';
 import { useMeasurementText } from '../locales';
+import { MeasurementBadge } from './MeasurementBadge';
 import { RoomFigures } from './RoomFigures';
 
 /** The notices and the whole home's figures, above the list of rooms. */
@@ -17,6 +19,7 @@ export function MeasurementSummary({ editor }: { editor: MeasurementEditor }) {
   const { formatRelativeDate } = useCompanyDates();
   const { measurement, customer, canEdit } = editor;
   const { rooms } = editor.draft;
+  const syncStatus = useQueuedWrite('measurement', measurement.id)?.syncStatus;
   const project = measurement.serverRecord?.project;
   return (
     <>
@@ -38,9 +41,15 @@ export function MeasurementSummary({ editor }: { editor: MeasurementEditor }) {
       {rooms.length > 0 && (
         <Card className="gap-3">
           <View className="gap-0.5">
-            <Text variant="heading">
-              {customer?.address || t('editor.wholeHome')}
-            </Text>
+            <View className="flex-row items-start gap-3">
+              <Text variant="heading" className="flex-1">
+                {customer?.address || t('editor.wholeHome')}
+              </Text>
+              <MeasurementBadge
+                isSubmitted={measurement.isSubmitted}
+                syncStatus={syncStatus}
+              />
+            </View>
             <Text variant="metadata" color="muted-foreground">
               {joinDetails(
                 t('roomCount', { count: rooms.length }),

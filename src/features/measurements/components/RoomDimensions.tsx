@@ -1,30 +1,26 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { FigureRow } from '../../../shared/ui/FigureRow';
 import { MAX_HEIGHT_M, MAX_LENGTH_M } from '../domain/lengths';
-import type { RoomDraft } from '../domain/roomDraft';
+import type { RoomChangeHandler, RoomDraft } from '../domain/roomDraft';
 import { useMeasurementText } from '../locales';
 import { LengthField } from './LengthField';
 
-const DIMENSIONS = [
-  { name: 'lengthM', maxM: MAX_LENGTH_M },
-  { name: 'widthM', maxM: MAX_LENGTH_M },
-  { name: 'heightM', maxM: MAX_HEIGHT_M },
-] as const;
+const DIMENSION_NAMES = ['lengthM', 'widthM', 'heightM'] as const;
+/** At a width of 320 points, a longer value needs the space of the unit. */
+const MAX_LENGTH_WITH_UNIT = 4;
 
-export interface RoomSectionProps {
+interface Props {
   room: RoomDraft;
   /** Undefined for a read-only room. */
-  onChange: ((changes: Partial<RoomDraft>) => void) | undefined;
+  onChange: RoomChangeHandler | undefined;
+  isChecked: boolean;
 }
 
-export function RoomDimensions({
-  room,
-  onChange,
-  isChecked,
-}: RoomSectionProps & { isChecked: boolean }) {
+export function RoomDimensions({ room, onChange, isChecked }: Props) {
   const t = useMeasurementText();
   if (!onChange) {
-    const figures = DIMENSIONS.map(({ name }) => ({
+    const figures = DIMENSION_NAMES.map(name => ({
       label: t(`fields.${name}`),
       value: `${room[name]} m`,
     }));
@@ -32,18 +28,40 @@ export function RoomDimensions({
   }
   return (
     <View className="flex-row gap-2">
-      {DIMENSIONS.map(({ name, maxM }) => (
-        <LengthField
+      {DIMENSION_NAMES.map(name => (
+        <DimensionField
           key={name}
-          label={t(`fields.${name}`)}
-          value={room[name]}
-          onChangeText={text => onChange({ [name]: text })}
-          maxM={maxM}
+          name={name}
+          text={room[name]}
+          onChange={onChange}
           isRequired={isChecked}
-          autoFocus={name === 'lengthM' && room.lengthM === ''}
-          className="flex-1"
         />
       ))}
     </View>
   );
 }
+
+interface FieldProps {
+  name: (typeof DIMENSION_NAMES)[number];
+  text: string;
+  onChange: RoomChangeHandler;
+  isRequired: boolean;
+}
+
+const DimensionField = memo(
+  ({ name, text, onChange, isRequired }: FieldProps) => {
+    const t = useMeasurementText();
+    return (
+      <LengthField
+        label={t(`fields.${name}`)}
+        value={text}
+        onChangeText={newText => onChange({ [name]: newText })}
+        unit={text.length > MAX_LENGTH_WITH_UNIT ? undefined : 'm'}
+        maxM={name === 'heightM' ? MAX_HEIGHT_M : MAX_LENGTH_M}
+        isRequired={isRequired}
+        autoFocus={name === 'lengthM' && text === ''}
+        className="flex-1"
+      />
+    );
+  },
+);

@@ -102,7 +102,7 @@ export function RoomListView({ editor }: { editor: MeasurementEditor }) {
                 label={t('editor.photos')}
                 photos={photos}
                 remainingCount={editor.remainingPhotoCount}
-                onChange={canEdit ? editor.setPhotos : undefined}
+                onChange={canEdit ? editor.updatePhotos : undefined}
               />
             </>
           )

@@ -37,7 +37,7 @@ export function RoomRow({
   return (
     <ListRow
       title={draft.name}
-      subtitle={formatDimensions(room.lengthM, room.widthM, room.heightM)}
+      subtitle={formatDimensions(room.lengthM, room.widthM)}
       leading={<RoomThumbnail plan={room} />}
       trailing={
         <>

@@ -1,9 +1,8 @@
+import { useCallback } from 'react';
 import { View } from 'react-native';
 import { joinDetails } from '../../../shared/domain/text';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
-import { Button } from '../../../shared/ui/Button';
 import { Card } from '../../../shared/ui/Card';
-import { FooterBar } from '../../../shared/ui/FooterBar';
 import { Screen } from '../../../shared/ui/Screen';
 import { StackHeader } from '../../../shared/ui/StackHeader';
 import { MAX_ROOM_COUNT } from '../domain/measurement';
@@ -16,11 +15,12 @@ import { MeasurementPhotos } from './MeasurementPhotos';
 import { OpeningsSection } from './OpeningsSection';
 import { RoomDimensions } from './RoomDimensions';
 import { RoomFigures } from './RoomFigures';
+import { RoomFooter } from './RoomFooter';
 import { RoomIdentitySheet } from './RoomIdentitySheet';
 import { RoomMenu } from './RoomMenu';
 import { RoomSketch } from './RoomSketch';
 
-/** One room. No other room is rendered or evaluated, so a keystroke's cost does not grow with them. */
+/** One room. Other rooms are not evaluated, and a keystroke skips the memoized sections. */
 export function RoomView({
   editor,
   room,
@@ -30,14 +30,15 @@ export function RoomView({
 }) {
   const t = useMeasurementText();
   const newRoomSheet = useDisclosure();
-  const { canEdit, openRoom } = editor;
+  const { canEdit, openRoom, updateRoom } = editor;
   const { rooms } = editor.draft;
   const index = rooms.indexOf(room);
-  const hasNextRoom = index + 1 < rooms.length;
   const { figures, plan, hasExcessOpenings, hasNoFloor } = evaluateRoom(room);
-  const onChange = canEdit
-    ? (changes: Partial<RoomDraft>) => editor.updateRoom(room.id, changes)
-    : undefined;
+  const changeRoom = useCallback(
+    (changes: Partial<RoomDraft>) => updateRoom(room.id, changes),
+    [updateRoom, room.id],
+  );
+  const onChange = canEdit ? changeRoom : undefined;
 
   return (
     <Screen
@@ -53,23 +54,15 @@ export function RoomView({
         />
       }
       footer={
-        <FooterBar>
-          <Button
-            label={t('room.allRooms')}
-            variant="secondary"
-            onPress={() => openRoom(null)}
-          />
-          {(hasNextRoom || (canEdit && rooms.length < MAX_ROOM_COUNT)) && (
-            <Button
-              label={t('room.next')}
-              onPress={
-                hasNextRoom
-                  ? () => openRoom(rooms[index + 1].id)
-                  : newRoomSheet.open
-              }
-            />
-          )}
-        </FooterBar>
+        <RoomFooter
+          nextRoomId={rooms[index + 1]?.id}
+          openRoom={openRoom}
+          onAddRoom={
+            canEdit && rooms.length < MAX_ROOM_COUNT
+              ? newRoomSheet.open
+              : undefined
+          }
+        />
       }
     >
       <Card hasPadding={false} className="gap-1 px-4 py-3">
@@ -84,7 +77,7 @@ export function RoomView({
         isChecked={editor.checkedRoomId === room.id}
       />
       <OpeningsSection
-        room={room}
+        openings={room.openings}
         onChange={onChange}
         hasError={hasExcessOpenings}
       />
@@ -92,10 +85,11 @@ export function RoomView({
         label={t('room.photos')}
         photos={room.photos}
         remainingCount={editor.remainingPhotoCount}
-        onChange={onChange && (photos => onChange({ photos }))}
+        onChange={onChange}
       />
       <IrregularShapeSection
-        room={room}
+        floorAdjustments={room.floorAdjustments}
+        measuredPerimeterM={room.measuredPerimeterM}
         onChange={onChange}
         hasError={hasNoFloor}
       />

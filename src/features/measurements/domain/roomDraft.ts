@@ -22,6 +22,8 @@ export interface RoomDraft extends RoomIdentity {
   photos: Photo[];
 }
 
+export type RoomChangeHandler = (changes: Partial<RoomDraft>) => void;
+
 export function convertToRoomDraft(room: Room): RoomDraft {
   return {
     id: room.id,

@@ -68,7 +68,6 @@ export function useMeasurementActions(editor: MeasurementEditor) {
   }
 
   return {
-    syncStatus,
     canDelete: editor.canEdit && isSynced && !measurement.isSubmitted,
     openSheet,
     confirmDiscard,

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useDraft } from '../../../shared/infrastructure/sync/useDraft';
 import type { Photo } from '../../../shared/media/photo';
 import type { Measurement } from '../domain/measurement';
@@ -38,13 +38,22 @@ export function useMeasurementDraft(
   }>(draftKey, () => ({}));
   const draft = value.changedDraft ?? savedDraft;
 
-  function updateDraft(
-    getChanges: (current: MeasurementDraft) => Partial<MeasurementDraft>,
-  ) {
-    setValue(({ changedDraft = savedDraft }) => ({
-      changedDraft: { ...changedDraft, ...getChanges(changedDraft) },
-    }));
-  }
+  const updateDraft = useCallback(
+    (getChanges: (current: MeasurementDraft) => Partial<MeasurementDraft>) =>
+      setValue(({ changedDraft = savedDraft }) => ({
+        changedDraft: { ...changedDraft, ...getChanges(changedDraft) },
+      })),
+    [setValue, savedDraft],
+  );
+  const updateRoom = useCallback(
+    (roomId: string, changes: Partial<RoomDraft>) =>
+      updateDraft(current => ({
+        rooms: current.rooms.map(room =>
+          room.id === roomId ? { ...room, ...changes } : room,
+        ),
+      })),
+    [updateDraft],
+  );
 
   /** Returns the new room's id. */
   function appendRoom(room: RoomDraft): string {
@@ -59,18 +68,12 @@ export function useMeasurementDraft(
       appendRoom(createRoomDraft(identity, draft.rooms)),
     duplicateRoom: (room: RoomDraft) =>
       appendRoom(copyRoomDraft(room, draft.rooms)),
-    updateRoom: (roomId: string, changes: Partial<RoomDraft>) =>
-      updateDraft(current => ({
-        rooms: current.rooms.map(room =>
-          room.id === roomId ? { ...room, ...changes } : room,
-        ),
-      })),
+    updateRoom,
     deleteRoom: (roomId: string) =>
       updateDraft(current => ({
         rooms: current.rooms.filter(room => room.id !== roomId),
       })),
-    setPhotos: (newPhotos: Photo[]) =>
-      updateDraft(() => ({ photos: newPhotos })),
+    updatePhotos: (changes: { photos: Photo[] }) => updateDraft(() => changes),
     clearDraft,
     discardChanges() {
       setValue({});

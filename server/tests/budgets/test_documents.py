@@ -3,7 +3,14 @@ from io import BytesIO
 import pytest
 from openpyxl import load_workbook
 
-from tests.budgets.factories import create_approved_budget, create_draft, create_line
+from tests.budgets.factories import (
+    create_approved_budget,
+    create_draft,
+    create_line,
+    fetch_budget,
+    post_budget,
+)
+from tests.imports.flow import import_file
 from tests.support.api import read_body, read_items
 from tests.support.factories import update_record
 from tests.support.pdf import read_pdf_pages
@@ -110,6 +117,19 @@ def test_workbook_keeps_a_formula_as_text(team, project):
 
     cells = [cell for row in sheet.rows for cell in row if cell.value == "=1+1"]
     assert [cell.data_type for cell in cells] == ["s"]
+
+
+@pytest.mark.parametrize("language", ["en", "zh"])
+def test_workbook_imports_into_another_draft(team, project, language):
+    update_record(team.company, language=language, quotation_terms="1. Valid for 30 days.")
+    lines = [create_line(groupName="Kitchen", note="Grout"), create_line(qty="2.125")]
+    source = create_draft(team, project, *lines, discount="10")
+    workbook = download_document(team.admin, source, format="xlsx")
+    target = read_body(post_budget(team, team.create_project()))
+
+    import_file(team.project_designer, workbook, "budget", budgetId=target["id"])
+
+    assert fetch_budget(team, target)["subtotal"] == source["subtotal"]
 
 
 def test_take_off_sums_an_item_across_rooms(team, project):

@@ -1,4 +1,5 @@
 from io import BytesIO
+from zipfile import ZipFile
 
 import pytest
 from openpyxl import load_workbook
@@ -11,6 +12,7 @@ from tests.budgets.factories import (
     post_budget,
 )
 from tests.imports.flow import import_file
+from tests.media.files import create_image, upload_file
 from tests.support.api import read_body, read_items
 from tests.support.factories import update_record
 from tests.support.pdf import read_pdf_pages
@@ -45,6 +47,10 @@ def test_uppercase_amount_is_the_amount_payable(team, project):
     text = read_quotation_text(team.admin, create_draft(team, project, discount="68.83"))
 
     assert "壹仟捌佰元整" in text
+
+
+def test_quotation_without_lines_prints_zero(team, project):
+    assert "零元整" in read_quotation_text(team.admin, read_body(post_budget(team, project)))
 
 
 def test_quotation_uses_the_company_language(team, project):
@@ -110,6 +116,14 @@ def test_workbook_holds_each_line_as_numbers(team, project):
     sheet = read_quotation_sheet(team.admin, create_draft(team, project, create_line(note="Grout")))
 
     assert (1, "Lay floor tiles", "m²", 14, 120, 1680, "Grout") in list(sheet.values)
+
+
+def test_workbook_carries_the_company_logo(team, project):
+    update_record(team.company, logo_key=read_body(upload_file(team.admin, create_image()))["key"])
+
+    workbook = download_document(team.admin, create_draft(team, project), format="xlsx")
+
+    assert "xl/media/image1.jpeg" in ZipFile(BytesIO(workbook)).namelist()
 
 
 def test_workbook_keeps_a_formula_as_text(team, project):

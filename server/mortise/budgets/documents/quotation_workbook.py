@@ -11,6 +11,7 @@ from mortise.budgets.documents.common import (
 )
 from mortise.budgets.documents.quotation import format_uppercase_total, list_sections, list_totals
 from mortise.media.service import store_generated_file
+from mortise.media.storage import THUMBNAIL, get_file_path
 from mortise.models.budgets import Budget
 from mortise.models.media import Media
 from mortise.pdf.labels import translate_content
@@ -33,7 +34,9 @@ def store_quotation_workbook(budget: Budget) -> Media:
     rows = [*_create_line_rows(budget), *_create_closing_rows(budget)]
     title_rows = list(_create_title_rows(budget))
     title = translate(labels.QUOTATION)
-    content = write_workbook([Sheet(title, columns, rows, title_rows)])
+    logo_key = budget.company.logo_key
+    logo_path = get_file_path(logo_key, THUMBNAIL) if logo_key else None
+    content = write_workbook([Sheet(title, columns, rows, title_rows, logo_path=logo_path)])
     return store_generated_file(content, f"{title} {format_subject(budget)}.xlsx")
 
 

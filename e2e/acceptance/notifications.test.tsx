@@ -7,7 +7,7 @@ import {
 import { FakePushGateway } from '../../dev/fakes/FakePushGateway';
 import { runBackgroundTask } from '../../src/app/bootstrap/runBackgroundTask';
 import { addMember, createCompany, unwrap } from '../support/api';
-import { pressButton, pressTab, pressText } from '../support/interactions';
+import { fillField, pressButton, pressTab, pressText } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { getServerUrl } from '../support/startServer';
 
@@ -191,4 +191,34 @@ test('without permission, the settings explain and open the phone’s Settings',
   await pressButton('Open Settings');
 
   expect(services.systemLinks.settingsOpenCount).toBe(1);
+});
+
+test('signing out removes the shown notifications', async () => {
+  const { services } = await renderWithNotification();
+  await pressTab('Me');
+
+  await pressButton('Sign out');
+  await confirmAction('Sign out?', 'Sign out');
+
+  await waitForShownCount(services, 0);
+});
+
+test('the digest is offered when the server has a relay, and saves its address', async () => {
+  const { member } = await createTeam();
+  const services = createFakeServices({ serverUrl: getServerUrl() });
+  services.fetch = async request => {
+    const response = await fetch(request);
+    return request.url.endsWith('/notification-settings')
+      ? Response.json({ ...((await response.json()) as object), isDigestAvailable: true })
+      : response;
+  };
+  await renderApp({ member, services });
+  await pressTab('Me');
+  await pressText('Notification settings');
+
+  await pressText('Daily summary');
+  await fillField('Email address', ' li@example.com ');
+  await pressButton('Turn on');
+
+  expect(await screen.findByText('li@example.com')).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { createCompany, addMember, unwrap, type Member } from '../support/api';
+import { createCompany, addMember, unwrap, uploadPhoto, type Member } from '../support/api';
 import {
   fillField,
   pressButton,
@@ -105,6 +105,18 @@ test('the admin sets the logo, terms and warranty', async () => {
     quotationTerms: 'Valid for 30 days.',
     warrantyYears: 3,
   });
+});
+
+test('the admin removes the logo', async () => {
+  const admin = await createCompany();
+  const { membership } = await unwrap(admin.api.GET('/me'));
+  const body = { updatedAt: membership!.company.updatedAt, logo: (await uploadPhoto(admin)).key };
+  await unwrap(admin.api.PATCH('/company', { body }));
+  await openMe(admin, 'Documents and warranty');
+
+  await pressButton(/Remove/);
+
+  expect(await saveCompany(admin)).toMatchObject({ logo: null });
 });
 
 test('deleting an empty company returns to onboarding', async () => {

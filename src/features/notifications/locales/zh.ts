@@ -4,7 +4,7 @@ export const zh = {
     unread: '未读',
     markAllRead: '全部标为已读',
     empty: '暂无新通知',
-    emptyMessage: '量房、审核、整改和提醒会显示在这里。',
+    emptyMessage: '预约、审核和提醒都在这里。',
   },
   settings: {
     title: '通知设置',

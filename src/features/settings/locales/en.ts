@@ -144,7 +144,7 @@ export const en = {
     openWork: 'Open work',
     noOpenWork: 'No open work to reassign',
     keep: 'Don’t reassign',
-    nobody: 'Nobody else has this role. Assign it under Staff first.',
+    nobody: 'Nobody else has this role. You can reassign later.',
     replacements: {
       ownerId: 'New customer owner',
       designerId: 'New designer',

@@ -136,7 +136,7 @@ export const zh = {
     openWork: '未完成的工作',
     noOpenWork: '没有需要交接的工作',
     keep: '暂不交接',
-    nobody: '没有其他人担任该角色，请先在员工中分配。',
+    nobody: '暂无其他人担任该角色，可稍后交接。',
     replacements: {
       ownerId: '新的客户负责人',
       designerId: '新的设计师',

@@ -1,0 +1,58 @@
+import type { Page } from '@playwright/test';
+import type { Scenario } from '../support/browser/scenarios';
+
+/** Opens the Me tab, then presses the last element with each of `texts`. */
+export function openFromMe(...texts: string[]) {
+  return async (page: Page) => {
+    await page.getByRole('tab', { name: 'Me', exact: true }).click();
+    for (const text of texts) {
+      await page.getByText(text, { exact: true }).last().click();
+    }
+  };
+}
+
+function createAdminScenario(name: string, ...texts: string[]): Scenario {
+  return { name, signInAs: 'admin', steps: openFromMe(...texts) };
+}
+
+const STAFF = 'Staff and invites';
+
+export const scenarios: Scenario[] = [
+  createAdminScenario('me-admin'),
+  { name: 'me-member', signInAs: 'pm', steps: openFromMe() },
+  createAdminScenario('language', 'Language'),
+  createAdminScenario('sign-out', 'Sign out'),
+  {
+    name: 'company',
+    signInAs: 'new-company',
+    steps: openFromMe('Company profile'),
+  },
+  createAdminScenario('documents', 'Documents and warranty'),
+  createAdminScenario('rates', 'Fee rates'),
+  createAdminScenario('staff', STAFF),
+  createAdminScenario('invites', STAFF, 'Invites'),
+  {
+    name: 'invites-empty',
+    signInAs: 'new-company',
+    steps: openFromMe(STAFF, 'Invites'),
+  },
+  createAdminScenario('invite-form', STAFF, 'Invite a colleague'),
+  {
+    name: 'invite-code',
+    signInAs: 'admin',
+    async steps(page) {
+      await openFromMe(STAFF, 'Invites')(page);
+      await page.getByText(/^Until /).click();
+    },
+  },
+  createAdminScenario('member', STAFF, 'Zhao Yi'),
+  createAdminScenario('deactivation', STAFF, 'Zhao Yi', 'Deactivate'),
+  createAdminScenario('member-deactivated', STAFF, 'Deactivated', 'Tang Min'),
+  createAdminScenario(
+    'reassignment-empty',
+    STAFF,
+    'Deactivated',
+    'Tang Min',
+    'Reassign open work',
+  ),
+];

@@ -7,7 +7,13 @@ import {
 import { FakePushGateway } from '../../dev/fakes/FakePushGateway';
 import { runBackgroundTask } from '../../src/app/bootstrap/runBackgroundTask';
 import { addMember, createCompany, unwrap } from '../support/api';
-import { fillField, pressButton, pressTab, pressText } from '../support/interactions';
+import { confirmAction } from '../support/confirmAction';
+import {
+  fillField,
+  pressButton,
+  pressTab,
+  pressText,
+} from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { getServerUrl } from '../support/startServer';
 
@@ -209,7 +215,10 @@ test('the digest is offered when the server has a relay, and saves its address',
   services.fetch = async request => {
     const response = await fetch(request);
     return request.url.endsWith('/notification-settings')
-      ? Response.json({ ...((await response.json()) as object), isDigestAvailable: true })
+      ? Response.json({
+          ...((await response.json()) as object),
+          isDigestAvailable: true,
+        })
       : response;
   };
   await renderApp({ member, services });

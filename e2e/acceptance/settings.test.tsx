@@ -1,5 +1,12 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { createCompany, addMember, unwrap, uploadPhoto, type Member } from '../support/api';
+import {
+  createCompany,
+  addMember,
+  unwrap,
+  uploadPhoto,
+  type Member,
+} from '../support/api';
+import { confirmAction } from '../support/confirmAction';
 import {
   fillField,
   pressButton,
@@ -8,6 +15,7 @@ import {
 } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { getServerUrl } from '../support/startServer';
+import { createSite } from '../support/sync/createSite';
 
 async function openMe(member: Member, rowTitle?: string) {
   const app = await renderApp({ member });
@@ -110,7 +118,10 @@ test('the admin sets the logo, terms and warranty', async () => {
 test('the admin removes the logo', async () => {
   const admin = await createCompany();
   const { membership } = await unwrap(admin.api.GET('/me'));
-  const body = { updatedAt: membership!.company.updatedAt, logo: (await uploadPhoto(admin)).key };
+  const body = {
+    updatedAt: membership!.company.updatedAt,
+    logo: (await uploadPhoto(admin)).key,
+  };
   await unwrap(admin.api.PATCH('/company', { body }));
   await openMe(admin, 'Documents and warranty');
 
@@ -123,10 +134,7 @@ test('deleting an empty company returns to onboarding', async () => {
   await openMe(await createCompany(), 'Company profile');
 
   await pressButton('Delete company');
-  await screen.findByText('Delete Test Decor?');
-  await userEvent.press(
-    screen.getAllByRole('button', { name: 'Delete company' }).at(-1)!,
-  );
+  await confirmAction('Delete Test Decor?', 'Delete company');
 
   expect(await screen.findByText('Welcome to Mortise')).toBeOnTheScreen();
 });
@@ -135,11 +143,30 @@ test('signing out deletes the tokens', async () => {
   const { services } = await openMe(await createCompany());
 
   await pressButton('Sign out');
-  await screen.findByText('Sign out?');
-  await userEvent.press(
-    screen.getAllByRole('button', { name: 'Sign out' }).at(-1)!,
-  );
+  await confirmAction('Sign out?', 'Sign out');
 
   await screen.findByLabelText('Phone number');
   expect(await services.tokenStore.readTokens(getServerUrl())).toBeNull();
+});
+
+test('signing out warns of a record that has not synced', async () => {
+  const admin = await createCompany();
+  const manager = await addMember(admin, ['pm']);
+  const { project } = await createSite(admin, manager);
+  const { services, unmount } = await renderApp({ member: manager });
+  await pressTab('Projects');
+  await pressText(project.name);
+  await pressTab('Progress');
+  await pressButton('Post log');
+  await fillField('What was done', 'Walls grouted');
+  services.network.setOnline(false);
+  await pressButton('Save log');
+  await screen.findByText('Offline · 1 pending');
+  unmount();
+  await renderApp({ services });
+
+  await pressTab('Me');
+  await pressButton('Sign out');
+
+  expect(await screen.findByText(/1 record hasn’t synced/)).toBeOnTheScreen();
 });

@@ -8,6 +8,7 @@ import {
   unwrap,
   type Member,
 } from '../support/api';
+import { confirmAction } from '../support/confirmAction';
 import { pressButton, pressTab, pressText } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
@@ -19,12 +20,6 @@ async function openStaff(admin: Member) {
 
 async function toggleRole(name: string) {
   await userEvent.press(await screen.findByRole('checkbox', { name }));
-}
-
-/** Presses the button of the confirmation with `title`, which repeats the screen's own. */
-async function confirmAction(title: string | RegExp, name: string) {
-  await screen.findByText(title);
-  await userEvent.press(screen.getAllByRole('button', { name }).at(-1)!);
 }
 
 async function createInvite(admin: Member) {

@@ -69,3 +69,13 @@ def test_deactivation_closes_the_socket_in_another_process(team, connect):
     read_body(team.admin.post(f"/users/{team.sales.id}/deactivate", {}))
 
     assert wait_until(lambda: not socket.client.connected)
+
+
+def test_sign_out_closes_only_the_socket_of_that_session(team, connect):
+    tokens = issue_tokens(team, team.sales.user.auth_subject)
+    socket, other_socket = connect(tokens.access_token), connect(team.sales.token)
+
+    read_body(ApiClient(team.app, tokens.refresh_token).post("/auth/sign-out"))
+
+    wait_until(lambda: not socket.client.connected)
+    assert other_socket.client.connected

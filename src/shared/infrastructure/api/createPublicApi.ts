@@ -2,18 +2,20 @@ import { onlineManager } from '@tanstack/react-query';
 import createClient from 'openapi-fetch';
 import type { DeviceServices } from '../../ports/DeviceServices';
 import { i18n } from '../i18n/i18n';
+import { getRequestTimeoutMs } from './requestTimeouts';
 import type { paths } from './schema.generated';
 import type { Api } from './types';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
-
-/** Sends `request` in the app's language, and aborts it after REQUEST_TIMEOUT_MS. */
+/** Sends `request` in the app's language, and aborts it after the timeout of its route. */
 export async function sendRequest(
   services: DeviceServices,
   request: Request,
 ): Promise<Response> {
   const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+  const timer = setTimeout(
+    () => controller.abort(),
+    getRequestTimeoutMs(request.url),
+  );
   request.headers.set('Accept-Language', i18n.language);
   // A response that was in flight when the connection dropped proves nothing.
   const wasOffline = !onlineManager.isOnline();

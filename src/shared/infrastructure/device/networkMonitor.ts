@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import type { NetworkMonitor, Unsubscribe } from '../../ports/system';
+import { REQUEST_TIMEOUT_MS } from '../api/requestTimeouts';
 
-const REQUEST_TIMEOUT_MS = 15_000;
 const ONLINE_POLL_INTERVAL_MS = 60_000;
 const OFFLINE_POLL_INTERVAL_MS = 5_000;
 

@@ -37,6 +37,7 @@ function createConnection(
   return {
     fetchMe: () => unwrapResult(api.GET('/me')),
     postInvite,
+    api,
     requests,
     services,
     onSessionEnd,
@@ -128,6 +129,20 @@ test('a request is aborted after 15 seconds', async () => {
   void fetchMe();
 
   await jest.advanceTimersByTimeAsync(14_999);
+  expect(requests[0].signal.aborted).toBe(false);
+  await jest.advanceTimersByTimeAsync(1);
+
+  expect(requests[0].signal.aborted).toBe(true);
+});
+
+test('an export is aborted only after 5 minutes', async () => {
+  jest.useFakeTimers();
+  const { api, requests } = createConnection(
+    () => new Promise(() => undefined),
+  );
+  void api.POST('/exports/company');
+
+  await jest.advanceTimersByTimeAsync(299_999);
   expect(requests[0].signal.aborted).toBe(false);
   await jest.advanceTimersByTimeAsync(1);
 

@@ -1,3 +1,4 @@
+import { getLedgerQuery } from '../../../shared/queries/contracts';
 import {
   getBookedVisitsQuery,
   getCustomerQuery,
@@ -36,15 +37,17 @@ export async function prefetchProject(
   loader: QueryLoader,
   projectId: string,
 ): Promise<void> {
-  const [{ items: stages }] = await Promise.all([
+  const [{ items: stages }, { customer }] = await Promise.all([
     loader.loadQuery(getStagesQuery(projectId)),
     loader.loadQuery(getProjectQuery(projectId)),
+    loader.loadQuery(getLedgerQuery(projectId)),
     loader.loadPage(getUnresolvedDefectsQuery(projectId)),
     loader.loadPage(getInspectionsQuery(projectId)),
     loader.loadPage(getOpenInspectionRequestsQuery(projectId)),
   ]);
   const activeStage = stages.find(({ state }) => state === 'active');
-  if (activeStage) {
-    await loader.loadPage(getSiteLogsQuery(activeStage.id));
-  }
+  await Promise.all([
+    loader.loadQuery(getCustomerMeasurementsQuery(customer.id)),
+    activeStage && loader.loadPage(getSiteLogsQuery(activeStage.id)),
+  ]);
 }

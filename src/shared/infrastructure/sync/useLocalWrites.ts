@@ -13,7 +13,7 @@ interface ServerItem {
 }
 
 /** Returns the writes of `kind` that `items`, fetched at `dataUpdatedAt`, do not show yet, newest first. */
-export function useLocalWrites<Kind extends QueuedKind>(
+function useLocalWrites<Kind extends QueuedKind>(
   kind: Kind,
   items: readonly ServerItem[],
   dataUpdatedAt: number,

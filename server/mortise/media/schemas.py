@@ -10,6 +10,14 @@ from mortise.media.storage import ORIGINAL, THUMBNAIL, get_mime_type, get_page_v
 from mortise.models.media import Media
 
 
+def _create_urls(key: str) -> dict[str, Any]:
+    return {
+        "key": key,
+        "url": create_signed_url(key, ORIGINAL),
+        "thumbnail_url": create_signed_url(key, THUMBNAIL),
+    }
+
+
 class MediaKeyField(TextField):
     """Input: the key that `POST /media` returned."""
 
@@ -24,22 +32,16 @@ class MediaSchema(ResponseSchema):
     url = fields.String()
     thumbnail_url = fields.String()
 
+    @pre_dump
+    def add_signed_urls(self, key: Any, /, **_: Any) -> dict[str, Any]:
+        return _create_urls(key)
+
 
 class MediaField(fields.Nested):
     """Output: expands a stored media key into signed URLs, with no query."""
 
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(MediaSchema, **kwargs)
-
-    def _serialize(self, nested_obj: str | None, attr: Any, obj: Any, **kwargs: Any) -> Any:
-        key = nested_obj
-        if key is None:
-            return None
-        return {
-            "key": key,
-            "url": create_signed_url(key, ORIGINAL),
-            "thumbnailUrl": create_signed_url(key, THUMBNAIL),
-        }
 
 
 class MediaFileSchema(MediaSchema):
@@ -50,11 +52,8 @@ class MediaFileSchema(MediaSchema):
     page_urls = fields.List(fields.String())
 
     @pre_dump
-    def add_signed_urls(self, media: Media, **_: Any) -> dict[str, Any]:
-        return {
-            "key": media.key,
-            "url": create_signed_url(media.key, ORIGINAL),
-            "thumbnail_url": create_signed_url(media.key, THUMBNAIL),
+    def add_signed_urls(self, media: Media, /, **_: Any) -> dict[str, Any]:
+        return _create_urls(media.key) | {
             "file_name": media.file_name,
             "mime_type": get_mime_type(media.key),
             "page_urls": [

@@ -1,10 +1,10 @@
 import FolderInput from 'lucide-react-native/icons/folder-input';
+import { View } from 'react-native';
 import { getErrorMessage } from '../../../shared/errors/errorMessages';
 import { joinDetails } from '../../../shared/domain/text';
 import { ApiError } from '../../../shared/infrastructure/api/ApiError';
 import type { Entry } from '../../../shared/infrastructure/sync/queue/records';
 import { Button } from '../../../shared/ui/Button';
-import { ButtonRow } from '../../../shared/ui/ButtonRow';
 import { Notice } from '../../../shared/ui/Notice';
 import { canMoveEntry, PARENT_KINDS } from '../domain/moveToParent';
 import { useSyncActions } from '../hooks/useSyncActions';
@@ -39,23 +39,26 @@ export function FailedEntryCard({ entry, onMove }: Props) {
           onPress={onMove}
         />
       )}
-      <ButtonRow>
+      <View className="flex-row flex-wrap gap-3">
         <Button
           variant="secondary"
+          className="grow"
           label={t('retry')}
           onPress={() => retryEntry(entry)}
         />
         <Button
           variant="secondary"
+          className="grow"
           label={t('edit')}
           onPress={() => editEntry(entry)}
         />
         <Button
           variant="destructive"
+          className="grow"
           label={t('discard')}
           onPress={() => discardItem(entry.id, name)}
         />
-      </ButtonRow>
+      </View>
     </WriteCard>
   );
 }

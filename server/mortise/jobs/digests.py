@@ -9,13 +9,13 @@ from sqlalchemy import select
 
 from mortise.core.clock import get_current_time, get_start_of_day
 from mortise.core.extensions import db, get_settings
+from mortise.core.labels import Label
 from mortise.core.localization import Language
 from mortise.jobs.companies import get_local_time
 from mortise.jobs.mail import send_mail
 from mortise.models.companies import Company, User
 from mortise.models.notifications import Notification, NotificationSettings
 from mortise.notifications.texts import format_text
-from mortise.pdf.labels import Label
 
 # After the daily reminders, so that it includes them.
 DIGEST_TIME = time(8, 30)

@@ -1,9 +1,9 @@
 """The words of notifications, translated on output."""
 
+from mortise.core.labels import Label
 from mortise.core.localization import Language
 from mortise.core.record_kinds import RecordKind
 from mortise.models.notifications import Notification, NotificationKind
-from mortise.pdf.labels import Label
 
 _TITLES = {
     NotificationKind.VISIT_BOOKED: Label("Visit booked for you", "你有新的量房预约"),

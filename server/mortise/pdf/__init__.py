@@ -14,6 +14,7 @@ Wherever a block takes `Content`, a `Label` is translated and a `str` is printed
 never parsed as markup.
 """
 
+from mortise.core.labels import Content, Label
 from mortise.pdf.blocks import Block, Facts, Heading, Text, Total, Totals
 from mortise.pdf.document import Document, Letterhead, render_pdf
 from mortise.pdf.formatting import (
@@ -23,7 +24,6 @@ from mortise.pdf.formatting import (
     format_percentage,
     format_uppercase_amount,
 )
-from mortise.pdf.labels import Content, Label
 from mortise.pdf.photos import Photo, Photos
 from mortise.pdf.signatures import Signature, Signatures
 from mortise.pdf.tables import Cell, Column, GroupRow, Row, Table, TotalRow

@@ -6,9 +6,9 @@ from typing import Protocol
 
 from reportlab.platypus import CondPageBreak, Flowable, KeepTogether, Spacer
 
+from mortise.core.labels import Content, translate_content
 from mortise.core.localization import Language
 from mortise.pdf.grid import ALL_CELLS, StyleCommand, create_grid, split_into_rows
-from mortise.pdf.labels import Content, translate_content
 from mortise.pdf.text import create_paragraph
 from mortise.pdf.theme import (
     BLOCK_GAP,

@@ -10,10 +10,10 @@ from typing import Any
 from reportlab.pdfgen.canvas import Canvas
 from reportlab.platypus import BaseDocTemplate, Flowable, Frame, PageTemplate, Spacer
 
+from mortise.core.labels import Content, Label, translate_content
 from mortise.core.localization import Language
 from mortise.pdf.blocks import Block
 from mortise.pdf.grid import ALL_CELLS, create_grid
-from mortise.pdf.labels import Content, Label, translate_content
 from mortise.pdf.photos import Photo, create_image
 from mortise.pdf.text import BOLD_FONT, REGULAR_FONT, create_paragraph, register_fonts
 from mortise.pdf.theme import (

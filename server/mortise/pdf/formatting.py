@@ -5,7 +5,7 @@ from decimal import Decimal
 
 import cn2an
 
-from mortise.pdf.labels import Label
+from mortise.core.labels import Label
 
 
 def format_number(value: Decimal) -> str:

@@ -6,9 +6,9 @@ from pathlib import Path
 from PIL import Image as PillowImage
 from reportlab.platypus import Flowable, Image, Spacer
 
+from mortise.core.labels import Content, translate_content
 from mortise.core.localization import Language
 from mortise.pdf.grid import ALL_CELLS, create_grid, split_into_rows
-from mortise.pdf.labels import Content, translate_content
 from mortise.pdf.text import create_paragraph
 from mortise.pdf.theme import BLOCK_GAP, CONTENT_WIDTH, SMALL_SIZE, Tone
 

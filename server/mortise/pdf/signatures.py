@@ -5,9 +5,9 @@ from typing import Final
 from reportlab.graphics.shapes import Drawing, Line, PolyLine
 from reportlab.platypus import Flowable, Spacer
 
+from mortise.core.labels import Content, translate_content
 from mortise.core.localization import Language
 from mortise.pdf.grid import create_grid
-from mortise.pdf.labels import Content, translate_content
 from mortise.pdf.text import create_paragraph
 from mortise.pdf.theme import BLOCK_GAP, CONTENT_WIDTH, FOREGROUND, MUTED_FOREGROUND, Tone
 

@@ -8,9 +8,9 @@ from reportlab.pdfbase.pdfmetrics import stringWidth
 from reportlab.platypus import Flowable, Spacer
 from reportlab.platypus import Table as Grid
 
+from mortise.core.labels import Content, translate_content
 from mortise.core.localization import Language
 from mortise.pdf.grid import ALL_CELLS, StyleCommand, create_grid
-from mortise.pdf.labels import Content, translate_content
 from mortise.pdf.pagination import PaginatedRows
 from mortise.pdf.text import REGULAR_FONT, create_paragraph, replace_missing_glyphs
 from mortise.pdf.theme import (

@@ -10,11 +10,11 @@ from mortise.budgets.documents.common import (
     list_project_facts,
 )
 from mortise.budgets.documents.quotation import format_uppercase_total, list_sections, list_totals
+from mortise.core.labels import translate_content
 from mortise.media.service import store_generated_file
 from mortise.media.storage import THUMBNAIL, get_file_path
 from mortise.models.budgets import Budget
 from mortise.models.media import Media
-from mortise.pdf.labels import translate_content
 from mortise.spreadsheets.writer import MONEY_FORMAT, BoldRow, Column, Row, Sheet, write_workbook
 
 QUANTITY_FORMAT = "#,##0.00#"

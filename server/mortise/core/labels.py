@@ -5,7 +5,7 @@ from mortise.core.localization import Language
 
 @dataclass(frozen=True)
 class Label:
-    """A document's fixed text in both languages."""
+    """A fixed text of a document, notification or mail, in both languages."""
 
     english: str
     chinese: str

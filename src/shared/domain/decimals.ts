@@ -29,6 +29,11 @@ export function formatMoney(value: Big.BigSource): string {
   return `${text.startsWith('-') ? '−' : ''}¥${digits}`;
 }
 
+/** `+¥5.50` or `−¥5.50`. */
+export function formatMoneyChange(value: Big.BigSource): string {
+  return `${new Big(value).gt(0) ? '+' : ''}${formatMoney(value)}`;
+}
+
 /** Drops trailing zeros beyond `minDecimalCount`: `14.000` gives `14`, or `14.00` with 2. */
 export function formatDecimal(
   value: Big.BigSource,

@@ -49,6 +49,12 @@ export const MONEY_LIMITS: DecimalLimits = {
   max: '999999999.99',
 };
 
+export const QUANTITY_LIMITS: DecimalLimits = {
+  decimalCount: 3,
+  min: '0',
+  max: '9999999.999',
+};
+
 /** Returns the inline error of the typed `text`, or null if it is a number within `limits`. */
 export function getDecimalError(
   text: string,

@@ -1,11 +1,9 @@
 import { View } from 'react-native';
+import { FormSheet } from '../../../shared/components/FormSheet';
 import { formatMoney, formatRate } from '../../../shared/domain/decimals';
 import { formatPercentInput } from '../../../shared/forms/rateSchemas';
-import { Button } from '../../../shared/ui/Button';
 import { FigureRow } from '../../../shared/ui/FigureRow';
 import { FormNumberField } from '../../../shared/ui/form/FormNumberField';
-import { Sheet } from '../../../shared/ui/Sheet';
-import { useConfirmDiscard } from '../../../shared/ui/useConfirmDiscard';
 import type { Budget } from '../domain/budget';
 import { useAdjustmentsForm } from '../hooks/useAdjustmentsForm';
 import { useBudgetText } from '../locales';
@@ -23,7 +21,6 @@ export function AdjustmentsSheet({
     draft,
     onClose,
   );
-  const confirmDiscard = useConfirmDiscard(isDirty);
 
   function renderRateField(name: 'feeRate' | 'taxRate', companyRate: string) {
     return (
@@ -40,12 +37,13 @@ export function AdjustmentsSheet({
   }
 
   return (
-    <Sheet
-      isOpen
+    <FormSheet
       title={t('adjustments.title')}
       subtitle={t('adjustments.subtitle')}
-      onClose={async () => (await confirmDiscard()) && onClose()}
-      footer={<Button label={t('done')} onPress={applyAdjustments} />}
+      onClose={onClose}
+      isDirty={isDirty}
+      submitLabel={t('done')}
+      onSubmit={applyAdjustments}
     >
       <View className="flex-row gap-3">
         {renderRateField('feeRate', draft.companyFeeRate)}
@@ -70,6 +68,6 @@ export function AdjustmentsSheet({
           },
         ]}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,16 +1,15 @@
 import { View } from 'react-native';
-import { formatMoney } from '../../../shared/domain/decimals';
+import {
+  formatMoney,
+  formatMoneyChange,
+} from '../../../shared/domain/decimals';
 import { joinDetails } from '../../../shared/domain/text';
 import { StatusBadge } from '../../../shared/ui/StatusBadge';
 import { Text } from '../../../shared/ui/Text';
 import type { Tone } from '../../../shared/ui/theme/tones';
 import type { BudgetLine } from '../domain/budget';
 import type { ComparisonRow } from '../domain/comparisonRows';
-import {
-  formatDifference,
-  formatPricing,
-  formatQuantity,
-} from '../domain/lineText';
+import { formatPricing, formatQuantity } from '../domain/lineText';
 import { useLineText } from '../hooks/useLineText';
 import { useBudgetText } from '../locales';
 import { NameWithFigure } from './NameWithFigure';
@@ -76,7 +75,7 @@ export function ComparedLineRow({ row }: { row: ComparisonRow }) {
       <NameWithFigure
         name={line.name}
         figure={
-          difference ? formatDifference(difference) : formatMoney(line.amount)
+          difference ? formatMoneyChange(difference) : formatMoney(line.amount)
         }
       />
       <View className="flex-row items-center gap-2">

@@ -1,16 +1,14 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useMemo } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
+import { FormSheet } from '../../../shared/components/FormSheet';
+import { listCategories } from '../../../shared/domain/categories';
 import { useCommonText } from '../../../shared/locales';
 import { FormSuggestionField } from '../../../shared/pickers/prices/FormSuggestionField';
 import { FormUnitField } from '../../../shared/pickers/prices/FormUnitField';
-import { Button } from '../../../shared/ui/Button';
 import { FormTextField } from '../../../shared/ui/form/FormTextField';
 import { Notice } from '../../../shared/ui/Notice';
-import { Sheet } from '../../../shared/ui/Sheet';
 import { SwitchRow } from '../../../shared/ui/SwitchRow';
-import { useConfirmDiscard } from '../../../shared/ui/useConfirmDiscard';
 import type { Budget, BudgetLine } from '../domain/budget';
 import { useLineForm } from '../hooks/useLineForm';
 import { useBudgetText } from '../locales';
@@ -39,37 +37,19 @@ export function LineSheet({ draft, line, isNew = false, onClose }: Props) {
     control,
     name: 'isOwnerSupplied',
   });
-  const confirmDiscard = useConfirmDiscard(isDirty);
-  const categories = useMemo(
-    () =>
-      [...new Set(draft.lines.map(({ category }) => category))].filter(Boolean),
-    [draft.lines],
-  );
+  const categories = useMemo(() => listCategories(draft.lines), [draft.lines]);
   const nameField = (
     <FormTextField control={control} name="name" label={t('line.name')} />
   );
   return (
-    <Sheet
-      isOpen
+    <FormSheet
       title={isNew ? t('add.free') : line.name}
-      onClose={async () => (await confirmDiscard()) && onClose()}
+      onClose={onClose}
       header={<LinePreview control={control} line={line} property={draft} />}
-      footer={
-        <>
-          {!isNew && (
-            <Button
-              variant="destructive"
-              icon={Trash2}
-              label={tCommon('delete')}
-              onPress={deleteLine}
-            />
-          )}
-          <Button
-            label={isNew ? tCommon('add') : t('done')}
-            onPress={applyLine}
-          />
-        </>
-      }
+      isDirty={isDirty}
+      submitLabel={isNew ? tCommon('add') : t('done')}
+      onSubmit={applyLine}
+      onDelete={isNew ? undefined : deleteLine}
     >
       {line.isRoomDeleted && (
         <Notice
@@ -101,6 +81,6 @@ export function LineSheet({ draft, line, isNew = false, onClose }: Props) {
           onChange={ownerSupplied.onChange}
         />
       </View>
-    </Sheet>
+    </FormSheet>
   );
 }

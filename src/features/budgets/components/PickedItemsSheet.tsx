@@ -1,16 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { FormSheet } from '../../../shared/components/FormSheet';
 import { useFormulaText } from '../../../shared/formulas/locales';
 import {
   getBudgetTemplatesQuery,
   type PriceItem,
 } from '../../../shared/queries/catalog';
-import { Button } from '../../../shared/ui/Button';
 import { ChoiceChips } from '../../../shared/ui/ChoiceChips';
 import { SectionLabel } from '../../../shared/ui/SectionLabel';
 import { SelectField } from '../../../shared/ui/SelectField';
-import { Sheet } from '../../../shared/ui/Sheet';
-import { useConfirmDiscard } from '../../../shared/ui/useConfirmDiscard';
 import type { Budget } from '../domain/budget';
 import { FORMULA_KINDS } from '../domain/lineText';
 import {
@@ -31,7 +29,6 @@ interface Props {
 export function PickedItemsSheet({ draft, items, onClose }: Props) {
   const t = useBudgetText();
   const tFormula = useFormulaText();
-  const confirmDiscard = useConfirmDiscard(true);
   const { addLines } = useLineEditing(draft);
   const templates = useQuery(getBudgetTemplatesQuery()).data?.items ?? [];
   const [roomIds, setRoomIds] = useState<string[]>([]);
@@ -61,18 +58,14 @@ export function PickedItemsSheet({ draft, items, onClose }: Props) {
   }
 
   return (
-    <Sheet
-      isOpen
+    <FormSheet
       title={t('add.roomsTitle')}
-      onClose={async () => (await confirmDiscard()) && onClose()}
-      footer={
-        <Button
-          label={t('add.confirm', {
-            count: items.length * Math.max(rooms.length, 1),
-          })}
-          onPress={addPickedLines}
-        />
-      }
+      onClose={onClose}
+      isDirty
+      submitLabel={t('add.confirm', {
+        count: items.length * Math.max(rooms.length, 1),
+      })}
+      onSubmit={addPickedLines}
     >
       <ChoiceChips<string>
         isMultiple
@@ -97,6 +90,6 @@ export function PickedItemsSheet({ draft, items, onClose }: Props) {
           }
         />
       ))}
-    </Sheet>
+    </FormSheet>
   );
 }

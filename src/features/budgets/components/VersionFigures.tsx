@@ -1,10 +1,13 @@
 import Big from 'big.js';
-import { formatMoney, formatRate } from '../../../shared/domain/decimals';
+import {
+  formatMoney,
+  formatMoneyChange,
+  formatRate,
+} from '../../../shared/domain/decimals';
 import { Card } from '../../../shared/ui/Card';
 import { Figure } from '../../../shared/ui/Figure';
 import { KeyValueRow } from '../../../shared/ui/KeyValueRow';
 import type { BudgetSummary } from '../domain/budget';
-import { formatDifference } from '../domain/lineText';
 import { useBudgetText } from '../locales';
 
 /** The change in the amount payable, and the rates and discount that changed. */
@@ -31,7 +34,7 @@ export function VersionFigures({
       <Figure
         labelPosition="above"
         label={t('comparison.since', { version: previous.version })}
-        value={formatDifference(
+        value={formatMoneyChange(
           new Big(budget.amountPayable).minus(previous.amountPayable),
         )}
       />

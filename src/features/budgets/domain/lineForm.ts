@@ -8,6 +8,7 @@ import {
   MAX_NAME_LENGTH,
   MONEY_LIMITS,
   nameSchema,
+  QUANTITY_LIMITS,
 } from '../../../shared/forms/fieldSchemas';
 import { pickDirtyValues } from '../../../shared/forms/pickDirtyValues';
 import {
@@ -23,7 +24,6 @@ import { FORMULA_KINDS } from './lineText';
 export const WHOLE_HOME = 'whole-home';
 export const NAMED_GROUP = 'named-group';
 
-const QUANTITY_LIMITS = { decimalCount: 3, min: '0', max: '9999999.999' };
 const HEIGHT_LIMITS = { decimalCount: 3, min: '0.001', max: '6' };
 
 const formulaSchema = z.object({

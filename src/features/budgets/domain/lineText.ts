@@ -1,4 +1,3 @@
-import type Big from 'big.js';
 import { formatDecimal, formatMoney } from '../../../shared/domain/decimals';
 import type { FormulaKind } from '../../../shared/domain/quantities';
 import type { BudgetLine } from './budget';
@@ -27,9 +26,4 @@ export function formatQuantity(qty: string, unit: string): string {
 /** `23.52 m² × ¥120.00` */
 export function formatPricing({ qty, unit, unitPrice }: BudgetLine): string {
   return `${formatQuantity(qty, unit)} × ${formatMoney(unitPrice)}`;
-}
-
-/** `+¥120.00` or `−¥120.00` */
-export function formatDifference(difference: Big): string {
-  return `${difference.gt(0) ? '+' : ''}${formatMoney(difference)}`;
 }

@@ -1,8 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useErrorToast } from '../../../shared/errors/useErrorToast';
+import { useDeletion } from '../../../shared/hooks/useDeletion';
 import { useApiWrite } from '../../../shared/infrastructure/query/useApiWrite';
-import { useCommonText } from '../../../shared/locales';
-import { useConfirm } from '../../../shared/ui/useConfirm';
 import { useToast } from '../../../shared/ui/useToast';
 import type { Budget } from '../domain/budget';
 import { useBudgetText } from '../locales';
@@ -12,12 +10,10 @@ import { useBudgetCreation } from './useBudgetCreation';
 /** Each action but `deleteDraft` rejects with an ApiError, which its control reports. */
 export function useBudgetActions(budget: Budget) {
   const t = useBudgetText();
-  const tCommon = useCommonText();
   const navigation = useNavigation();
   const write = useApiWrite();
-  const confirm = useConfirm();
+  const confirmDeletion = useDeletion();
   const showToast = useToast();
-  const showError = useErrorToast();
   const createDraft = useBudgetCreation(budget.projectId);
   const getAutosave = useBudgetAutosaves();
   const autosave = getAutosave(budget.id);
@@ -68,21 +64,17 @@ export function useBudgetActions(budget: Budget) {
     );
   }
 
-  async function deleteDraft() {
-    const isConfirmed = await confirm({
+  function deleteDraft() {
+    const question = {
       title: t('menu.deleteTitle', { version: budget.version }),
       message: t('menu.deleteMessage'),
-      confirmLabel: tCommon('delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+    };
+    return confirmDeletion(question, async () => {
       await write(['budget'], api =>
         api.DELETE('/budgets/{budget_id}', { params }),
-      ).then(() => {
-        autosave.discardEdits();
-        navigation.goBack();
-      }, showError);
-    }
+      );
+      autosave.discardEdits();
+    });
   }
 
   return {

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useErrorToast } from '../../../shared/errors/useErrorToast';
-import { unwrapResult } from '../../../shared/infrastructure/api/ApiError';
-import { useSession } from '../../../shared/infrastructure/session/useSession';
+import { useOpenDocument } from '../../../shared/hooks/useOpenDocument';
 import { isEditableDraft } from '../../../shared/review/reviewable';
 import type { BudgetSummary } from '../domain/budget';
 import { useBudgetText } from '../locales';
@@ -11,7 +10,7 @@ import { useBudgetAutosaves } from './useBudgetAutosaves';
 export function useBudgetLinks(budget: BudgetSummary) {
   const t = useBudgetText();
   const navigation = useNavigation();
-  const { api } = useSession().connection;
+  const openDocument = useOpenDocument();
   const showError = useErrorToast();
   const { id: budgetId, version } = budget;
   const autosave = useBudgetAutosaves()(budgetId);
@@ -21,15 +20,11 @@ export function useBudgetLinks(budget: BudgetSummary) {
     return save.then(open).catch(showError);
   }
 
-  async function showQuotation(format: 'pdf' | 'xlsx') {
+  function showQuotation(format: 'pdf' | 'xlsx') {
     const params = { path: { budget_id: budgetId } };
-    const { key } = await unwrapResult(
+    return openDocument(t('menu.quotationTitle', { version }), api =>
       api.POST('/budgets/{budget_id}/quotation', { params, body: { format } }),
     );
-    navigation.navigate('DocumentViewer', {
-      mediaKey: key,
-      title: t('menu.quotationTitle', { version }),
-    });
   }
 
   return {

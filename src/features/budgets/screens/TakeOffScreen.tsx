@@ -1,10 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import FileText from 'lucide-react-native/icons/file-text';
 import { QueryScreen } from '../../../shared/components/QueryScreen';
-import { useErrorToast } from '../../../shared/errors/useErrorToast';
-import { unwrapResult } from '../../../shared/infrastructure/api/ApiError';
+import { useOpenDocument } from '../../../shared/hooks/useOpenDocument';
 import type { Schemas } from '../../../shared/infrastructure/api/types';
-import { useSession } from '../../../shared/infrastructure/session/useSession';
 import type { ScreenProps } from '../../../shared/navigation/types';
 import { Button } from '../../../shared/ui/Button';
 import { EmptyState } from '../../../shared/ui/EmptyState';
@@ -27,26 +25,18 @@ function getItemKey({
   return JSON.stringify([category, name, note, unit, isOwnerSupplied]);
 }
 
-export function TakeOffScreen({
-  route,
-  navigation,
-}: ScreenProps<'BudgetTakeOff'>) {
+export function TakeOffScreen({ route }: ScreenProps<'BudgetTakeOff'>) {
   const t = useBudgetText();
   const { budgetId } = route.params;
   const query = useQuery(getTakeOffQuery(budgetId));
   const subtitle = useBudgetSubtitle(budgetId);
-  const { api } = useSession().connection;
-  const showError = useErrorToast();
+  const openDocument = useOpenDocument();
   const title = t('takeOff.title');
 
   function openSheet() {
     const params = { path: { budget_id: budgetId } };
-    return unwrapResult(
+    return openDocument(title, api =>
       api.POST('/budgets/{budget_id}/take-off-sheet', { params }),
-    ).then(
-      ({ key }) =>
-        navigation.navigate('DocumentViewer', { mediaKey: key, title }),
-      showError,
     );
   }
 

@@ -1,7 +1,8 @@
 import { calculateLineAmount } from '../../../shared/domain/budgets';
+import { formatMoneyChange } from '../../../shared/domain/decimals';
 import { ListRow } from '../../../shared/ui/ListRow';
 import { RowGroup } from '../../../shared/ui/RowGroup';
-import { formatMoneyChange, isNegative } from '../domain/amounts';
+import { isNegative } from '../domain/amounts';
 import { describeLine } from '../domain/lineText';
 import type { ChangeLine } from '../domain/types';
 import { AmountText } from './AmountText';

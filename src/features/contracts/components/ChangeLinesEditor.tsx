@@ -4,11 +4,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import Tags from 'lucide-react-native/icons/tags';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { listCategories } from '../../../shared/domain/categories';
 import { PriceItemPickerSheet } from '../../../shared/pickers/prices/PriceItemPickerSheet';
 import { ActionTile } from '../../../shared/ui/ActionTile';
 import { Notice } from '../../../shared/ui/Notice';
 import { Text } from '../../../shared/ui/Text';
-import { listCategories } from '../domain/categories';
 import { createLineFromPriceItem } from '../domain/changeOrders';
 import { getContractLinesQuery } from '../domain/queries';
 import type {

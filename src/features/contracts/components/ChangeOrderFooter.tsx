@@ -1,10 +1,10 @@
 import Signature from 'lucide-react-native/icons/signature';
+import { formatMoneyChange } from '../../../shared/domain/decimals';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { isActionAllowed } from '../../../shared/review/reviewable';
 import { ReviewFooter } from '../../../shared/review/ReviewFooter';
 import { Button } from '../../../shared/ui/Button';
 import { FooterBar } from '../../../shared/ui/FooterBar';
-import { formatMoneyChange } from '../domain/amounts';
 import type { ChangeOrder } from '../domain/types';
 import { useChangeOrderActions } from '../hooks/useChangeOrderActions';
 import { useContractText } from '../locales';

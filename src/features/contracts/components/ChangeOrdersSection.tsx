@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { formatMoneyChange } from '../../../shared/domain/decimals';
 import { Card } from '../../../shared/ui/Card';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { Text } from '../../../shared/ui/Text';
-import { formatMoneyChange } from '../domain/amounts';
 import type { ChangeOrderSummary, Ledger } from '../domain/types';
 import { useContractText } from '../locales';
 import { AmountText } from './AmountText';

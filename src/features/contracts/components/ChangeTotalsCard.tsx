@@ -1,7 +1,11 @@
-import { formatMoney, formatRate } from '../../../shared/domain/decimals';
+import {
+  formatMoney,
+  formatMoneyChange,
+  formatRate,
+} from '../../../shared/domain/decimals';
 import { Card } from '../../../shared/ui/Card';
 import { KeyValueRow } from '../../../shared/ui/KeyValueRow';
-import { formatMoneyChange, isZero } from '../domain/amounts';
+import { isZero } from '../domain/amounts';
 import type { ChangeTotals } from '../domain/changeOrders';
 import type { ContractSummary } from '../domain/types';
 import { useContractText } from '../locales';

@@ -1,4 +1,8 @@
-import { formatMoney, formatRate } from '../../../shared/domain/decimals';
+import {
+  formatMoney,
+  formatMoneyChange,
+  formatRate,
+} from '../../../shared/domain/decimals';
 import { joinDetails } from '../../../shared/domain/text';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
 import { useCommonText } from '../../../shared/locales';
@@ -6,7 +10,7 @@ import { Card } from '../../../shared/ui/Card';
 import { Figure } from '../../../shared/ui/Figure';
 import { KeyValueRow } from '../../../shared/ui/KeyValueRow';
 import { RowGroup } from '../../../shared/ui/RowGroup';
-import { formatMoneyChange, isZero } from '../domain/amounts';
+import { isZero } from '../domain/amounts';
 import type { Contract, Ledger } from '../domain/types';
 import { useContractText } from '../locales';
 

@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import { View } from 'react-native';
+import { FormSheet } from '../../../shared/components/FormSheet';
 import { formatDecimal } from '../../../shared/domain/decimals';
 import { useNewRecordId } from '../../../shared/forms/useNewRecordId';
 import { useSchemaForm } from '../../../shared/forms/useSchemaForm';
@@ -9,19 +10,24 @@ import { FormNumberField } from '../../../shared/ui/form/FormNumberField';
 import { FormTextField } from '../../../shared/ui/form/FormTextField';
 import { isNegative } from '../domain/amounts';
 import { freeLineSchema, LINE_DIRECTIONS } from '../domain/forms';
+import type { LineEditorProps } from '../domain/types';
 import { useContractText } from '../locales';
-import { FormSegmentedControl } from './formFields';
-import { LineSheet, type LineEditorProps } from './LineSheet';
+import { FormSegmentedControl } from './FormSegmentedControl';
 
 interface Props extends LineEditorProps {
   categories: readonly string[];
 }
 
 /** Added or removed work at a typed price. */
-export function FreeLineSheet({ categories, onSave, ...sheetProps }: Props) {
+export function FreeLineSheet({
+  categories,
+  line,
+  onSave,
+  onRemove,
+  onClose,
+}: Props) {
   const t = useContractText();
   const newId = useNewRecordId();
-  const { line } = sheetProps;
   const { form, control, createSubmitHandler } = useSchemaForm(freeLineSchema, {
     direction: line && isNegative(line.qty) ? 'removal' : 'addition',
     name: line?.name ?? '',
@@ -41,11 +47,13 @@ export function FreeLineSheet({ categories, onSave, ...sheetProps }: Props) {
   );
 
   return (
-    <LineSheet
-      {...sheetProps}
+    <FormSheet
       title={t(line ? 'line.editTitle' : 'line.add')}
       isDirty={form.formState.isDirty}
+      submitLabel={t('line.save')}
       onSubmit={submit}
+      onDelete={line && (() => onRemove(line))}
+      onClose={onClose}
     >
       <FormSegmentedControl
         control={control}
@@ -67,7 +75,7 @@ export function FreeLineSheet({ categories, onSave, ...sheetProps }: Props) {
           control={control}
           name="unitPrice"
           label={t('line.unitPrice')}
-          unit={t('fields.currency')}
+          unit="¥"
           className="flex-1"
         />
       </View>
@@ -78,6 +86,6 @@ export function FreeLineSheet({ categories, onSave, ...sheetProps }: Props) {
         label={t('fields.category')}
         suggestions={categories}
       />
-    </LineSheet>
+    </FormSheet>
   );
 }

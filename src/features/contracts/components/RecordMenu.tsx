@@ -1,19 +1,18 @@
 import Ban from 'lucide-react-native/icons/ban';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import type { ComponentProps } from 'react';
+import {
+  ActionMenu,
+  type ActionMenuProps,
+} from '../../../shared/components/ActionMenu';
 import { getErrorMessage } from '../../../shared/errors/errorMessages';
 import { MAX_NOTE_LENGTH } from '../../../shared/forms/fieldSchemas';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
-import { useCommonText } from '../../../shared/locales';
-import { ActionSheet } from '../../../shared/ui/ActionSheet';
-import { IconButton } from '../../../shared/ui/IconButton';
 import { PromptSheet } from '../../../shared/ui/PromptSheet';
 import { useContractText } from '../locales';
 
 interface Props {
   /** Names the record. */
   title: string;
-  actions?: ComponentProps<typeof ActionSheet>['actions'];
+  actions?: ActionMenuProps['actions'];
   voiding: {
     isAllowed: boolean;
     label: string;
@@ -26,8 +25,6 @@ interface Props {
 /** The header menu of a record that an admin can void. It renders nothing without an action. */
 export function RecordMenu({ title, actions = [], voiding }: Props) {
   const t = useContractText();
-  const tCommon = useCommonText();
-  const menu = useDisclosure();
   const prompt = useDisclosure();
   const allActions = [
     ...actions,
@@ -40,14 +37,7 @@ export function RecordMenu({ title, actions = [], voiding }: Props) {
   ];
   return (
     <>
-      {allActions.some(Boolean) && (
-        <IconButton
-          icon={Ellipsis}
-          label={tCommon('moreActions')}
-          onPress={menu.open}
-        />
-      )}
-      <ActionSheet {...menu.props} title={title} actions={allActions} />
+      <ActionMenu title={title} actions={allActions} />
       <PromptSheet
         {...prompt.props}
         isDestructive

@@ -1,23 +1,28 @@
 import Big from 'big.js';
+import { FormSheet } from '../../../shared/components/FormSheet';
 import { formatDecimal, formatMoney } from '../../../shared/domain/decimals';
 import { useNewRecordId } from '../../../shared/forms/useNewRecordId';
 import { useSchemaForm } from '../../../shared/forms/useSchemaForm';
 import { FormNumberField } from '../../../shared/ui/form/FormNumberField';
 import { KeyValueRow } from '../../../shared/ui/KeyValueRow';
 import { createRevisionSchema } from '../domain/forms';
-import type { ContractLine } from '../domain/types';
+import type { ContractLine, LineEditorProps } from '../domain/types';
 import { useContractText } from '../locales';
-import { LineSheet, type LineEditorProps } from './LineSheet';
 
 interface Props extends LineEditorProps {
   contractLine: ContractLine;
 }
 
 /** Takes the new quantity of a contract line, and saves the difference. */
-export function RevisionSheet({ contractLine, onSave, ...sheetProps }: Props) {
+export function RevisionSheet({
+  contractLine,
+  line,
+  onSave,
+  onRemove,
+  onClose,
+}: Props) {
   const t = useContractText();
   const newId = useNewRecordId();
-  const { line } = sheetProps;
   const { name, groupName, qty, unit, unitPrice } = contractLine;
   const { form, control, createSubmitHandler } = useSchemaForm(
     createRevisionSchema(qty),
@@ -35,12 +40,14 @@ export function RevisionSheet({ contractLine, onSave, ...sheetProps }: Props) {
   );
 
   return (
-    <LineSheet
-      {...sheetProps}
+    <FormSheet
       title={name}
       subtitle={groupName}
       isDirty={form.formState.isDirty}
+      submitLabel={t('line.save')}
       onSubmit={submit}
+      onDelete={line && (() => onRemove(line))}
+      onClose={onClose}
     >
       <KeyValueRow
         variant="plain"
@@ -60,6 +67,6 @@ export function RevisionSheet({ contractLine, onSave, ...sheetProps }: Props) {
         unit={unit}
         autoFocus
       />
-    </LineSheet>
+    </FormSheet>
   );
 }

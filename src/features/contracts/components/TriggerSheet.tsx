@@ -1,17 +1,16 @@
 import { useQuery } from '@tanstack/react-query';
 import { useWatch } from 'react-hook-form';
+import { FormSheet } from '../../../shared/components/FormSheet';
 import { QueryContent } from '../../../shared/components/QueryContent';
 import { useSchemaForm } from '../../../shared/forms/useSchemaForm';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
 import { useApiWrite } from '../../../shared/infrastructure/query/useApiWrite';
 import { useCommonText } from '../../../shared/locales';
 import { getStagesQuery } from '../../../shared/queries/progress';
-import { Button } from '../../../shared/ui/Button';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { FormChoiceChips } from '../../../shared/ui/form/FormChoiceChips';
 import { FormDateField } from '../../../shared/ui/form/FormDateField';
 import { FormSelectField } from '../../../shared/ui/form/FormSelectField';
-import { Sheet } from '../../../shared/ui/Sheet';
 import { TRIGGERS, triggerSchema } from '../domain/forms';
 import type { Instalment } from '../domain/types';
 import { useContractText } from '../locales';
@@ -28,7 +27,7 @@ export function TriggerSheet({ instalment, onClose }: Props) {
   const write = useApiWrite();
   const { today } = useCompanyDates();
   const stagesQuery = useQuery(getStagesQuery(instalment.projectId));
-  const { control, createSubmitHandler } = useSchemaForm(triggerSchema, {
+  const { form, control, createSubmitHandler } = useSchemaForm(triggerSchema, {
     trigger: instalment.trigger,
     triggerDate: instalment.triggerDate ?? today,
     stageId: instalment.stageId,
@@ -50,12 +49,13 @@ export function TriggerSheet({ instalment, onClose }: Props) {
   });
 
   return (
-    <Sheet
-      isOpen
-      onClose={onClose}
+    <FormSheet
       title={t('instalment.changeTrigger')}
       subtitle={instalment.name}
-      footer={<Button label={tCommon('save')} onPress={submit} />}
+      isDirty={form.formState.isDirty}
+      submitLabel={tCommon('save')}
+      onSubmit={submit}
+      onClose={onClose}
     >
       <FormChoiceChips
         control={control}
@@ -96,6 +96,6 @@ export function TriggerSheet({ instalment, onClose }: Props) {
           }
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

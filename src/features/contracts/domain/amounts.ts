@@ -23,11 +23,6 @@ export function formatUnsignedMoney(amount: string): string {
   return formatMoney(new Big(amount).abs());
 }
 
-/** `+¥5.50` or `−¥5.50`. */
-export function formatMoneyChange(amount: string): string {
-  return `${isPositive(amount) ? '+' : ''}${formatMoney(amount)}`;
-}
-
 /** Returns `part` as a percentage of `whole`, for a progress bar. */
 export function calculatePercent(part: string, whole: string): number {
   if (!isPositive(whole)) {

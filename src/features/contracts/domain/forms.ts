@@ -11,6 +11,7 @@ import {
   MAX_NAME_LENGTH,
   MONEY_LIMITS,
   nameSchema,
+  QUANTITY_LIMITS,
   requiredNoteSchema,
 } from '../../../shared/forms/fieldSchemas';
 import type { Photo } from '../../../shared/media/photo';
@@ -35,7 +36,6 @@ export const MAX_SCHEDULE_ITEM_COUNT = 12;
 const MAX_DAY_COUNT = 1000;
 const MAX_ADDED_DAY_COUNT = 365;
 const MAX_LINE_COUNT = 200;
-const QUANTITY_LIMITS = { decimalCount: 3, min: '0', max: '9999999.999' };
 const DAY_LIMITS = { decimalCount: 0, min: '0', max: String(MAX_DAY_COUNT) };
 
 const amountSchema = createDecimalSchema({ ...MONEY_LIMITS, min: '0.01' });

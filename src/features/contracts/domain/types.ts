@@ -17,3 +17,11 @@ export type Evidence = Schemas['Evidence'];
 
 /** A change order line. Its amount is derived from `qty` and `unitPrice`. */
 export type ChangeLine = Omit<Schemas['ChangeOrderLine'], 'amount'>;
+
+export interface LineEditorProps {
+  /** The line to change. Without one, the sheet adds a line. */
+  line?: ChangeLine;
+  onSave: (line: ChangeLine) => void;
+  onRemove: (line: ChangeLine) => void;
+  onClose: () => void;
+}

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { useDeletion } from '../../../shared/hooks/useDeletion';
 import { useOpenDocument } from '../../../shared/hooks/useOpenDocument';
 import { useApiWrite } from '../../../shared/infrastructure/query/useApiWrite';
 import type { ChangeOrder, Evidence } from '../domain/types';
 import { useContractText } from '../locales';
-import { useDeletion } from './useDeletion';
 
 const KINDS = ['change_order'] as const;
 
@@ -25,10 +25,12 @@ export function useChangeOrderActions({ id, projectId, version }: ChangeOrder) {
         isCopy: true,
       }),
     deleteDraft: () =>
-      confirmDeletion(t('changeOrder.deleteTitle', { number: version }), () =>
-        write(KINDS, api =>
-          api.DELETE('/change-orders/{change_order_id}', { params }),
-        ),
+      confirmDeletion(
+        { title: t('changeOrder.deleteTitle', { number: version }) },
+        () =>
+          write(KINDS, api =>
+            api.DELETE('/change-orders/{change_order_id}', { params }),
+          ),
       ),
     submitDraft: () =>
       write(KINDS, api =>

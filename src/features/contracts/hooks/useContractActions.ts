@@ -1,7 +1,7 @@
+import { useDeletion } from '../../../shared/hooks/useDeletion';
 import { useApiWrite } from '../../../shared/infrastructure/query/useApiWrite';
 import type { Contract, Evidence } from '../domain/types';
 import { useContractText } from '../locales';
-import { useDeletion } from './useDeletion';
 
 export function useContractActions(contract: Contract) {
   const t = useContractText();
@@ -20,7 +20,7 @@ export function useContractActions(contract: Contract) {
       ),
     deleteDraft: () =>
       confirmDeletion(
-        t('contract.deleteTitle', { name: contract.projectName }),
+        { title: t('contract.deleteTitle', { name: contract.projectName }) },
         () =>
           write(['contract'], api =>
             api.DELETE('/contracts/{contract_id}', { params }),

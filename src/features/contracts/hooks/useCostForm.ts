@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
+import { listCategories } from '../../../shared/domain/categories';
 import { formatMoney } from '../../../shared/domain/decimals';
 import { useNewRecordId } from '../../../shared/forms/useNewRecordId';
 import { useSchemaForm } from '../../../shared/forms/useSchemaForm';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
+import { useDeletion } from '../../../shared/hooks/useDeletion';
 import { useApiWrite } from '../../../shared/infrastructure/query/useApiWrite';
 import { useMediaUpload } from '../../../shared/media/useMediaUpload';
 import { useDiscardGuard } from '../../../shared/ui/useDiscardGuard';
-import { listCategories } from '../domain/categories';
 import { costSchema } from '../domain/forms';
 import { getCostSummaryQuery } from '../domain/queries';
 import type { Cost } from '../domain/types';
 import { useContractText } from '../locales';
 import { useBaseVersion } from './useBaseVersion';
-import { useDeletion } from './useDeletion';
 
 /** Changes `cost`, or records one if it is undefined. */
 export function useCostForm(projectId: string, cost?: Cost) {
@@ -60,7 +60,7 @@ export function useCostForm(projectId: string, cost?: Cost) {
 
   function deleteCost({ id: costId, amount, payee }: Cost) {
     return confirmDeletion(
-      t('cost.deleteTitle', { amount: formatMoney(amount), payee }),
+      { title: t('cost.deleteTitle', { amount: formatMoney(amount), payee }) },
       async () => {
         await write(['cost'], api =>
           api.DELETE('/costs/{cost_id}', {

@@ -3,7 +3,6 @@ export const en = {
   fields: {
     amount: 'Amount',
     category: 'Category',
-    currency: 'CNY',
     date: 'Date',
     days: 'days',
     note: 'Note',

@@ -3,7 +3,6 @@ export const zh = {
   fields: {
     amount: '金额',
     category: '分类',
-    currency: '元',
     date: '日期',
     days: '天',
     note: '备注',

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { QueryScreen } from '../../../shared/components/QueryScreen';
+import { formatMoneyChange } from '../../../shared/domain/decimals';
 import type { ScreenProps } from '../../../shared/navigation/types';
 import { getLedgerQuery } from '../../../shared/queries/contracts';
 import { Button } from '../../../shared/ui/Button';
@@ -13,7 +14,6 @@ import { SectionLabel } from '../../../shared/ui/SectionLabel';
 import { StackHeader } from '../../../shared/ui/StackHeader';
 import { ChangeLinesEditor } from '../components/ChangeLinesEditor';
 import { ChangeTotalsCard } from '../components/ChangeTotalsCard';
-import { formatMoneyChange } from '../domain/amounts';
 import { getChangeOrderQuery } from '../domain/queries';
 import type { ChangeOrder, Ledger } from '../domain/types';
 import {

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { QueryScreen } from '../../../shared/components/QueryScreen';
 import { formatMoney } from '../../../shared/domain/decimals';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
+import { FormPhotoField } from '../../../shared/media/FormPhotoField';
 import type { ScreenProps } from '../../../shared/navigation/types';
 import { getLedgerQuery } from '../../../shared/queries/contracts';
 import { Button } from '../../../shared/ui/Button';
@@ -13,7 +14,6 @@ import { FormNumberField } from '../../../shared/ui/form/FormNumberField';
 import { Notice } from '../../../shared/ui/Notice';
 import { Screen } from '../../../shared/ui/Screen';
 import { StackHeader } from '../../../shared/ui/StackHeader';
-import { FormPhotoField } from '../components/formFields';
 import { MAX_AGREEMENT_PHOTO_COUNT } from '../domain/forms';
 import type { Ledger } from '../domain/types';
 import { useContractForm } from '../hooks/useContractForm';
@@ -69,7 +69,7 @@ function ContractForm({ title, ledger, isExisting }: Props) {
             control={control}
             name="amount"
             label={t('summary.contractAmount')}
-            unit={t('fields.currency')}
+            unit="¥"
           />
         </>
       ) : (

@@ -3,6 +3,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { QueryScreen } from '../../../shared/components/QueryScreen';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
 import { useCommonText } from '../../../shared/locales';
+import { FormPhotoField } from '../../../shared/media/FormPhotoField';
 import type { ScreenProps } from '../../../shared/navigation/types';
 import { FormSuggestionField } from '../../../shared/pickers/prices/FormSuggestionField';
 import { Button } from '../../../shared/ui/Button';
@@ -13,7 +14,7 @@ import { FormTextField } from '../../../shared/ui/form/FormTextField';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { Screen } from '../../../shared/ui/Screen';
 import { StackHeader } from '../../../shared/ui/StackHeader';
-import { FormPhotoField, FormSegmentedControl } from '../components/formFields';
+import { FormSegmentedControl } from '../components/FormSegmentedControl';
 import { COST_KINDS } from '../domain/forms';
 import { getCostQuery } from '../domain/queries';
 import type { Cost } from '../domain/types';
@@ -82,7 +83,7 @@ function CostForm({ projectId, cost }: { projectId: string; cost?: Cost }) {
         control={control}
         name="amount"
         label={t('fields.amount')}
-        unit={t('fields.currency')}
+        unit="¥"
       />
       <FormTextField control={control} name="payee" label={t('cost.payee')} />
       <FormSuggestionField

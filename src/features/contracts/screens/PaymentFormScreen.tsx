@@ -4,6 +4,7 @@ import { QueryScreen } from '../../../shared/components/QueryScreen';
 import { formatMoney } from '../../../shared/domain/decimals';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
 import { useCommonText } from '../../../shared/locales';
+import { FormPhotoField } from '../../../shared/media/FormPhotoField';
 import type { ScreenProps } from '../../../shared/navigation/types';
 import { getLedgerQuery } from '../../../shared/queries/contracts';
 import { Button } from '../../../shared/ui/Button';
@@ -15,7 +16,7 @@ import { FormNumberField } from '../../../shared/ui/form/FormNumberField';
 import { FormTextField } from '../../../shared/ui/form/FormTextField';
 import { Screen } from '../../../shared/ui/Screen';
 import { StackHeader } from '../../../shared/ui/StackHeader';
-import { FormPhotoField, FormSegmentedControl } from '../components/formFields';
+import { FormSegmentedControl } from '../components/FormSegmentedControl';
 import { PAYMENT_KINDS, PAYMENT_METHODS } from '../domain/forms';
 import type { Ledger } from '../domain/types';
 import { usePaymentForm } from '../hooks/usePaymentForm';
@@ -64,7 +65,7 @@ function PaymentForm({ ledger }: { ledger: Ledger }) {
         control={control}
         name="amount"
         label={t('fields.amount')}
-        unit={t('fields.currency')}
+        unit="¥"
       />
       {suggestions.length > 0 && (
         <View className="-mt-1 flex-row flex-wrap gap-x-2">

@@ -1,11 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
-import { useController } from 'react-hook-form';
 import { QueryFallback } from '../../../shared/components/QueryFallback';
 import { QueryScreen } from '../../../shared/components/QueryScreen';
 import { joinDetails } from '../../../shared/domain/text';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
 import { useCommonText } from '../../../shared/locales';
-import { PhotoField } from '../../../shared/media/PhotoField';
+import { FormPhotoField } from '../../../shared/media/FormPhotoField';
 import type { ScreenProps } from '../../../shared/navigation/types';
 import { getWarrantyTicketQuery } from '../../../shared/queries/handover';
 import { getProjectQuery } from '../../../shared/queries/projects';
@@ -68,7 +67,6 @@ function TicketForm({ project, ticket }: Props) {
   const { today } = useCompanyDates();
   const usersQuery = useQuery(getActiveUsersQuery());
   const { control, submit } = useTicketForm(project, ticket);
-  const photos = useController({ control, name: 'photos' });
 
   return (
     <Screen
@@ -124,12 +122,11 @@ function TicketForm({ project, ticket }: Props) {
         label={t('ticket.description')}
         multiline
       />
-      <PhotoField
+      <FormPhotoField
+        control={control}
+        name="photos"
         label={t('ticket.photos')}
         maxCount={MAX_TICKET_PHOTOS}
-        photos={photos.field.value}
-        onChange={photos.field.onChange}
-        error={photos.fieldState.error?.message}
       />
     </Screen>
   );

@@ -1,23 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import HardHat from 'lucide-react-native/icons/hard-hat';
+import { ActionMenu } from '../../../shared/components/ActionMenu';
 import { getErrorMessage } from '../../../shared/errors/errorMessages';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { useApiWrite } from '../../../shared/infrastructure/query/useApiWrite';
-import { useCommonText } from '../../../shared/locales';
-import { ActionSheet } from '../../../shared/ui/ActionSheet';
-import { IconButton } from '../../../shared/ui/IconButton';
 import { PromptSheet } from '../../../shared/ui/PromptSheet';
 import type { Inspection } from '../domain/inspections';
 import { useInspectionText } from '../locales';
 
 export function InspectionMenu({ inspection }: { inspection: Inspection }) {
   const t = useInspectionText();
-  const tCommon = useCommonText();
   const navigation = useNavigation();
   const write = useApiWrite();
-  const menu = useDisclosure();
   const voidSheet = useDisclosure();
   const { projectId, templateName } = inspection;
   const canVoid =
@@ -36,13 +31,7 @@ export function InspectionMenu({ inspection }: { inspection: Inspection }) {
 
   return (
     <>
-      <IconButton
-        icon={Ellipsis}
-        label={tCommon('moreActions')}
-        onPress={menu.open}
-      />
-      <ActionSheet
-        {...menu.props}
+      <ActionMenu
         title={templateName}
         actions={[
           {

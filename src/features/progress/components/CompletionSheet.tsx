@@ -1,11 +1,12 @@
+import { FormSheet } from '../../../shared/components/FormSheet';
 import { useSchemaForm } from '../../../shared/forms/useSchemaForm';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
 import { FormDateField } from '../../../shared/ui/form/FormDateField';
 import { Notice } from '../../../shared/ui/Notice';
+import type { StageSheetProps } from '../domain/stage';
 import { completionSchema } from '../domain/stageForms';
 import { useStageWrites } from '../hooks/useStageWrites';
 import { useProgressText } from '../locales';
-import { FormSheet, type StageSheetProps } from './FormSheet';
 
 export function CompletionSheet({ stage, onClose }: StageSheetProps) {
   const t = useProgressText();

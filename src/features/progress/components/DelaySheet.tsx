@@ -1,5 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
+import { FormSheet } from '../../../shared/components/FormSheet';
 import { addDaysToDate, countDaysBetween } from '../../../shared/domain/dates';
 import { useSchemaForm } from '../../../shared/forms/useSchemaForm';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
@@ -8,10 +9,10 @@ import { FormNumberField } from '../../../shared/ui/form/FormNumberField';
 import { FormTextField } from '../../../shared/ui/form/FormTextField';
 import { RowGroup } from '../../../shared/ui/RowGroup';
 import { SwitchRow } from '../../../shared/ui/SwitchRow';
+import type { StageSheetProps } from '../domain/stage';
 import { DELAY_CAUSES, delaySchema } from '../domain/stageForms';
 import { useStageWrites } from '../hooks/useStageWrites';
 import { useProgressText } from '../locales';
-import { FormSheet, type StageSheetProps } from './FormSheet';
 
 export function DelaySheet({ stages, stage, onClose }: StageSheetProps) {
   const t = useProgressText();

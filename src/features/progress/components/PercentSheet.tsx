@@ -1,11 +1,12 @@
 import { useWatch } from 'react-hook-form';
+import { FormSheet } from '../../../shared/components/FormSheet';
 import { useSchemaForm } from '../../../shared/forms/useSchemaForm';
 import { FormNumberField } from '../../../shared/ui/form/FormNumberField';
 import { SegmentedControl } from '../../../shared/ui/SegmentedControl';
+import type { StageSheetProps } from '../domain/stage';
 import { percentSchema } from '../domain/stageForms';
 import { useStageWrites } from '../hooks/useStageWrites';
 import { useProgressText } from '../locales';
-import { FormSheet, type StageSheetProps } from './FormSheet';
 
 const PRESET_OPTIONS = ['10', '25', '50', '75', '90'].map(value => ({
   value,

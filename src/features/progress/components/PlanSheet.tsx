@@ -1,5 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
+import { FormSheet } from '../../../shared/components/FormSheet';
 import { addDaysToDate } from '../../../shared/domain/dates';
 import { useSchemaForm } from '../../../shared/forms/useSchemaForm';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
@@ -13,7 +14,6 @@ import { RowGroup } from '../../../shared/ui/RowGroup';
 import { countTemplateDays } from '../domain/stage';
 import { planSchema } from '../domain/stageForms';
 import { useProgressText } from '../locales';
-import { FormSheet } from './FormSheet';
 
 interface Props {
   projectId: string;

@@ -1,4 +1,5 @@
 import { useWatch } from 'react-hook-form';
+import { FormSheet } from '../../../shared/components/FormSheet';
 import { pickDirtyValues } from '../../../shared/forms/pickDirtyValues';
 import { useNewRecordId } from '../../../shared/forms/useNewRecordId';
 import { useSchemaForm } from '../../../shared/forms/useSchemaForm';
@@ -6,10 +7,9 @@ import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
 import { useApiWrite } from '../../../shared/infrastructure/query/useApiWrite';
 import { FormDateField } from '../../../shared/ui/form/FormDateField';
 import { FormTextField } from '../../../shared/ui/form/FormTextField';
-import type { Stage } from '../domain/stage';
+import type { Stage, StageSheetProps } from '../domain/stage';
 import { getNewStageValues, stageSchema } from '../domain/stageForms';
 import { useProgressText } from '../locales';
-import { FormSheet, type StageSheetProps } from './FormSheet';
 
 /** Edits `stage`, or adds a last stage if it is undefined. */
 export function StageFormSheet({

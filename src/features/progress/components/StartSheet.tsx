@@ -1,3 +1,4 @@
+import { FormSheet } from '../../../shared/components/FormSheet';
 import { formatMoney } from '../../../shared/domain/decimals';
 import { joinDetails } from '../../../shared/domain/text';
 import { useSchemaForm } from '../../../shared/forms/useSchemaForm';
@@ -5,10 +6,10 @@ import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
 import { useUnpaidDueInstalments } from '../../../shared/queries/contracts';
 import { FormDateField } from '../../../shared/ui/form/FormDateField';
 import { Notice } from '../../../shared/ui/Notice';
+import type { StageSheetProps } from '../domain/stage';
 import { startSchema } from '../domain/stageForms';
 import { useStageWrites } from '../hooks/useStageWrites';
 import { useProgressText } from '../locales';
-import { FormSheet, type StageSheetProps } from './FormSheet';
 
 export function StartSheet({
   project,

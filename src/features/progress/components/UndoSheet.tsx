@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { getErrorMessage } from '../../../shared/errors/errorMessages';
 import { PromptSheet } from '../../../shared/ui/PromptSheet';
+import type { StageSheetProps } from '../domain/stage';
 import { useStageWrites } from '../hooks/useStageWrites';
 import { useProgressText } from '../locales';
-import type { StageSheetProps } from './FormSheet';
 
 export function UndoSheet({ stage, onClose }: StageSheetProps) {
   const t = useProgressText();

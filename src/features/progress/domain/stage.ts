@@ -14,6 +14,10 @@ export interface StageContext {
   stage: Stage;
 }
 
+export interface StageSheetProps extends StageContext {
+  onClose: () => void;
+}
+
 export function canManageStages(project: Project): boolean {
   return isProjectActionAvailable(project, 'manage_stages');
 }

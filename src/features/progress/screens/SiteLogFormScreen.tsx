@@ -1,7 +1,6 @@
-import { Controller } from 'react-hook-form';
 import { QueryScreen } from '../../../shared/components/QueryScreen';
 import { joinDetails } from '../../../shared/domain/text';
-import { PhotoField } from '../../../shared/media/PhotoField';
+import { FormPhotoField } from '../../../shared/media/FormPhotoField';
 import type { ScreenProps } from '../../../shared/navigation/types';
 import { Button } from '../../../shared/ui/Button';
 import { FooterBar } from '../../../shared/ui/FooterBar';
@@ -53,18 +52,12 @@ function SiteLogForm({
         </FooterBar>
       }
     >
-      <Controller
+      <FormPhotoField
         control={control}
         name="photos"
-        render={({ field }) => (
-          <PhotoField
-            label={t('siteLog.photos')}
-            hint={t('siteLog.photosHint')}
-            photos={field.value}
-            onChange={field.onChange}
-            maxCount={MAX_SITE_LOG_PHOTOS}
-          />
-        )}
+        label={t('siteLog.photos')}
+        hint={t('siteLog.photosHint')}
+        maxCount={MAX_SITE_LOG_PHOTOS}
       />
       <FormTextField
         control={control}

@@ -1,29 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Ban from 'lucide-react-native/icons/ban';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import History from 'lucide-react-native/icons/history';
 import Images from 'lucide-react-native/icons/images';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
+import { ActionMenu } from '../../../shared/components/ActionMenu';
 import {
   isProjectActionAvailable,
   type Project,
 } from '../../../shared/domain/projects';
 import { getErrorMessage } from '../../../shared/errors/errorMessages';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
-import { useCommonText } from '../../../shared/locales';
-import { ActionSheet } from '../../../shared/ui/ActionSheet';
-import { IconButton } from '../../../shared/ui/IconButton';
 import { PromptSheet } from '../../../shared/ui/PromptSheet';
 import { useProjectActions } from '../hooks/useProjectActions';
 import { useProjectText } from '../locales';
 
 export function ProjectMenu({ project }: { project: Project }) {
   const t = useProjectText();
-  const tCommon = useCommonText();
   const navigation = useNavigation();
-  const menu = useDisclosure();
   const cancellation = useDisclosure();
   const deletion = useDisclosure();
   const { cancelProject, restoreProject, deleteProject } =
@@ -33,13 +28,7 @@ export function ProjectMenu({ project }: { project: Project }) {
 
   return (
     <>
-      <IconButton
-        icon={Ellipsis}
-        label={tCommon('moreActions')}
-        onPress={menu.open}
-      />
-      <ActionSheet
-        {...menu.props}
+      <ActionMenu
         title={name}
         actions={[
           isProjectActionAvailable(project, 'edit') && {

@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import { useErrorToast } from '../errors/useErrorToast';
+import { useCommonText } from '../locales';
+import { useConfirm } from '../ui/useConfirm';
+
+/** Returns a function that asks `question`, runs `deleteRecord` and leaves the screen. */
+export function useDeletion() {
+  const t = useCommonText();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const showError = useErrorToast();
+
+  return async function confirmDeletion(
+    question: { title: string; message?: string },
+    deleteRecord: () => Promise<unknown>,
+  ) {
+    const isConfirmed = await confirm({
+      ...question,
+      confirmLabel: t('delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await deleteRecord().then(() => navigation.goBack(), showError);
+    }
+  };
+}

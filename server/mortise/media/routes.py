@@ -24,7 +24,7 @@ class UploadForm(TypedDict, total=False):
 
 @blueprint.before_request
 def prepare_upload() -> None:
-    if request.method == "POST":
+    if request.mimetype == "multipart/form-data":
         request.max_content_length = service.MAX_PDF_MB * 2**20 + MULTIPART_OVERHEAD_BYTES
         # Returns the connection to the pool while a slow phone sends the body.
         db.session.commit()

@@ -12,6 +12,7 @@ from mortise.core.errors import ApiError, InvalidFieldError, NotFoundError
 from mortise.core.extensions import db
 from mortise.core.records import add_record
 from mortise.media import images, pdf_pages, storage
+from mortise.media.image_conversion import THUMBNAIL_SIDE_PIXELS, encode_jpeg
 from mortise.media.policy import can_view_media
 from mortise.media.storage import ORIGINAL, PAGE_VARIANT_PREFIX, THUMBNAIL
 from mortise.models.media import Media
@@ -55,9 +56,8 @@ def store_upload(content: bytes, file_name: str, media_id: UUID | None = None) -
             message = f"file has {page_count} pages; the limit is {MAX_PDF_PAGE_COUNT}."
             raise InvalidFieldError("file", "too_many_pages", message, MAX_PDF_PAGE_COUNT)
         return _create_media(media_id, file_name, ".pdf", {ORIGINAL: content}, page_count)
-    image = images.decode_image(content)
-    variants = {ORIGINAL: images.encode_jpeg(image), THUMBNAIL: images.encode_thumbnail(image)}
-    return _create_media(media_id, file_name, ".jpg", variants)
+    image, thumbnail = images.convert_upload(content)
+    return _create_media(media_id, file_name, ".jpg", {ORIGINAL: image, THUMBNAIL: thumbnail})
 
 
 def store_generated_file(content: bytes, file_name: str) -> Media:
@@ -86,15 +86,15 @@ def prepare_file(key: str, variant: str) -> Path:
     if PurePath(key).suffix != ".pdf" or not original_path.exists():
         raise NotFoundError("Media", key)
     if variant == THUMBNAIL:
-        image = pdf_pages.render_page(original_path, 0, images.THUMBNAIL_SIDE_PIXELS)
+        image = pdf_pages.render_page(original_path, 0, THUMBNAIL_SIDE_PIXELS)
     else:
         image = pdf_pages.render_page(original_path, int(variant.removeprefix(PAGE_VARIANT_PREFIX)))
-    storage.write_file(key, variant, images.encode_jpeg(image))
+    storage.write_file(key, variant, encode_jpeg(image))
     return path
 
 
 def delete_unattached_media() -> int:
-    """Delete every company's media that stayed unattached too long. The caller commits."""
+    """Delete every company's media that stayed unattached too long, and commit."""
     cutoff = get_current_time() - UNATTACHED_LIFETIME
     keys = db.session.scalars(
         delete(Media)
@@ -102,6 +102,8 @@ def delete_unattached_media() -> int:
         .returning(Media.key)
         .execution_options(all_companies=True)
     ).all()
+    # A row without its files would make a repeated upload succeed and store nothing.
+    db.session.commit()
     for key in keys:
         storage.delete_files(key)
     return len(keys)

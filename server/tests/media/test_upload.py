@@ -97,6 +97,7 @@ def test_thumbnail_is_small(app, team):
         (lambda: create_noise_image("PNG")[:-3000], "corrupt_file"),
         (lambda: create_noise_image("WEBP")[:-3000], "corrupt_file"),
         (lambda: create_noise_image("HEIF")[:-3000], "corrupt_file"),
+        (lambda: create_image(size=(4000, 3000))[:-3000], "corrupt_file"),
         (lambda: create_pdf()[:-200], "corrupt_file"),
         (lambda: b"%PDF-1.7\n%%EOF", "corrupt_file"),
         (lambda: create_pdf(encrypt="password"), "encrypted_pdf"),
@@ -114,6 +115,13 @@ def test_oversized_file_is_refused_with_the_limit(team, header, limit_mb):
     response = upload_file(team.pm, header + bytes(limit_mb * 2**20))
 
     assert (response.status_code, response.json["details"]) == (413, {"limitMb": str(limit_mb)})
+
+
+def test_refused_request_does_not_use_up_its_idempotency_key(team):
+    options = {"headers": {"Idempotency-Key": "upload"}}
+    team.pm.post("/media", {}, **options)
+
+    assert team.pm.post("/media", {}, **options).status_code == 422
 
 
 def test_file_is_required(team):

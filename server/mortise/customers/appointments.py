@@ -68,6 +68,15 @@ def cancel_appointment(appointment: Appointment) -> None:
     _publish_change(appointment, ActivityVerb.CANCELLED, NotificationKind.VISIT_CANCELLED)
 
 
+def cancel_booked_appointments(customer: Customer) -> None:
+    """Cancel the visits of the locked `customer`, so that no designer travels to one in vain."""
+    statement = select(Appointment).filter_by(
+        customer_id=customer.id, state=AppointmentState.BOOKED
+    )
+    for appointment in db.session.scalars(statement).all():
+        cancel_appointment(appointment)
+
+
 def complete_appointment(appointment_id: UUID) -> None:
     """Mark the visit as done, also if it was cancelled while its measurement waited to sync."""
     appointment = lock_appointment(appointment_id)

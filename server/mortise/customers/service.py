@@ -12,9 +12,12 @@ from mortise.core.clock import get_current_time
 from mortise.core.errors import NotFoundError
 from mortise.core.extensions import db
 from mortise.core.records import add_record, apply_changes, delete_record
+from mortise.customers.appointments import cancel_booked_appointments
+from mortise.media.attachments import detach_media
 from mortise.models.activity import ActivityVerb
 from mortise.models.companies import Role, User
 from mortise.models.customers import Customer, CustomerSource
+from mortise.models.media import Media
 from mortise.models.notifications import NotificationKind
 from mortise.models.projects import Project
 from mortise.notifications.service import notify_users
@@ -56,12 +59,14 @@ def update_customer(customer: Customer, update: CustomerUpdate) -> None:
 
 def delete_or_archive_customer(customer: Customer) -> None:
     """Delete `customer`, or archive it if it has a project."""
-    if db.session.scalar(select(Project.id).where(Project.customer_id == customer.id).limit(1)):
+    cancel_booked_appointments(customer)
+    if not db.session.scalar(select(Project.id).filter_by(customer_id=customer.id).limit(1)):
+        record_activity(ActivityVerb.DELETED, customer, None, subject=customer.name)
+        detach_media(Media.customer_id == customer.id)
+        delete_record(customer)
+    elif customer.archived_at is None:
         apply_changes(customer, {"archived_at": get_current_time()})
         record_activity(ActivityVerb.ARCHIVED, customer, customer)
-    else:
-        record_activity(ActivityVerb.DELETED, customer, None, subject=customer.name)
-        delete_record(customer)
 
 
 def restore_customer(customer: Customer) -> None:

@@ -6,7 +6,7 @@ from mortise.accounts.authentication import get_current_user
 from mortise.activity.service import record_activity
 from mortise.core.errors import ConflictError
 from mortise.core.records import add_record, apply_changes
-from mortise.media.attachments import attach_media
+from mortise.media.attachments import IMAGE_EXTENSIONS, attach_media
 from mortise.models.activity import ActivityVerb
 from mortise.models.designs import Design
 from mortise.models.projects import Project
@@ -50,4 +50,10 @@ def submit_design(draft: Design) -> None:
 
 def _attach_files(design: Design) -> None:
     project = design.project
-    attach_media(design.files, "files", customer_id=project.customer_id, project_id=project.id)
+    attach_media(
+        design.files,
+        "files",
+        customer_id=project.customer_id,
+        project_id=project.id,
+        extensions=(*IMAGE_EXTENSIONS, ".pdf"),
+    )

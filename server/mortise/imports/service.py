@@ -1,13 +1,10 @@
 from dataclasses import dataclass
-from datetime import timedelta
 from typing import TypedDict
 from uuid import UUID
 
 import msgspec
-from sqlalchemy import delete
 
 from mortise.accounts.authentication import get_current_user
-from mortise.core.clock import get_current_time
 from mortise.core.errors import InvalidFieldError, InvalidInputError, NotFoundError
 from mortise.core.extensions import db
 from mortise.core.records import add_record, delete_record, lock_record
@@ -22,8 +19,6 @@ from mortise.imports.target import ImportPlan, ImportTarget
 from mortise.models.imports import ImportKind, PendingImport
 from mortise.spreadsheets.cells import Sheet
 from mortise.spreadsheets.reader import read_sheets
-
-PENDING_IMPORT_LIFETIME = timedelta(days=1)
 
 
 class ColumnChoice(TypedDict):
@@ -48,8 +43,6 @@ def start_import(kind: ImportKind, budget_id: UUID | None, content: bytes) -> Im
     # Releases the target's locks and the connection while the parser runs.
     db.session.commit()
     sheets = read_sheets(content)
-    cutoff = get_current_time() - PENDING_IMPORT_LIFETIME
-    db.session.execute(delete(PendingImport).where(PendingImport.created_at < cutoff))
     pending_import = add_record(
         PendingImport(
             kind=kind,

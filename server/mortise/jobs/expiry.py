@@ -12,12 +12,14 @@ from mortise.media.service import delete_unattached_media
 from mortise.models.accounts import AuthSession, SignInCode
 from mortise.models.companies import Invite
 from mortise.models.customers import FollowUp
+from mortise.models.imports import PendingImport
 from mortise.models.inspections import Inspection
 from mortise.models.measurements import Measurement
 from mortise.models.sockets import SocketConnection
 from mortise.models.stages import SiteLog
 
 IDEMPOTENCY_KEY_LIFETIME = timedelta(days=7)
+PENDING_IMPORT_LIFETIME = timedelta(days=1)
 QUEUED_MODELS = (Measurement, FollowUp, Inspection, SiteLog)
 
 
@@ -29,6 +31,7 @@ def delete_expired_records() -> None:
         delete(Invite).where(Invite.expires_at <= now),
         delete(SocketConnection).where(SocketConnection.expires_at <= now),
         delete(RateLimitCounter).where(RateLimitCounter.expires_at <= now),
+        delete(PendingImport).where(PendingImport.created_at <= now - PENDING_IMPORT_LIFETIME),
         delete(IdempotencyKey).where(_match_expired_idempotency_keys(now)),
     ]
     for statement in statements:
@@ -37,7 +40,6 @@ def delete_expired_records() -> None:
         )
         db.session.commit()
     delete_unattached_media()
-    db.session.commit()
 
 
 def _match_expired_idempotency_keys(now: datetime) -> ColumnElement[bool]:

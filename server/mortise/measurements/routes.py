@@ -4,7 +4,7 @@ from flask_smorest import Blueprint
 
 from mortise.accounts.policy import CompanyAction, require_company_action
 from mortise.core.pagination import Page, create_page_schema
-from mortise.core.records import get_record, lock_record, require_fresh_record
+from mortise.core.records import lock_record, require_fresh_record
 from mortise.measurements import queries, schemas, service
 from mortise.measurements.sheet import store_measurement_sheet
 from mortise.media.schemas import MediaFileSchema
@@ -29,7 +29,7 @@ def list_measurements(query: queries.MeasurementQuery) -> Page[Measurement]:
 @blueprint.response(201, schemas.MeasurementSchema)
 def create_measurement(creation: service.MeasurementCreation) -> Measurement:
     """`isSubmitted: true` also submits it."""
-    customer = get_record(Customer, creation["customer_id"])
+    customer = lock_record(Customer, creation["customer_id"])
     require_company_action(CompanyAction.MEASURE)
     return service.create_measurement(customer, creation)
 

@@ -41,10 +41,15 @@ class MeasurementUpdate(MeasurementContent):
 
 
 def lock_measurement(measurement_id: UUID) -> Measurement:
-    """Lock the measurement after its project, whose lock guards the draft budget."""
-    project_id = get_record(Measurement, measurement_id).project_id
-    if project_id:
-        lock_record(Project, project_id)
+    """Lock the measurement after its parent: its project, or else its customer.
+
+    The project's lock guards the draft budget. Conversion and deletion lock the customer first.
+    """
+    measurement = get_record(Measurement, measurement_id)
+    if measurement.project_id:
+        lock_record(Project, measurement.project_id)
+    else:
+        lock_record(Customer, measurement.customer_id)
     return lock_record(Measurement, measurement_id)
 
 

@@ -36,3 +36,5 @@ class Media(CompanyRecord):
     project_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("project.id", ondelete="SET NULL"), index=True, default=None
     )
+    is_shared: Mapped[bool] = mapped_column(default=False)
+    """A record of another customer or project uses the file too, so it outlasts its first one."""

@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, exists, select
 
 from mortise.accounts.authentication import set_current_user
 from mortise.accounts.sign_in_codes import InvalidCodeError
@@ -44,8 +44,9 @@ def redeem_invite(account_id: UUID, code: str, display_name: str) -> User:
             Invite.code == code.upper(),
             Invite.used_by.is_(None),
             Invite.expires_at > get_current_time(),
+            ~_match_invite_before_deactivation(account_id),
         )
-        .with_for_update()
+        .with_for_update(of=Invite)
         .execution_options(all_companies=True)
     )
     if invite is None:
@@ -66,6 +67,15 @@ def add_member(company_id: UUID, account_id: UUID, display_name: str, roles: lis
     )
     set_current_user(user)
     return user
+
+
+def _match_invite_before_deactivation(account_id: UUID) -> ColumnElement[bool]:
+    """A deactivated member may have seen the codes that their company had issued until then."""
+    return exists().where(
+        User.auth_subject == account_id,
+        User.company_id == Invite.company_id,
+        User.updated_at >= Invite.created_at,
+    )
 
 
 def _require_no_membership(account_id: UUID) -> None:

@@ -11,9 +11,11 @@ from mortise.core.errors import ConflictError, InvalidFieldError
 from mortise.core.extensions import db
 from mortise.core.records import add_record, apply_changes, delete_record
 from mortise.customers.status import set_status
+from mortise.media.attachments import detach_media
 from mortise.models.activity import ActivityVerb
 from mortise.models.customers import Customer, CustomerStatus
 from mortise.models.measurements import Measurement
+from mortise.models.media import Media
 from mortise.models.projects import Project, ProjectStage
 from mortise.projects.lifecycle import complete_project_if_finished
 from mortise.projects.receivables import has_signed_contract_or_payment
@@ -108,6 +110,7 @@ def delete_project(project: Project, confirmation_name: str) -> None:
         message = f"confirmationName differs from the name of project id={project.id}."
         raise InvalidFieldError("confirmationName", "project_name_mismatch", message)
     record_activity(ActivityVerb.DELETED, project, project.customer, subject=project.name)
+    detach_media(Media.project_id == project.id)
     delete_record(project)
 
 
@@ -121,6 +124,7 @@ def _link_latest_measurement(project: Project) -> None:
         )
         .order_by(Measurement.submitted_at.desc())
         .limit(1)
+        .with_for_update(of=Measurement)
     )
     if measurement:
         apply_changes(measurement, {"project_id": project.id})

@@ -3,7 +3,7 @@
 from typing import TypedDict
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import ColumnElement, and_, exists, or_, select
 
 from mortise.accounts.queries import get_assignable_user
 from mortise.activity.service import record_activity
@@ -11,8 +11,9 @@ from mortise.core.extensions import db
 from mortise.core.schemas import convert_to_camel_case
 from mortise.models.activity import ActivityVerb
 from mortise.models.companies import Role
+from mortise.models.inspections import UNRESOLVED_DEFECT_STATES, Defect
 from mortise.models.notifications import NotificationKind
-from mortise.models.projects import Project
+from mortise.models.projects import Project, ProjectStage
 from mortise.notifications.service import notify_users
 from mortise.projects.queries import ACTIVE_STAGES
 
@@ -36,13 +37,24 @@ def assign_team(project: Project, changes: TeamChanges) -> None:
     db.session.expire(project.customer, ["can_view_phone"])
 
 
+def match_open_project() -> ColumnElement[bool]:
+    """Match an active project, or a completed one with a later defect that still needs work."""
+    has_unresolved_defect = exists().where(
+        Defect.project_id == Project.id, Defect.state.in_(UNRESOLVED_DEFECT_STATES)
+    )
+    return or_(
+        Project.stage.in_(ACTIVE_STAGES),
+        and_(Project.stage == ProjectStage.COMPLETED, has_unresolved_defect),
+    )
+
+
 def reassign_projects(user_id: UUID, replacements: TeamChanges) -> None:
-    """Replace `user_id` on every active project, in each position that `replacements` names."""
+    """Replace `user_id` on every open project, in each position that `replacements` names."""
     projects = db.session.scalars(
         select(Project)
         .where(
             or_(Project.designer_id == user_id, Project.pm_id == user_id),
-            Project.stage.in_(ACTIVE_STAGES),
+            match_open_project(),
         )
         .order_by(Project.id)
         .with_for_update(of=Project, key_share=True)

@@ -1,5 +1,6 @@
 """Writes XLSX workbooks in which a string is always a text cell, never a formula."""
 
+import re
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime
@@ -10,7 +11,7 @@ from typing import Any
 
 from openpyxl import Workbook
 from openpyxl.cell import WriteOnlyCell
-from openpyxl.cell.cell import ILLEGAL_CHARACTERS_RE, Cell
+from openpyxl.cell.cell import Cell
 from openpyxl.drawing.image import Image
 from openpyxl.styles import Alignment, Font, PatternFill
 from openpyxl.utils import get_column_letter
@@ -18,6 +19,8 @@ from openpyxl.utils import get_column_letter
 MONEY_FORMAT = "#,##0.00"
 LOGO_HEIGHT_PIXELS = 60
 POINTS_PER_PIXEL = 0.75
+# One of these makes the whole workbook unreadable.
+NON_XML_CHARACTER_PATTERN = re.compile("[\x00-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]")
 
 _BOLD_FONT = Font(bold=True)
 _HEADER_FILL = PatternFill("solid", fgColor="E8F0FE")
@@ -120,8 +123,8 @@ def _create_cells(worksheet: Any, row: Row) -> list[Cell]:
 def _create_cell(worksheet: Any, value: CellValue) -> Cell:
     cell = WriteOnlyCell(worksheet)
     if isinstance(value, str):
-        # XML cannot hold control characters. openpyxl would type "=A1" as a formula.
-        cell.value = ILLEGAL_CHARACTERS_RE.sub(" ", value)
+        # openpyxl would type "=A1" as a formula.
+        cell.value = NON_XML_CHARACTER_PATTERN.sub(" ", value)
         cell.data_type = "s"
     elif isinstance(value, datetime):
         cell.value = value.replace(tzinfo=None, microsecond=0)

@@ -14,8 +14,7 @@ from mortise.models.customers import Appointment, AppointmentState, Customer, Cu
 from mortise.models.handovers import WarrantyTicket, WarrantyTicketState
 from mortise.models.inspections import InspectionRequest, InspectionRequestState
 from mortise.models.projects import Project
-from mortise.projects.queries import ACTIVE_STAGES
-from mortise.projects.team import TeamChanges, reassign_projects
+from mortise.projects.team import TeamChanges, match_open_project, reassign_projects
 
 
 class Replacements(TypedDict):
@@ -28,12 +27,12 @@ class Replacements(TypedDict):
 
 
 def count_assignments(user: User) -> dict[str, int]:
-    active_projects = select(Project).where(Project.stage.in_(ACTIVE_STAGES))
+    open_projects = select(Project).where(match_open_project())
     return {
         "customer_count": _count_rows(_select_customer_ids(user)),
         "visit_count": _count_rows(_select_visit_ids(user)),
-        "designed_project_count": _count_rows(active_projects.filter_by(designer_id=user.id)),
-        "managed_project_count": _count_rows(active_projects.filter_by(pm_id=user.id)),
+        "designed_project_count": _count_rows(open_projects.filter_by(designer_id=user.id)),
+        "managed_project_count": _count_rows(open_projects.filter_by(pm_id=user.id)),
         "warranty_ticket_count": _count_rows(_select_warranty_tickets(user)),
     }
 

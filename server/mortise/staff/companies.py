@@ -8,7 +8,7 @@ from sqlalchemy import select
 
 from mortise.activity.service import record_activity
 from mortise.budgets.recalculation import recalculate_company_drafts
-from mortise.core.errors import ConflictError, InvalidFieldError
+from mortise.core.errors import ConflictError
 from mortise.core.extensions import db
 from mortise.core.localization import Language
 from mortise.core.records import apply_changes, delete_record
@@ -16,7 +16,7 @@ from mortise.live.connections import close_user_sockets
 from mortise.media import storage
 from mortise.media.attachments import attach_media
 from mortise.models.activity import ActivityVerb
-from mortise.models.companies import Company, User
+from mortise.models.companies import Company, Invite, User
 from mortise.models.customers import Customer
 from mortise.models.media import Media
 
@@ -37,8 +37,6 @@ class CompanyUpdate(TypedDict):
 def update_company(company: Company, update: CompanyUpdate) -> None:
     if logo_key := update.get("logo_key"):
         attach_media([logo_key], "logo")
-        if storage.get_mime_type(logo_key) != storage.JPEG_MIME_TYPE:
-            raise InvalidFieldError("logo", "invalid", f"logo={logo_key} is not an image.")
     changed_fields = apply_changes(company, update)
     if changed_fields:
         record_activity(
@@ -60,6 +58,8 @@ def can_delete_company(user: User) -> bool:
 def delete_company(user: User) -> None:
     """Delete the company of `user` with all its rows and files."""
     company = user.company
+    # A redemption locks its invite before the company, so the reverse order would deadlock.
+    db.session.execute(select(Invite.id).with_for_update())
     # FOR UPDATE also blocks inserts that refer to the company, such as a joining user.
     db.session.refresh(company, with_for_update=True)
     if not can_delete_company(user):

@@ -9,6 +9,7 @@ from mortise.core.rate_limits import RateLimitCounter
 from mortise.jobs.expiry import delete_expired_records
 from mortise.models.accounts import AuthSession, SignInCode
 from mortise.models.companies import Invite
+from mortise.models.imports import PendingImport
 from mortise.models.sockets import SocketConnection
 from tests.support.api import read_body
 from tests.support.factories import MediaFactory, generate_phone, session, update_record
@@ -25,6 +26,14 @@ EXPIRING_ROW_FACTORIES = {
     ),
     "counter": lambda user, expires_at: RateLimitCounter(
         name="test", subject=uuid4().hex, attempt_count=1, expires_at=expires_at
+    ),
+    "import": lambda user, expires_at: PendingImport(
+        company_id=user.company_id,
+        kind="customers",
+        uploader_id=user.id,
+        budget_id=None,
+        encoded_sheets=b"",
+        created_at=expires_at - timedelta(days=1),
     ),
     "socket": lambda user, expires_at: SocketConnection(
         id=uuid4().hex, user_id=user.id, session_id=uuid4(), expires_at=expires_at

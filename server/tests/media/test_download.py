@@ -44,6 +44,12 @@ def test_signature_covers_the_variant(app, photo):
     assert download_file(app, url).status_code == 403
 
 
+def test_signature_covers_the_key(app, team, photo):
+    other_key = read_body(upload_file(team.sales, create_image()))["key"]
+
+    assert download_file(app, photo["url"].replace(photo["key"], other_key)).status_code == 403
+
+
 def test_url_stays_the_same_between_refetches(team):
     with time_machine.travel(get_current_time().replace(minute=0)) as clock:
         media = read_body(upload_file(team.pm, create_image()))

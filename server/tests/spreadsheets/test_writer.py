@@ -25,6 +25,10 @@ def test_control_character_becomes_a_space():
     assert write_cell("first\x0bsecond").value == "first second"
 
 
+def test_noncharacter_becomes_a_space():
+    assert write_cell("first\uffffsecond").value == "first second"
+
+
 def test_decimal_is_a_number():
     assert write_cell(Decimal("80.50")).value == 80.5
 

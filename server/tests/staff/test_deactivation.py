@@ -1,5 +1,6 @@
 from tests.customers.factories import AppointmentFactory
 from tests.staff.factories import InspectionRequestFactory, InviteFactory, create_warranty_ticket
+from tests.stages.factories import create_defect
 from tests.support.api import read_body, read_error, read_field_errors
 from tests.support.factories import reload_record
 from tests.support.team import create_signed_in_client
@@ -69,6 +70,33 @@ def test_inspection_requests_open_to_every_inspector(team):
     read_body(deactivate_user(team, team.inspector))
 
     assert reload_record(request).inspector_id is None
+
+
+def test_completed_project_with_an_open_defect_goes_to_the_new_manager(team):
+    project = team.create_project(stage="completed")
+    create_defect(team, project)
+
+    read_body(deactivate_user(team, team.project_manager, pmId=team.pm.id))
+
+    assert reload_record(project).pm_id == team.pm.id
+
+
+def test_deactivated_member_cannot_return_with_an_earlier_invite(team):
+    code = team.create(InviteFactory).code
+    read_body(deactivate_user(team, team.sales))
+    client = create_signed_in_client(team.app, team.sales.user.auth_subject)
+
+    response = client.post("/invites/redeem", {"code": code, "displayName": "Li Na"})
+
+    assert read_error(response) == (400, "invalid_code")
+
+
+def test_deactivated_member_can_be_invited_again(team):
+    read_body(deactivate_user(team, team.sales))
+
+    _, membership = join_company(team, team.sales)
+
+    assert membership["company"]["id"] == str(team.company.id)
 
 
 def test_finished_work_is_not_counted(team):

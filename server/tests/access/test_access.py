@@ -1,17 +1,13 @@
-import importlib
 import re
-from pathlib import Path
 
 import pytest
 from sqlalchemy import select
 
 from mortise.models.customers import Customer
-from tests.access.table import EVERYONE, EXEMPT_ROUTES, ROWS
+from tests.access.requests import ROWS, send_built_request
+from tests.access.table import EVERYONE, EXEMPT_ROUTES
 from tests.support import factories
 from tests.support.api import ApiClient
-
-for path in sorted(Path(__file__).with_name("rows").glob("*.py")):
-    importlib.import_module(f"tests.access.rows.{path.stem}")
 
 PHONE_VIEWERS = {"admin", "owner", "project_designer", "project_manager"}
 
@@ -19,10 +15,7 @@ PHONE_VIEWERS = {"admin", "owner", "project_designer", "project_manager"}
 def send_request(route, team, member, client=None):
     """Build the request of `route` on a new project of `team`, and send it as `member`."""
     request = ROWS[route].create_request(team, team.create_project(), member)
-    method, rule = route.split()
-    path = re.sub(r"<(\w+)>", lambda match: str(request.path_values[match[1]]), rule)
-    body = {"data": request.data} if request.data else {"json": request.json}
-    return (client or member).request(method, path, query_string=request.query, **body)
+    return send_built_request(route, request, client or member)
 
 
 def list_customers(team):

@@ -1,5 +1,6 @@
 from datetime import timedelta
 
+import jwt
 import pytest
 
 from mortise.accounts.sessions import start_session
@@ -64,3 +65,24 @@ def test_access_token_is_not_a_refresh_token(app, tokens):
 
 def test_malformed_token_is_unauthorized(app):
     assert read_error(ApiClient(app, "not.a.token").get("/me")) == (401, "unauthorized")
+
+
+@pytest.mark.parametrize(("key", "algorithm"), [("another key " * 4, "HS256"), (None, "none")])
+def test_token_without_the_server_signature_is_unauthorized(app, tokens, key, algorithm):
+    claims = jwt.decode(tokens.access_token, options={"verify_signature": False})
+
+    assert ApiClient(app, jwt.encode(claims, key, algorithm)).get("/me").status_code == 401
+
+
+def test_token_in_the_query_is_ignored(app, tokens):
+    assert ApiClient(app).get("/me", jwt=tokens.access_token).status_code == 401
+
+
+def test_deactivation_revokes_the_refresh_token(app, team, tokens):
+    read_body(team.add_member("admin").post(f"/users/{team.admin.id}/deactivate", {}))
+
+    assert refresh_tokens(app, tokens.refresh_token).status_code == 401
+
+
+def test_response_with_tokens_is_not_cached(app, tokens):
+    assert refresh_tokens(app, tokens.refresh_token).headers["Cache-Control"] == "no-store"

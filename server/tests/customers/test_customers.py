@@ -50,6 +50,11 @@ def test_invalid_field_is_named(team, field, value, expected_code):
     assert read_field_errors(post_customer(team.sales, **{field: value})) == {field: expected_code}
 
 
+@pytest.mark.parametrize(("field", "length"), [("name", 200), ("notes", 5000)])
+def test_text_at_its_length_limit_is_kept(team, field, length):
+    assert read_body(post_customer(team.sales, **{field: "字" * length}))[field] == "字" * length
+
+
 def test_stale_update_returns_the_current_record(team):
     customer = read_body(post_customer(team.sales))
     path = f"/customers/{customer['id']}"

@@ -5,6 +5,8 @@ from mortise.core.extensions import db
 from mortise.customers.status import advance_status
 from mortise.models.customers import CustomerStatus
 from mortise.models.projects import ProjectStage
+from tests.measurements.factories import post_measurement
+from tests.support.api import read_body, read_items
 from tests.support.factories import reload_record
 
 
@@ -32,3 +34,12 @@ def test_committed_project_keeps_the_customer_signed(
         db.session.commit()
 
     assert reload_record(customer).status == expected_status
+
+
+def test_automatic_change_is_on_the_timeline(team):
+    customer = team.create_customer()
+    read_body(post_measurement(team.designer, customer.id, isSubmitted=True))
+
+    entries = read_items(team.sales.get("/activity", customerId=customer.id, isTimeline=True))
+
+    assert [entry["newStatus"] for entry in entries if entry["newStatus"]] == ["measured"]

@@ -15,7 +15,7 @@ PHONE_PATTERN = re.compile(r"(?<![\w.])\d{11}(?!\w)")
 request_logger = logging.getLogger("mortise.requests")
 
 
-def configure_logging() -> None:
+def configure_logging(level: int = logging.INFO) -> None:
     """Write every logger's records to stderr, one JSON object per line."""
     handler = logging.StreamHandler()
     handler.setFormatter(
@@ -37,7 +37,7 @@ def configure_logging() -> None:
             ],
         )
     )
-    logging.basicConfig(level=logging.INFO, handlers=[handler], force=True)
+    logging.basicConfig(level=level, handlers=[handler], force=True)
 
 
 def register_request_logging(app: Flask) -> None:

@@ -1,5 +1,10 @@
 import type { Page } from '@playwright/test';
 import type { Scenario } from '../support/browser/scenarios';
+import {
+  enlargeText,
+  refuseRequests,
+  suspendRequests,
+} from '../support/browser/states';
 
 function openList(page: Page) {
   return page.getByRole('tab', { name: 'Customers' }).click();
@@ -23,6 +28,15 @@ async function openCustomer(
     .click();
   await page.getByText('Timeline').waitFor();
   await pressButtons(page, ...buttonNames);
+}
+
+const CUSTOMER_PATH = /^\/customers\/[\w-]{36}$/;
+
+/** Opens a customer who has no task, so that the app has not prefetched their record. */
+async function openUncachedCustomer(page: Page) {
+  await openList(page);
+  await page.getByPlaceholder('Search name').fill('Ding Lan');
+  await pressButtons(page, 'Ding Lan');
 }
 
 export const scenarios: Scenario[] = [
@@ -97,5 +111,53 @@ export const scenarios: Scenario[] = [
       await openList(page);
       await page.getByRole('button', { name: 'Retry' }).waitFor();
     },
+  },
+  {
+    name: 'loading',
+    signInAs: 'sales',
+    async steps(page) {
+      await suspendRequests(page, CUSTOMER_PATH);
+      await openUncachedCustomer(page);
+    },
+  },
+  ...(['not_found', 'forbidden'] as const).map(
+    (code): Scenario => ({
+      name: code === 'not_found' ? 'gone' : code,
+      signInAs: 'sales',
+      async steps(page) {
+        await refuseRequests(page, CUSTOMER_PATH, code);
+        await openUncachedCustomer(page);
+      },
+    }),
+  ),
+  {
+    name: 'offline',
+    signInAs: 'sales',
+    async steps(page) {
+      await openCustomer(page, 'Chen Jing');
+      await page.context().setOffline(true);
+    },
+  },
+  {
+    name: 'list-large-text',
+    signInAs: 'sales',
+    async steps(page) {
+      await openList(page);
+      await enlargeText(page);
+    },
+  },
+  {
+    name: 'detail-large-text',
+    signInAs: 'sales',
+    async steps(page) {
+      await openCustomer(page, 'Wang Lei');
+      await enlargeText(page);
+    },
+  },
+  {
+    name: 'edit',
+    signInAs: 'sales',
+    steps: page =>
+      openCustomer(page, 'Wang Lei', 'More actions', 'Edit customer'),
   },
 ];

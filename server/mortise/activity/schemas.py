@@ -32,6 +32,7 @@ class ActivityEntrySchema(ResponseSchema):
     subject = fields.String()
     note = fields.String()
     amount = MoneyField(allow_none=True)
+    scheduled_at = InstantField(allow_none=True)
     new_status = fields.String(allow_none=True)
     changed_fields = fields.List(fields.String())
     follow_up = fields.Nested(FollowUpContentSchema, allow_none=True)

@@ -91,8 +91,13 @@ def _require_booked(appointment: Appointment) -> None:
 
 
 def _publish_change(appointment: Appointment, verb: ActivityVerb, kind: NotificationKind) -> None:
-    subject = f"{_format_time(appointment)} · {appointment.designer.display_name}"
-    record_activity(verb, appointment, appointment.customer, subject=subject)
+    record_activity(
+        verb,
+        appointment,
+        appointment.customer,
+        subject=appointment.designer.display_name,
+        scheduled_at=appointment.at,
+    )
     _notify_designer(appointment, kind)
     _update_next_visit(appointment.customer)
 

@@ -1,3 +1,4 @@
+from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
@@ -58,6 +59,8 @@ class ActivityEntry(CompanyRecord):
     note: Mapped[str]
     """The user's reason or comment."""
     amount: Mapped[Money | None]
+    scheduled_at: Mapped[datetime | None]
+    """The time of a visit after this entry's change."""
     new_status: Mapped[str | None]
     """The customer's status or the project's stage after `STATUS_CHANGED`."""
     changed_fields: Mapped[list[str]]

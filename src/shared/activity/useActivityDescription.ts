@@ -1,5 +1,6 @@
 import { formatMoney } from '../domain/decimals';
 import { joinDetails } from '../domain/text';
+import { useCompanyDates } from '../hooks/useCompanyDates';
 import type { Schemas } from '../infrastructure/api/types';
 import { useCommonText } from '../locales';
 import { useActivityText } from './locales';
@@ -10,7 +11,8 @@ export type ActivityEntry = Schemas['ActivityEntry'];
 export function useActivityDescription(entry: ActivityEntry) {
   const t = useActivityText();
   const tCommon = useCommonText();
-  const { refKind, verb, newStatus, subject, amount } = entry;
+  const { formatDate, formatTime } = useCompanyDates();
+  const { refKind, verb, newStatus, subject, amount, scheduledAt } = entry;
 
   // The server types `newStatus` and `changedFields` as plain strings.
   function getTitle(): string {
@@ -47,6 +49,7 @@ export function useActivityDescription(entry: ActivityEntry) {
   return {
     title: getTitle(),
     details: joinDetails(
+      scheduledAt && `${formatDate(scheduledAt)} ${formatTime(scheduledAt)}`,
       subject,
       amount && formatMoney(amount),
       fieldNames.size > 0 &&

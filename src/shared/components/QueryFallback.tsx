@@ -29,10 +29,15 @@ export function getVisibleData<Data>({
 interface Props {
   query: QueryState<unknown>;
   skeleton?: SkeletonShape;
+  isCompact?: boolean;
 }
 
 /** The loading, error, gone or forbidden state of a query that has no data to show. */
-export function QueryFallback({ query: { error, refetch }, skeleton }: Props) {
+export function QueryFallback({
+  query: { error, refetch },
+  skeleton,
+  isCompact,
+}: Props) {
   const t = useCommonText();
   const navigation = useNavigation();
   if (!error) {
@@ -41,6 +46,7 @@ export function QueryFallback({ query: { error, refetch }, skeleton }: Props) {
   if (isInaccessible(error)) {
     return (
       <ErrorState
+        isCompact={isCompact}
         illustration={hasErrorCode(error, 'forbidden') ? 'lock' : 'search'}
         title={getErrorMessage(error)}
         action={{ label: t('goBack'), onPress: () => navigation.goBack() }}
@@ -49,6 +55,7 @@ export function QueryFallback({ query: { error, refetch }, skeleton }: Props) {
   }
   return (
     <ErrorState
+      isCompact={isCompact}
       title={t('loadFailed')}
       message={getErrorMessage(error)}
       onRetry={() => refetch()}

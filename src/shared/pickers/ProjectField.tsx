@@ -1,6 +1,6 @@
 import { useDisclosure } from '../hooks/useDisclosure';
 import { PickerField, type PickerFieldBaseProps } from '../ui/PickerField';
-import { useProjectPickerText } from './projectPickerText';
+import { usePickerText } from './locales';
 import { ProjectSheet, type PickedProject } from './ProjectSheet';
 
 interface Props extends Partial<PickerFieldBaseProps> {
@@ -9,12 +9,12 @@ interface Props extends Partial<PickerFieldBaseProps> {
 }
 
 export function ProjectField({ value, onChange, label, ...fieldProps }: Props) {
-  const t = useProjectPickerText();
+  const t = usePickerText();
   const sheet = useDisclosure();
   return (
     <PickerField
       {...fieldProps}
-      label={label ?? t('label')}
+      label={label ?? t('project.label')}
       valueText={value?.name}
       onPress={sheet.open}
     >

@@ -8,7 +8,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { ListRow } from '../ui/ListRow';
 import { SearchField } from '../ui/SearchField';
 import { Sheet } from '../ui/Sheet';
-import { useProjectPickerText } from './projectPickerText';
+import { usePickerText } from './locales';
 
 export type PickedProject = Schemas['ProjectSummary'];
 
@@ -25,7 +25,7 @@ export function ProjectSheet(props: Props) {
 }
 
 function OpenProjectSheet({ onClose, title, onSelect }: Props) {
-  const t = useProjectPickerText();
+  const t = usePickerText();
   const { searchFieldProps, searchText = '' } = useSearchText();
   const listQuery = useInfiniteQuery(PICKABLE_PROJECTS_QUERY);
   const searchQuery = useInfiniteQuery({
@@ -47,16 +47,22 @@ function OpenProjectSheet({ onClose, title, onSelect }: Props) {
     <Sheet
       isOpen
       onClose={onClose}
-      title={title ?? t('label')}
+      title={title ?? t('project.label')}
       body="list"
-      header={<SearchField placeholder={t('search')} {...searchFieldProps} />}
+      header={
+        <SearchField placeholder={t('project.search')} {...searchFieldProps} />
+      }
     >
       <QueryList
         query={hasServerResults ? searchQuery : listQuery}
         items={hasServerResults ? undefined : cachedMatches}
         isFiltered={searchText !== ''}
         empty={
-          <EmptyState isCompact illustration="house" title={t('emptyTitle')} />
+          <EmptyState
+            isCompact
+            illustration="house"
+            title={t('project.empty')}
+          />
         }
         renderItem={project => (
           <ListRow

@@ -64,6 +64,8 @@ FOLLOW_UP_TEXTS = (
     "想先看看同小区的完工案例，周末有空。",
     "Comparing three companies; price matters most.",
 )
+# By lead index. Leads 8 and 15 belong to the admin; None means no reminder.
+DUE_FOLLOW_UP_DAYS_AGO = {0: None, 2: None, 3: 0, 5: 1, 8: 0, 15: 2}
 
 _customer_indexes = count()
 
@@ -84,7 +86,7 @@ def _create_lead(demo: Demo, name: str, index: int) -> None:
     days_ago = index + 2
     customer = _create_customer(demo, name, address, 118 - index * 2, days_ago)
     if index % 3 != 1:
-        next_days_ago = {0: None, 2: None, 3: 0, 5: 1}.get(index, -index)
+        next_days_ago = DUE_FOLLOW_UP_DAYS_AGO.get(index, -index)
         text = FOLLOW_UP_TEXTS[index % len(FOLLOW_UP_TEXTS)]
         _add_follow_up(demo, customer, text, days_ago - 1, next_days_ago)
     with demo.act_as(demo.staff[Role.SALES], days_ago - 1, hour=15):

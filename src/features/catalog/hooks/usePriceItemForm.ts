@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { pickDirtyValues } from '../../../shared/forms/pickDirtyValues';
+import { useBaseVersion } from '../../../shared/forms/useBaseVersion';
 import { useNewRecordId } from '../../../shared/forms/useNewRecordId';
 import { useSchemaForm } from '../../../shared/forms/useSchemaForm';
 import { useApiWrite } from '../../../shared/infrastructure/query/useApiWrite';
@@ -35,6 +36,7 @@ export function usePriceItemForm(item?: PriceItem) {
     getPriceItemFormValues(item),
   );
   const { isDirty, dirtyFields } = form.formState;
+  const sendEdit = useBaseVersion(item, !isDirty);
   const { allowLeave } = useDiscardGuard(isDirty);
 
   // The form opens on cached values. A refetch updates the fields that the user has not edited.
@@ -46,17 +48,17 @@ export function usePriceItemForm(item?: PriceItem) {
   }, [form, item]);
 
   const submit = createSubmitHandler(async values => {
-    await write(['price_item'], api =>
-      item
-        ? api.PATCH('/price-items/{price_item_id}', {
-            params,
-            body: {
-              ...pickDirtyValues(values, dirtyFields),
-              updatedAt: item.updatedAt,
-            },
-          })
-        : api.POST('/price-items', { body: { ...values, id } }),
-    );
+    if (item) {
+      await sendEdit(item, pickDirtyValues(values, dirtyFields), body =>
+        write(['price_item'], api =>
+          api.PATCH('/price-items/{price_item_id}', { params, body }),
+        ),
+      );
+    } else {
+      await write(['price_item'], api =>
+        api.POST('/price-items', { body: { ...values, id } }),
+      );
+    }
     showToast({ message: tCommon('saved'), tone: 'success' });
     allowLeave();
     navigation.goBack();

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { z } from 'zod';
 import { nameSchema } from '../../../shared/forms/fieldSchemas';
 import { pickDirtyValues } from '../../../shared/forms/pickDirtyValues';
+import { useBaseVersion } from '../../../shared/forms/useBaseVersion';
 import { useNewRecordId } from '../../../shared/forms/useNewRecordId';
 import { useSchemaForm } from '../../../shared/forms/useSchemaForm';
-import { hasErrorCode } from '../../../shared/infrastructure/api/ApiError';
 import { useCommonText } from '../../../shared/locales';
 import { useDiscardGuard } from '../../../shared/ui/useDiscardGuard';
 import { useToast } from '../../../shared/ui/useToast';
@@ -51,14 +51,16 @@ export function useTemplateEditor<Item extends { id: string }>({
     name: template?.name ?? '',
   });
   const { isDirty, dirtyFields, isSubmitted } = form.formState;
-  // The items follow the server until the first edit, which records the version that it changes.
-  const [edit, setEdit] = useState<{ items: Item[]; updatedAt?: string }>();
-  const items = edit?.items ?? savedItems;
-  const { allowLeave } = useDiscardGuard(isDirty || edit !== undefined);
-
-  function setItems(nextItems: Item[]) {
-    setEdit({ updatedAt: template?.updatedAt, ...edit, items: nextItems });
-  }
+  // The name and the items follow the server until the user edits them.
+  const [editedItems, setItems] = useState<Item[]>();
+  const items = editedItems ?? savedItems;
+  const savedName = template?.name ?? '';
+  useEffect(() => {
+    form.reset({ name: savedName }, { keepDirtyValues: true });
+  }, [form, savedName]);
+  const isEdited = isDirty || editedItems !== undefined;
+  const sendEdit = useBaseVersion(template, !isEdited);
+  const { allowLeave } = useDiscardGuard(isEdited);
 
   function getItemsError() {
     if (items.length > maxItemCount) {
@@ -71,18 +73,11 @@ export function useTemplateEditor<Item extends { id: string }>({
     if (!template) {
       return createTemplate(id, values.name, items);
     }
-    const updatedAt = edit?.updatedAt ?? template.updatedAt;
-    return updateTemplate(
-      id,
-      { ...pickDirtyValues(values, dirtyFields), updatedAt },
-      items,
-    ).catch(error => {
-      // The user is told of the other edit, and saving again replaces it.
-      if (hasErrorCode(error, 'stale_write')) {
-        setEdit({ items, updatedAt: undefined });
-      }
-      throw error;
-    });
+    return sendEdit(
+      template,
+      { ...pickDirtyValues(values, dirtyFields), items },
+      ({ name, updatedAt }) => updateTemplate(id, { name, updatedAt }, items),
+    );
   }
 
   const submit = createSubmitHandler(async values => {

@@ -1,5 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useController } from 'react-hook-form';
+import { useBaseVersion } from '../../../shared/forms/useBaseVersion';
 import { useNewRecordId } from '../../../shared/forms/useNewRecordId';
 import { useSchemaForm } from '../../../shared/forms/useSchemaForm';
 import { useApiWrite } from '../../../shared/infrastructure/query/useApiWrite';
@@ -7,7 +8,6 @@ import { useDiscardGuard } from '../../../shared/ui/useDiscardGuard';
 import { calculateChangeTotals } from '../domain/changeOrders';
 import { changeOrderSchema } from '../domain/forms';
 import type { ChangeLine, ChangeOrder, ContractSummary } from '../domain/types';
-import { useBaseVersion } from './useBaseVersion';
 
 export interface ChangeOrderFormOptions {
   projectId: string;
@@ -27,7 +27,7 @@ export function useChangeOrderForm({
   const write = useApiWrite();
   const id = useNewRecordId();
   const draft = isCopy ? undefined : source;
-  const sendEdit = useBaseVersion(draft?.updatedAt);
+  const sendEdit = useBaseVersion(draft);
   const { form, control, createSubmitHandler } = useSchemaForm(
     changeOrderSchema,
     {
@@ -52,11 +52,11 @@ export function useChangeOrderForm({
   const submit = createSubmitHandler(async values => {
     const body = { ...values, lines: values.lines.map(toLineInput) };
     if (draft) {
-      await sendEdit(draft, updatedAt =>
+      await sendEdit(draft, body, edit =>
         write(['change_order'], api =>
           api.PATCH('/change-orders/{change_order_id}', {
             params: { path: { change_order_id: draft.id } },
-            body: { ...body, updatedAt },
+            body: edit,
           }),
         ),
       );

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { listCategories } from '../../../shared/domain/categories';
 import { formatMoney } from '../../../shared/domain/decimals';
+import { useBaseVersion } from '../../../shared/forms/useBaseVersion';
 import { useNewRecordId } from '../../../shared/forms/useNewRecordId';
 import { useSchemaForm } from '../../../shared/forms/useSchemaForm';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
@@ -13,7 +14,6 @@ import { costSchema } from '../domain/forms';
 import { getCostSummaryQuery } from '../domain/queries';
 import type { Cost } from '../domain/types';
 import { useContractText } from '../locales';
-import { useBaseVersion } from './useBaseVersion';
 
 /** Changes `cost`, or records one if it is undefined. */
 export function useCostForm(projectId: string, cost?: Cost) {
@@ -23,7 +23,7 @@ export function useCostForm(projectId: string, cost?: Cost) {
   const confirmDeletion = useDeletion();
   const { uploadPhoto } = useMediaUpload();
   const id = useNewRecordId();
-  const sendEdit = useBaseVersion(cost?.updatedAt);
+  const sendEdit = useBaseVersion(cost);
   const { today } = useCompanyDates();
   const { data: summary } = useQuery(getCostSummaryQuery(projectId));
   const { form, control, createSubmitHandler } = useSchemaForm(costSchema, {
@@ -41,11 +41,11 @@ export function useCostForm(projectId: string, cost?: Cost) {
     const [receipt = null] = await Promise.all(photos.map(uploadPhoto));
     const body = { ...values, receipt };
     if (cost) {
-      await sendEdit(cost, updatedAt =>
+      await sendEdit(cost, body, edit =>
         write(['cost'], api =>
           api.PATCH('/costs/{cost_id}', {
             params: { path: { cost_id: cost.id } },
-            body: { ...body, updatedAt },
+            body: edit,
           }),
         ),
       );

@@ -2,18 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { formatDecimal } from '../../../shared/domain/decimals';
+import { useBaseVersion } from '../../../shared/forms/useBaseVersion';
 import { useSchemaForm } from '../../../shared/forms/useSchemaForm';
 import { useApiWrite } from '../../../shared/infrastructure/query/useApiWrite';
 import { getStageTemplatesQuery } from '../../../shared/queries/catalog';
 import { useDiscardGuard } from '../../../shared/ui/useDiscardGuard';
 import { scheduleSchema, sumPercentages } from '../domain/forms';
 import type { InstalmentSchedule } from '../domain/types';
-import { useBaseVersion } from './useBaseVersion';
 
 export function useScheduleForm(schedule: InstalmentSchedule) {
   const navigation = useNavigation();
   const write = useApiWrite();
-  const sendEdit = useBaseVersion(schedule.updatedAt);
+  const sendEdit = useBaseVersion(schedule);
   const { data: templates } = useQuery(getStageTemplatesQuery());
   const { form, control, createSubmitHandler } = useSchemaForm(scheduleSchema, {
     items: schedule.items.map(item => ({
@@ -45,10 +45,10 @@ export function useScheduleForm(schedule: InstalmentSchedule) {
   }
 
   const submit = createSubmitHandler(async ({ items }) => {
-    await sendEdit(schedule, updatedAt =>
+    await sendEdit(schedule, { items }, edit =>
       write(['instalment_schedule'], api =>
         api.PATCH('/instalment-schedule', {
-          body: { items, updatedAt },
+          body: edit,
         }),
       ),
     );

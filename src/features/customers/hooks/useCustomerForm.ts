@@ -1,5 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { pickDirtyValues } from '../../../shared/forms/pickDirtyValues';
+import { useBaseVersion } from '../../../shared/forms/useBaseVersion';
 import { useNewRecordId } from '../../../shared/forms/useNewRecordId';
 import { useSchemaForm } from '../../../shared/forms/useSchemaForm';
 import { useApiWrite } from '../../../shared/infrastructure/query/useApiWrite';
@@ -20,6 +21,7 @@ export function useCustomerForm(customer?: Customer) {
     getCustomerFormValues(customer),
   );
   const { isDirty, dirtyFields } = form.formState;
+  const sendEdit = useBaseVersion(customer);
   const { allowLeave } = useDiscardGuard(isDirty);
 
   const submit = createSubmitHandler(async values => {
@@ -29,17 +31,20 @@ export function useCustomerForm(customer?: Customer) {
     ) {
       return;
     }
-    await write(['customer'], api =>
-      customer
-        ? api.PATCH('/customers/{customer_id}', {
+    if (customer) {
+      await sendEdit(customer, pickDirtyValues(values, dirtyFields), body =>
+        write(['customer'], api =>
+          api.PATCH('/customers/{customer_id}', {
             params: { path: { customer_id: id } },
-            body: {
-              ...pickDirtyValues(values, dirtyFields),
-              updatedAt: customer.updatedAt,
-            },
-          })
-        : api.POST('/customers', { body: { ...values, id } }),
-    );
+            body,
+          }),
+        ),
+      );
+    } else {
+      await write(['customer'], api =>
+        api.POST('/customers', { body: { ...values, id } }),
+      );
+    }
     allowLeave();
     navigation.dispatch(
       customer

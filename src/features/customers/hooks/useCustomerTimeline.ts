@@ -26,6 +26,7 @@ export function useCustomerTimeline(customerId: string) {
       subject: '',
       note: '',
       amount: null,
+      scheduledAt: null,
       newStatus: null,
       changedFields: [],
     }),

@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { addDaysToDate, createInstant } from '../../../shared/domain/dates';
 import { selectionSchema } from '../../../shared/forms/fieldSchemas';
+import { useBaseVersion } from '../../../shared/forms/useBaseVersion';
 import { useNewRecordId } from '../../../shared/forms/useNewRecordId';
 import { useSchemaForm } from '../../../shared/forms/useSchemaForm';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
@@ -31,6 +32,7 @@ export function useVisitForm(customerId: string, visit?: Visit) {
     date: visit ? getDate(visit.at) : addDaysToDate(today, 1),
     time: visit ? formatTime(visit.at) : DEFAULT_TIME,
   });
+  const sendEdit = useBaseVersion(visit);
   const { allowLeave } = useDiscardGuard(form.formState.isDirty);
 
   const [designerId, date, time] = useWatch({
@@ -47,15 +49,21 @@ export function useVisitForm(customerId: string, visit?: Visit) {
   );
 
   const submit = createSubmitHandler(async values => {
-    const body = { designerId: values.designerId, at };
-    await write(['appointment'], api =>
-      visit
-        ? api.PATCH('/appointments/{appointment_id}', {
+    const fields = { designerId: values.designerId, at };
+    if (visit) {
+      await sendEdit(visit, fields, body =>
+        write(['appointment'], api =>
+          api.PATCH('/appointments/{appointment_id}', {
             params: { path: { appointment_id: visit.id } },
-            body: { ...body, updatedAt: visit.updatedAt },
-          })
-        : api.POST('/appointments', { body: { ...body, id, customerId } }),
-    );
+            body,
+          }),
+        ),
+      );
+    } else {
+      await write(['appointment'], api =>
+        api.POST('/appointments', { body: { ...fields, id, customerId } }),
+      );
+    }
     allowLeave();
     navigation.goBack();
   });

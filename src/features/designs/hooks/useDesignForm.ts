@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useController } from 'react-hook-form';
 import { pickDirtyValues } from '../../../shared/forms/pickDirtyValues';
+import { useBaseVersion } from '../../../shared/forms/useBaseVersion';
 import { useNewRecordId } from '../../../shared/forms/useNewRecordId';
 import { useSchemaForm } from '../../../shared/forms/useSchemaForm';
 import { useApiWrite } from '../../../shared/infrastructure/query/useApiWrite';
@@ -29,20 +30,24 @@ export function useDesignForm(projectId: string, draft: Design | undefined) {
     filesField.onChange([...form.getValues('files'), file]),
   );
   const { isDirty, dirtyFields } = form.formState;
+  const sendEdit = useBaseVersion(draft);
   const { allowLeave } = useDiscardGuard(isDirty || uploads.uploads.length > 0);
 
   const submit = createSubmitHandler(async values => {
-    await write(['design'], api =>
-      draft
-        ? api.PATCH('/designs/{design_id}', {
+    if (draft) {
+      await sendEdit(draft, pickDirtyValues(values, dirtyFields), body =>
+        write(['design'], api =>
+          api.PATCH('/designs/{design_id}', {
             params: { path: { design_id: draft.id } },
-            body: {
-              ...pickDirtyValues(values, dirtyFields),
-              updatedAt: draft.updatedAt,
-            },
-          })
-        : api.POST('/designs', { body: { ...values, id: newId, projectId } }),
-    );
+            body,
+          }),
+        ),
+      );
+    } else {
+      await write(['design'], api =>
+        api.POST('/designs', { body: { ...values, id: newId, projectId } }),
+      );
+    }
     allowLeave();
     navigation.dispatch(
       draft

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
+import { findVisitToMeasure } from '../../../shared/domain/visits';
 import {
   useIsAllowed,
   useMembership,
@@ -17,8 +18,7 @@ export function useMeasurementStart(customerId: string) {
     ...getBookedVisitsQuery({ customerId }),
     enabled: canMeasure,
   }).data?.items;
-  const visit =
-    visits?.find(({ designerId }) => designerId === userId) ?? visits?.[0];
+  const visit = findVisitToMeasure(visits ?? [], userId);
   return {
     canMeasure,
     hasDraft: useHasDraft(getNewDraftKey(customerId)),

@@ -67,7 +67,7 @@ export const zh = {
     deleteTitle: '删除{{name}}？',
     deleteMessage: '该房间的尺寸、门窗和照片会一并删除。',
     deleteLinkedMessage:
-      '预算草稿中关联该房间的项目会保留当前数量，不再自动更新。',
+      '预算草稿中关联该房间的明细会保留当前数量，不再自动更新。',
     incomplete: '未填完',
     photos: '房间照片',
     sketch: '房间示意图，{{size}}',
@@ -111,7 +111,7 @@ export const zh = {
     measureHint: '提交后再回到这里关联。',
     replaceTitle: '更换项目的量房记录？',
     replaceMessage:
-      '预算草稿中关联现有房间的项目会保留当前数量，不再自动更新。',
+      '预算草稿中关联现有房间的明细会保留当前数量，不再自动更新。',
     replace: '更换',
   },
 };

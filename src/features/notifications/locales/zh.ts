@@ -35,7 +35,7 @@ export const zh = {
     review_submitted: '有版本待我审核',
     review_approved: '我的版本已通过',
     review_rejected: '我的版本被驳回',
-    project_assigned: '我被加入项目',
+    project_assigned: '有项目分配给我',
     stage_late: '施工阶段逾期',
     instalment_due: '期款到期',
     warranty_ticket_assigned: '有保修单分配给我',

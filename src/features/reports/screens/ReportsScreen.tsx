@@ -65,7 +65,7 @@ export function ReportsScreen() {
           />
         </View>
       )}
-      <QueryContent query={query} skeleton="cards">
+      <QueryContent query={query} skeleton="cards" isCompact={false}>
         {summary => (
           <>
             <MoneySection summary={summary} openRecords={openRecords} />

@@ -14,8 +14,8 @@ export function OwnProfileCard() {
   const t = useSettingsText();
   const tCommon = useCommonText();
   const { user } = useMembership();
-  const updateUser = useUserUpdate(user);
   const nameSheet = useDisclosure();
+  const updateUser = useUserUpdate(user, !nameSheet.props.isOpen);
   return (
     <>
       <ProfileCard

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 import { pickDirtyValues } from '../../../shared/forms/pickDirtyValues';
+import { useBaseVersion } from '../../../shared/forms/useBaseVersion';
 import { useSchemaForm } from '../../../shared/forms/useSchemaForm';
 import type { Schemas } from '../../../shared/infrastructure/api/types';
 import { useApiWrite } from '../../../shared/infrastructure/query/useApiWrite';
@@ -32,6 +33,7 @@ export function useCompanyForm<Input extends FieldValues>(
     getValues(company),
   );
   const { isDirty, dirtyFields } = form.formState;
+  const sendEdit = useBaseVersion(company);
   const { allowLeave } = useDiscardGuard(isDirty);
 
   const submit = createSubmitHandler(async values => {
@@ -39,13 +41,12 @@ export function useCompanyForm<Input extends FieldValues>(
       values,
       dirtyFields as FieldValues,
     );
-    const body = {
-      ...changes,
-      logo: logo && (await uploadPhoto(logo)),
-      updatedAt: company.updatedAt,
-    };
-    await write(['company'], api => api.PATCH('/company', { body }));
-    showToast({ message: tCommon('saved') });
+    const logoChange =
+      logo === undefined ? {} : { logo: logo && (await uploadPhoto(logo)) };
+    await sendEdit(company, { ...changes, ...logoChange }, body =>
+      write(['company'], api => api.PATCH('/company', { body })),
+    );
+    showToast({ message: tCommon('saved'), tone: 'success' });
     allowLeave();
     navigation.goBack();
   });

@@ -15,10 +15,10 @@ export function useStaffMember(user: User) {
   const tCommon = useCommonText();
   const navigation = useNavigation();
   const write = useApiWrite();
-  const updateUser = useUserUpdate(user);
   const showToast = useToast();
   const showError = useErrorToast();
   const [editedRoles, setRoles] = useState<Role[]>();
+  const updateUser = useUserUpdate(user, editedRoles === undefined);
   const roles = editedRoles ?? user.roles;
   const isDirty = ROLES.some(
     role => roles.includes(role) !== user.roles.includes(role),
@@ -28,7 +28,7 @@ export function useStaffMember(user: User) {
   async function saveRoles() {
     try {
       await updateUser({ roles });
-      showToast({ message: tCommon('saved') });
+      showToast({ message: tCommon('saved'), tone: 'success' });
       allowLeave();
       navigation.goBack();
     } catch (error) {

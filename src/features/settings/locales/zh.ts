@@ -34,7 +34,7 @@ export const zh = {
     InstalmentSchedule: '期款方案',
     StageTemplates: '施工阶段模板',
     ChecklistTemplates: '检查表模板',
-    Reports: '报表',
+    Reports: '经营报表',
     History: '操作记录',
     CompanyExport: '导出公司数据',
   },
@@ -106,12 +106,12 @@ export const zh = {
     reactivated: '{{name}}可以重新登录了',
   },
   roleDescriptions: {
-    admin: '管理员工、价格和全部项目',
+    admin: '负责员工、价格和全部项目',
     sales: '跟进客户、预约量房',
     designer: '量房、出设计方案和预算',
     reviewer: '审核设计方案、预算和增减项',
     pm: '管理施工、落实整改',
-    inspector: '巡检工地、复查整改',
+    inspector: '巡检工地、复验整改',
   },
   invites: {
     invite: '邀请同事',

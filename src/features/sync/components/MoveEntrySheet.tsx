@@ -1,4 +1,5 @@
 import type { Entry } from '../../../shared/infrastructure/sync/queue/records';
+import { CustomerSheet } from '../../../shared/pickers/CustomerSheet';
 import {
   ProjectSheet,
   type PickedProject,
@@ -6,7 +7,6 @@ import {
 import { PARENT_KINDS } from '../domain/moveToParent';
 import { useSyncActions } from '../hooks/useSyncActions';
 import { useSyncScreenText } from '../locales';
-import { CustomerSheet } from './CustomerSheet';
 import { StageSheet } from './StageSheet';
 
 export interface Move {

@@ -53,11 +53,8 @@ export const en = {
     stage: 'Move to another stage',
   },
   choose: {
-    customer: 'Choose a customer',
     project: 'Choose a project',
     stage: 'Choose a stage',
-    search: 'Search name or phone',
-    noCustomers: 'No customers yet',
     noStages: 'This project has no stages yet',
   },
   unreadable: {

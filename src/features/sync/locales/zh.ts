@@ -49,11 +49,8 @@ export const zh = {
     stage: '移到其他施工阶段',
   },
   choose: {
-    customer: '选择客户',
     project: '选择项目',
     stage: '选择施工阶段',
-    search: '搜索姓名或手机号',
-    noCustomers: '还没有客户',
     noStages: '该项目还没有施工阶段',
   },
   unreadable: {

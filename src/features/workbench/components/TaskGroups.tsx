@@ -12,9 +12,11 @@ interface Props {
   tasks: readonly Task[];
   /** The number of open tasks that the server left out of `tasks`. */
   hiddenCount: number;
+  /** Leaves room for content below the empty state. */
+  isCompact: boolean;
 }
 
-export function TaskGroups({ tasks, hiddenCount }: Props) {
+export function TaskGroups({ tasks, hiddenCount, isCompact }: Props) {
   const t = useWorkbenchText();
   const { today } = useCompanyDates();
   const groups = TASK_GROUPS.map(name => ({
@@ -28,8 +30,8 @@ export function TaskGroups({ tasks, hiddenCount }: Props) {
         <EmptyState
           illustration="done"
           title={t('empty.title')}
-          message={t('empty.message')}
-          isCompact={groups.length > 0}
+          message={isCompact ? undefined : t('empty.message')}
+          isCompact={isCompact || groups.length > 0}
         />
       )}
       {groups.map(({ name, groupTasks }) => (

@@ -8,8 +8,16 @@ import { useMembership } from '../../../shared/infrastructure/session/useSession
 import type { SheetAction } from '../../../shared/ui/ActionSheet';
 import { useWorkbenchText } from '../locales';
 
+interface Pickers {
+  pickCustomer: () => void;
+  pickSite: () => void;
+}
+
 /** Returns the shortcuts that the user's roles allow. */
-export function useQuickActions(): SheetAction[] {
+export function useQuickActions({
+  pickCustomer,
+  pickSite,
+}: Pickers): SheetAction[] {
   const t = useWorkbenchText();
   const navigation = useNavigation();
   const { allowedActions } = useMembership();
@@ -22,14 +30,12 @@ export function useQuickActions(): SheetAction[] {
     allowedActions.includes('measure') && {
       icon: Ruler,
       label: t('quickActions.measure'),
-      description: t('quickActions.measureHint'),
-      onPress: () => navigation.navigate('Tabs', { screen: 'customers' }),
+      onPress: pickCustomer,
     },
     allowedActions.includes('run_sites') && {
       icon: Camera,
       label: t('quickActions.postLog'),
-      description: t('quickActions.postLogHint'),
-      onPress: () => navigation.navigate('Tabs', { screen: 'projects' }),
+      onPress: pickSite,
     },
     allowedActions.includes('inspect') && {
       icon: ClipboardCheck,

@@ -29,11 +29,27 @@ export const en = {
     title: 'Quick actions',
     addCustomer: 'Add customer',
     measure: 'Measure a home',
-    measureHint: 'Choose the customer first',
     inspect: 'New inspection',
     postLog: 'Post a site log',
-    postLogHint: 'Choose the project first',
     staff: 'Invite staff',
+  },
+  sites: {
+    title: 'Choose a site',
+    emptyTitle: 'No sites under construction',
+    emptyMessage: 'A project appears here once its first stage has started.',
+  },
+  firstSteps: {
+    title: 'First steps',
+    lead: { title: 'Record a lead', hint: 'A name and a phone are enough' },
+    team: { title: 'Bring in your team', hint: 'Send each colleague a code' },
+    prices: {
+      title: 'Check your prices',
+      hint: 'Edit the starter list or import yours',
+    },
+    documents: {
+      title: 'Brand your quotations',
+      hint: 'Add your logo and terms',
+    },
   },
   reports: 'Reports',
 };

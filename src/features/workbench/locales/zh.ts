@@ -27,11 +27,21 @@ export const zh = {
     title: '快捷操作',
     addCustomer: '添加客户',
     measure: '量房',
-    measureHint: '先选择客户',
     inspect: '新建巡检',
     postLog: '写施工日志',
-    postLogHint: '先选择项目',
     staff: '邀请员工',
+  },
+  sites: {
+    title: '选择工地',
+    emptyTitle: '没有在建工地',
+    emptyMessage: '第一个施工阶段开工后，项目会显示在这里。',
+  },
+  firstSteps: {
+    title: '从这里开始',
+    lead: { title: '登记客户', hint: '有姓名和电话就可以' },
+    team: { title: '邀请同事加入', hint: '给每位同事发一个邀请码' },
+    prices: { title: '核对价格表', hint: '修改预置价格，或导入现有表格' },
+    documents: { title: '设置报价单', hint: '添加公司标志和报价条款' },
   },
   reports: '经营报表',
 };

@@ -9,14 +9,13 @@ import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { useIsAllowed } from '../../../shared/infrastructure/session/useSession';
 import { WORKBENCH_QUERY } from '../../../shared/queries/workbench';
 import { ActionSheet } from '../../../shared/ui/ActionSheet';
-import { Card } from '../../../shared/ui/Card';
-import { FigureRow } from '../../../shared/ui/FigureRow';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { QuickActionButton } from '../../../shared/ui/QuickActionButton';
 import { Screen } from '../../../shared/ui/Screen';
 import { TabHeader } from '../../../shared/ui/TabHeader';
-import { StageChart } from '../components/StageChart';
-import { TaskGroups } from '../components/TaskGroups';
+import { MeasurementStartSheet } from '../components/MeasurementStartSheet';
+import { SiteLogStartSheet } from '../components/SiteLogStartSheet';
+import { WorkbenchContent } from '../components/WorkbenchContent';
 import { useQuickActions } from '../hooks/useQuickActions';
 import { useWorkbenchText } from '../locales';
 
@@ -26,7 +25,12 @@ export function WorkbenchScreen() {
   const { today, formatWeekdayDate } = useCompanyDates();
   const canViewReports = useIsAllowed('view_reports');
   const query = useQuery(WORKBENCH_QUERY);
-  const quickActions = useQuickActions();
+  const customerSheet = useDisclosure();
+  const siteSheet = useDisclosure();
+  const quickActions = useQuickActions({
+    pickCustomer: customerSheet.open,
+    pickSite: siteSheet.open,
+  });
   const quickActionSheet = useDisclosure();
 
   return (
@@ -60,44 +64,20 @@ export function WorkbenchScreen() {
       }
       onRefresh={() => query.refetch()}
     >
-      <QueryContent query={query} skeleton="detail">
-        {({
-          tasks,
-          openCount,
-          overdueCount,
-          reviewCount,
-          hiddenCount,
-          projectCounts,
-        }) => (
-          <>
-            <Card>
-              <FigureRow
-                figures={[
-                  { label: t('counts.open'), value: openCount },
-                  {
-                    label: t('counts.overdue'),
-                    value: overdueCount,
-                    color: overdueCount > 0 ? 'destructive' : undefined,
-                  },
-                  { label: t('counts.review'), value: reviewCount },
-                ]}
-              />
-            </Card>
-            <StageChart
-              counts={projectCounts}
-              onPress={() =>
-                navigation.navigate('Tabs', { screen: 'projects' })
-              }
-            />
-            <TaskGroups tasks={tasks} hiddenCount={hiddenCount} />
-          </>
-        )}
+      <QueryContent query={query} skeleton="detail" isCompact={false}>
+        {workbench => <WorkbenchContent workbench={workbench} />}
       </QueryContent>
       <ActionSheet
         {...quickActionSheet.props}
         title={t('quickActions.title')}
         actions={quickActions}
       />
+      {customerSheet.props.isOpen && (
+        <MeasurementStartSheet onClose={customerSheet.props.onClose} />
+      )}
+      {siteSheet.props.isOpen && (
+        <SiteLogStartSheet onClose={siteSheet.props.onClose} />
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,47 @@
+import type { Page } from '@playwright/test';
+
+const LARGE_TEXT_SCALE = 1.3;
+
+/** Scales every font size and line height, as a phone's text size setting does. */
+export async function enlargeText(page: Page) {
+  await page.evaluate(scale => {
+    const rules = [...document.styleSheets].flatMap(sheet => [
+      ...sheet.cssRules,
+    ]);
+    for (const rule of rules) {
+      for (const name of ['font-size', 'line-height']) {
+        if (rule instanceof CSSStyleRule) {
+          const value = rule.style.getPropertyValue(name);
+          if (/(px|rem)$/.test(value)) {
+            rule.style.setProperty(name, `calc(${value} * ${scale})`);
+          }
+        }
+      }
+    }
+  }, LARGE_TEXT_SCALE);
+}
+
+/** Leaves the requests whose path matches `pathPattern` unanswered. */
+export function suspendRequests(page: Page, pathPattern: RegExp) {
+  return page.route(
+    url => pathPattern.test(url.pathname),
+    () => undefined,
+  );
+}
+
+/** Answers the requests whose path matches `pathPattern` with the API's error `code`. */
+export function refuseRequests(
+  page: Page,
+  pathPattern: RegExp,
+  code: 'forbidden' | 'not_found',
+) {
+  return page.route(
+    url => pathPattern.test(url.pathname),
+    route =>
+      route.fulfill({
+        status: code === 'forbidden' ? 403 : 404,
+        headers: { 'Access-Control-Allow-Origin': '*' },
+        json: { code, message: `The scenario refuses ${pathPattern}.` },
+      }),
+  );
+}

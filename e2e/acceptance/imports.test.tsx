@@ -30,7 +30,7 @@ async function choosePriceFile(bytes: Uint8Array): Promise<Member> {
   await pressTab('Me');
   await pressText('Price list');
   await pressButton('More actions');
-  await pressText('Import from spreadsheet');
+  await pressText('Import a spreadsheet');
   await pressButton('Choose file');
   return admin;
 }

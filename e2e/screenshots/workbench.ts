@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { pressButtons } from '../support/browser/projects';
 import type { Scenario } from '../support/browser/scenarios';
 import { enlargeText } from '../support/browser/states';
 
@@ -11,30 +11,23 @@ const ROLES = [
   'inspector',
 ] as const;
 
-function runQuickAction(name: string) {
-  return async (page: Page) => {
-    await page.getByRole('button', { name: 'Quick actions' }).click();
-    await page.getByRole('button', { name }).click();
-  };
-}
-
 export const scenarios: Scenario[] = [
   ...ROLES.map(role => ({ name: role, signInAs: role })),
   { name: 'empty', signInAs: 'new-company' },
   {
     name: 'quick-actions',
     signInAs: 'admin',
-    steps: page => page.getByRole('button', { name: 'Quick actions' }).click(),
+    steps: page => pressButtons(page, 'Quick actions'),
   },
   {
     name: 'choose-customer',
     signInAs: 'designer',
-    steps: runQuickAction('Measure a home'),
+    steps: page => pressButtons(page, 'Quick actions', 'Measure a home'),
   },
   {
     name: 'choose-site',
     signInAs: 'pm',
-    steps: runQuickAction('Post a site log'),
+    steps: page => pressButtons(page, 'Quick actions', 'Post a site log'),
   },
   { name: 'large-text', signInAs: 'pm', steps: enlargeText },
 ];

@@ -51,5 +51,5 @@ export function formatRate(rate: Big.BigSource): string {
 }
 
 export function formatArea(areaM2: Big.BigSource): string {
-  return `${formatDecimal(areaM2)} m²`;
+  return `${formatDecimal(areaM2)}\u00A0m²`;
 }

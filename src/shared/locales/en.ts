@@ -45,6 +45,14 @@ export const en = {
     online: 'Online',
     other: 'Other',
   },
+  roomTypes: {
+    living: 'Living room',
+    bedroom: 'Bedroom',
+    kitchen: 'Kitchen',
+    bath: 'Bathroom',
+    balcony: 'Balcony',
+    other: 'Other',
+  },
   projectStages: {
     design: 'Design',
     quoting: 'Quoting',

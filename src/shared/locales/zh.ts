@@ -44,6 +44,14 @@ export const zh = {
     online: '线上',
     other: '其他',
   },
+  roomTypes: {
+    living: '客厅',
+    bedroom: '卧室',
+    kitchen: '厨房',
+    bath: '卫生间',
+    balcony: '阳台',
+    other: '其他',
+  },
   projectStages: {
     design: '设计中',
     quoting: '报价中',

@@ -1,7 +1,6 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { QueryList } from '../components/QueryList';
 import { formatPhone } from '../domain/phones';
-import { joinDetails } from '../domain/text';
 import { useSearchText } from '../hooks/useSearchText';
 import { getCustomersQuery } from '../queries/customers';
 import { Avatar } from '../ui/Avatar';
@@ -44,10 +43,7 @@ export function CustomerSheet({ onClose, onSelect }: Props) {
           <ListRow
             leading={<Avatar name={customer.name} />}
             title={customer.name}
-            subtitle={joinDetails(
-              formatPhone(customer.phone),
-              customer.address,
-            )}
+            subtitle={customer.address || formatPhone(customer.phone)}
             onPress={() => {
               onClose();
               onSelect(customer);

@@ -36,7 +36,9 @@ export function FormStaffField<Values extends FieldValues, Output>({
           label: user.displayName,
           leading: <Avatar name={user.displayName} />,
         }))}
-        empty={users ? undefined : <QueryFallback query={usersQuery} />}
+        empty={
+          users ? undefined : <QueryFallback query={usersQuery} isCompact />
+        }
       />
       {users?.length === 0 && <MissingRoleNotice role={role} />}
     </>

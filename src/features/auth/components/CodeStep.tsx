@@ -5,6 +5,7 @@ import { Button } from '../../../shared/ui/Button';
 import { FooterBar } from '../../../shared/ui/FooterBar';
 import { FormTextField } from '../../../shared/ui/form/FormTextField';
 import { Screen } from '../../../shared/ui/Screen';
+import { Text } from '../../../shared/ui/Text';
 import { useCodeForm } from '../hooks/useCodeForm';
 import type { CodeRequest } from '../hooks/useCodeRequest';
 import { useAuthText } from '../locales';
@@ -58,20 +59,20 @@ export function CodeStep({ request, onCodeRequested, onBack }: Props) {
         isEmphasized
         onSubmitEditing={submit}
       />
-      <View className="flex-row flex-wrap justify-between gap-x-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Button variant="text" label={t('code.changePhone')} onPress={onBack} />
-        {request.delivery === 'gateway' && (
-          <Button
-            variant="text"
-            label={
-              resendSeconds > 0
-                ? t('code.resendIn', { seconds: resendSeconds })
-                : t('code.resend')
-            }
-            isDisabled={resendSeconds > 0}
-            onPress={resendCode}
-          />
-        )}
+        {request.delivery === 'gateway' &&
+          (resendSeconds > 0 ? (
+            <Text variant="metadata" color="muted-foreground" isTabular>
+              {t('code.resendIn', { seconds: resendSeconds })}
+            </Text>
+          ) : (
+            <Button
+              variant="text"
+              label={t('code.resend')}
+              onPress={resendCode}
+            />
+          ))}
       </View>
     </Screen>
   );

@@ -32,6 +32,7 @@ export function PhoneStep({
         control={control}
         name="phone"
         label={t('phone')}
+        placeholder={t('phonePlaceholder')}
         keyboardType="phone-pad"
         autoComplete="tel"
         isEmphasized

@@ -4,6 +4,7 @@ export const en = {
   sessionExpired:
     'You were signed out. Unsynced work is kept on this phone until you sign in again.',
   phone: 'Phone number',
+  phonePlaceholder: '11-digit mobile number',
   sendCode: 'Send code',
   server: {
     label: 'Company server',

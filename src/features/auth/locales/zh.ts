@@ -1,9 +1,10 @@
 export const zh = {
   productName: '榫卯',
-  tagline: '从第一通电话到竣工交付，管好每一单装修。',
+  tagline: '从线索到交付，管好每一单装修。',
   sessionExpired:
     '登录已失效。未同步的内容仍保存在这部手机上，重新登录后继续同步。',
   phone: '手机号',
+  phonePlaceholder: '11 位手机号',
   sendCode: '获取验证码',
   server: {
     label: '公司服务器',
@@ -16,7 +17,7 @@ export const zh = {
   },
   code: {
     title: '输入验证码',
-    gateway: '6 位验证码已发送至 {{phone}}，10 分钟内有效。',
+    gateway: '已发送至 {{phone}}，10 分钟内有效。',
     administrator: '请向管理员索取 {{phone}} 的 6 位验证码。',
     label: '验证码',
     invalid: '请输入 6 位验证码',
@@ -27,7 +28,7 @@ export const zh = {
   },
   onboarding: {
     title: '欢迎使用榫卯',
-    message: '加入同事所在的公司，或创建一家新公司。',
+    message: '加入同事的公司，或新建一家。',
     join: '加入公司',
     create: '新建公司',
     displayName: '你的姓名',

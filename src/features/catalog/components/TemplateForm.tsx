@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
+import { FormScreen } from '../../../shared/components/FormScreen';
 import { FormTextField } from '../../../shared/ui/form/FormTextField';
 import { Notice } from '../../../shared/ui/Notice';
 import type { TemplateEditor } from '../hooks/useTemplateEditor';
 import { useCatalogText } from '../locales';
-import { FormScreen } from './FormScreen';
 
 interface Props<Item extends { id: string }> {
   editor: TemplateEditor<Item>;

@@ -9,6 +9,7 @@ import {
   lineQuantitySchema,
   type EditedLine,
 } from '../domain/budgetTemplates';
+import { useScopeLabel } from '../hooks/useScopeLabel';
 import { useCatalogText } from '../locales';
 import { ItemFormSheet } from './ItemFormSheet';
 
@@ -21,6 +22,7 @@ interface Props {
 
 export function TemplateLineSheet({ line, onSave, ...sheetProps }: Props) {
   const t = useCatalogText();
+  const getScopeLabel = useScopeLabel();
   const tFormula = useFormulaText();
   const { form, control } = useSchemaForm(lineQuantitySchema, {
     source: line.source,
@@ -32,7 +34,7 @@ export function TemplateLineSheet({ line, onSave, ...sheetProps }: Props) {
     <ItemFormSheet
       {...sheetProps}
       title={line.priceItem.name}
-      subtitle={t(`scopes.${line.scope}`)}
+      subtitle={getScopeLabel(line.scope)}
       form={form}
       onSave={quantity => onSave({ ...line, ...quantity })}
     >

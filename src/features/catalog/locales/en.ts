@@ -5,7 +5,7 @@ export const en = {
   prices: {
     title: 'Price list',
     add: 'Add price item',
-    import: 'Import from spreadsheet',
+    import: 'Import a spreadsheet',
     importDescription: 'Adds new items and updates existing prices',
     export: 'Export as spreadsheet',
     exportDescription: 'Edit it on a computer and import it again',
@@ -96,11 +96,6 @@ export const en = {
     wallTo: 'Wall to {{height}} m',
   },
   scopes: {
-    living: 'Living room',
-    bedroom: 'Bedroom',
-    kitchen: 'Kitchen',
-    bath: 'Bathroom',
-    balcony: 'Balcony',
     other: 'Other rooms',
     home: 'Whole home',
   },

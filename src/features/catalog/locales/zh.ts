@@ -87,11 +87,6 @@ export const zh = {
     wallTo: '墙面至 {{height}} m',
   },
   scopes: {
-    living: '客厅',
-    bedroom: '卧室',
-    kitchen: '厨房',
-    bath: '卫生间',
-    balcony: '阳台',
     other: '其他房间',
     home: '全屋',
   },

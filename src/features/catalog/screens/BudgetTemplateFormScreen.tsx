@@ -21,6 +21,7 @@ import {
   type LineScope,
 } from '../domain/budgetTemplates';
 import { useBudgetTemplateEditor } from '../hooks/useBudgetTemplateEditor';
+import { useScopeLabel } from '../hooks/useScopeLabel';
 import { useCatalogText } from '../locales';
 
 export function BudgetTemplateFormScreen({
@@ -49,6 +50,7 @@ function ExistingBudgetTemplate({ templateId }: { templateId: string }) {
 
 function BudgetTemplateForm({ template }: { template?: BudgetTemplate }) {
   const t = useCatalogText();
+  const getScopeLabel = useScopeLabel();
   const editor = useBudgetTemplateEditor(template);
   const picker = useDisclosure();
   const [scope, setScope] = useState<LineScope>('living');
@@ -67,7 +69,7 @@ function BudgetTemplateForm({ template }: { template?: BudgetTemplate }) {
         accessibilityLabel={t('budgets.scopes')}
         options={LINE_SCOPES.map(value => ({
           value,
-          label: t(`scopes.${value}`),
+          label: getScopeLabel(value),
           count: listLines(value).length,
         }))}
         value={scope}
@@ -94,7 +96,7 @@ function BudgetTemplateForm({ template }: { template?: BudgetTemplate }) {
       )}
       <PriceItemPickerSheet
         {...picker.props}
-        subtitle={t(`scopes.${scope}`)}
+        subtitle={getScopeLabel(scope)}
         onPick={priceItems =>
           editor.setItems([
             ...editor.items,

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { View } from 'react-native';
+import { FormScreen } from '../../../shared/components/FormScreen';
 import { QueryScreen } from '../../../shared/components/QueryScreen';
 import { createQuery } from '../../../shared/infrastructure/query/queryKeys';
 import type { ScreenProps } from '../../../shared/navigation/types';
@@ -10,7 +11,6 @@ import { FormNumberField } from '../../../shared/ui/form/FormNumberField';
 import { FormTextField } from '../../../shared/ui/form/FormTextField';
 import { SectionLabel } from '../../../shared/ui/SectionLabel';
 import { Text } from '../../../shared/ui/Text';
-import { FormScreen } from '../components/FormScreen';
 import { usePriceItemForm } from '../hooks/usePriceItemForm';
 import { useCatalogText } from '../locales';
 

@@ -20,6 +20,7 @@ export const en = {
     name: 'Name',
     phone: 'Phone',
     address: 'Property address',
+    addressPlaceholder: 'Estate, building and flat',
     area: 'Area',
     source: 'Source',
     budgetRange: 'Budget range',
@@ -29,6 +30,8 @@ export const en = {
   form: {
     createTitle: 'New customer',
     editTitle: 'Edit customer',
+    contact: 'Contact',
+    property: 'Home',
     submit: 'Save customer',
     duplicateTitle: 'This phone is already on file',
     duplicateMessage: 'It belongs to a customer of {{owners}}.',

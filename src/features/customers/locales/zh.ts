@@ -18,6 +18,7 @@ export const zh = {
     name: '姓名',
     phone: '电话',
     address: '房屋地址',
+    addressPlaceholder: '小区、楼栋和房号',
     area: '面积',
     source: '来源',
     budgetRange: '预算范围',
@@ -27,6 +28,8 @@ export const zh = {
   form: {
     createTitle: '新客户',
     editTitle: '编辑客户',
+    contact: '联系人',
+    property: '房屋信息',
     submit: '保存客户',
     duplicateTitle: '该电话已登记过',
     duplicateMessage: '对应的客户由 {{owners}} 负责。',

@@ -10,6 +10,7 @@ import { FormChoiceChips } from '../../../shared/ui/form/FormChoiceChips';
 import { FormNumberField } from '../../../shared/ui/form/FormNumberField';
 import { FormTextField } from '../../../shared/ui/form/FormTextField';
 import { Screen } from '../../../shared/ui/Screen';
+import { SectionLabel } from '../../../shared/ui/SectionLabel';
 import { StackHeader } from '../../../shared/ui/StackHeader';
 import { CUSTOMER_SOURCES, type Customer } from '../domain/customer';
 import { useCustomerForm } from '../hooks/useCustomerForm';
@@ -53,6 +54,7 @@ function CustomerForm({ customer }: { customer?: Customer }) {
         </FooterBar>
       }
     >
+      <SectionLabel title={t('form.contact')} />
       <FormTextField
         control={control}
         name="name"
@@ -65,10 +67,21 @@ function CustomerForm({ customer }: { customer?: Customer }) {
         label={t('fields.phone')}
         keyboardType="phone-pad"
       />
+      <FormChoiceChips
+        control={control}
+        name="source"
+        label={t('fields.source')}
+        options={CUSTOMER_SOURCES.map(value => ({
+          value,
+          label: tCommon(`customerSources.${value}`),
+        }))}
+      />
+      <SectionLabel title={t('form.property')} />
       <FormTextField
         control={control}
         name="address"
         label={t('fields.address')}
+        placeholder={t('fields.addressPlaceholder')}
       />
       <View className="flex-row gap-3">
         <FormNumberField
@@ -86,15 +99,6 @@ function CustomerForm({ customer }: { customer?: Customer }) {
           className="flex-1"
         />
       </View>
-      <FormChoiceChips
-        control={control}
-        name="source"
-        label={t('fields.source')}
-        options={CUSTOMER_SOURCES.map(value => ({
-          value,
-          label: tCommon(`customerSources.${value}`),
-        }))}
-      />
       <FormTextField
         control={control}
         name="notes"

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { View } from 'react-native';
 import { QueryScreen } from '../../../shared/components/QueryScreen';
 import type { ScreenProps } from '../../../shared/navigation/types';
@@ -57,7 +57,7 @@ function DesignDetail({
           actions={
             isEditableDraft(design) && (
               <IconButton
-                icon={Trash}
+                icon={Trash2}
                 label={t('detail.delete')}
                 onPress={deleteDraft}
               />

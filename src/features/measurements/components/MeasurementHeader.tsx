@@ -1,6 +1,6 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileText from 'lucide-react-native/icons/file-text';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { joinDetails } from '../../../shared/domain/text';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
@@ -51,7 +51,7 @@ export function MeasurementHeader({ editor, actions }: Props) {
             onPress: actions.confirmDiscard,
           },
           actions.canDelete && {
-            icon: Trash,
+            icon: Trash2,
             label: t('editor.delete'),
             isDestructive: true,
             onPress: actions.confirmDeletion,

@@ -2,6 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { nameSchema } from '../../../shared/forms/fieldSchemas';
 import { useSchemaForm } from '../../../shared/forms/useSchemaForm';
+import { useCommonText } from '../../../shared/locales';
 import { Button } from '../../../shared/ui/Button';
 import { ChoiceChips } from '../../../shared/ui/ChoiceChips';
 import { FormTextField } from '../../../shared/ui/form/FormTextField';
@@ -28,10 +29,13 @@ export function RoomIdentitySheet(props: Props) {
 
 function OpenIdentitySheet({ room, rooms, onSave, onClose }: Props) {
   const t = useMeasurementText();
+  const tCommon = useCommonText();
   const otherRooms = rooms.filter(otherRoom => otherRoom !== room);
   const suggestName = (roomType: RoomType) =>
     createUnusedName(
-      roomType === 'other' ? t('otherRoomName') : t(`roomTypes.${roomType}`),
+      roomType === 'other'
+        ? t('otherRoomName')
+        : tCommon(`roomTypes.${roomType}`),
       otherRooms,
     );
   const initialType = room?.type ?? (rooms.length === 0 ? 'living' : 'bedroom');
@@ -65,7 +69,7 @@ function OpenIdentitySheet({ room, rooms, onSave, onClose }: Props) {
         label={t('fields.type')}
         options={ROOM_TYPES.map(value => ({
           value,
-          label: t(`roomTypes.${value}`),
+          label: tCommon(`roomTypes.${value}`),
         }))}
         value={type}
         onChange={changeType}

@@ -1,7 +1,7 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { useCommonText } from '../../../shared/locales';
 import { ActionSheet } from '../../../shared/ui/ActionSheet';
@@ -62,7 +62,7 @@ export function RoomMenu({
             onPress: () => editor.openRoom(editor.duplicateRoom(room)),
           },
           {
-            icon: Trash,
+            icon: Trash2,
             label: t('room.delete'),
             isDestructive: true,
             onPress: confirmDeletion,

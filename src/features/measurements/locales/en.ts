@@ -15,14 +15,6 @@ export const en = {
     widthM: 'Width',
     heightM: 'Height',
   },
-  roomTypes: {
-    living: 'Living room',
-    bedroom: 'Bedroom',
-    kitchen: 'Kitchen',
-    bath: 'Bathroom',
-    balcony: 'Balcony',
-    other: 'Other',
-  },
   otherRoomName: 'Room',
   editor: {
     rooms: 'Rooms',

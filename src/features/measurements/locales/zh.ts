@@ -13,14 +13,6 @@ export const zh = {
     widthM: '宽',
     heightM: '高',
   },
-  roomTypes: {
-    living: '客厅',
-    bedroom: '卧室',
-    kitchen: '厨房',
-    bath: '卫生间',
-    balcony: '阳台',
-    other: '其他',
-  },
   otherRoomName: '房间',
   editor: {
     rooms: '房间',

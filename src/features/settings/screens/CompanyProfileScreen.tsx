@@ -1,11 +1,11 @@
 import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { useMemo } from 'react';
+import { FormScreen } from '../../../shared/components/FormScreen';
 import { Button } from '../../../shared/ui/Button';
 import { Card } from '../../../shared/ui/Card';
 import { FormSelectField } from '../../../shared/ui/form/FormSelectField';
 import { FormTextField } from '../../../shared/ui/form/FormTextField';
 import { Text } from '../../../shared/ui/Text';
-import { CompanyFormScreen } from '../components/CompanyFormScreen';
 import { profileSchema } from '../domain/companyForms';
 import { useCompanyDeletion } from '../hooks/useCompanyDeletion';
 import { useCompanyForm } from '../hooks/useCompanyForm';
@@ -30,7 +30,7 @@ export function CompanyProfileScreen() {
   );
 
   return (
-    <CompanyFormScreen title={t('links.CompanyProfile')} onSave={submit}>
+    <FormScreen title={t('links.CompanyProfile')} onSave={submit}>
       <FormTextField control={control} name="name" label={t('company.name')} />
       <FormSelectField
         control={control}
@@ -49,6 +49,6 @@ export function CompanyProfileScreen() {
           />
         </Card>
       )}
-    </CompanyFormScreen>
+    </FormScreen>
   );
 }

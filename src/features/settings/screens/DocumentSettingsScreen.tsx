@@ -1,12 +1,12 @@
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
+import { FormScreen } from '../../../shared/components/FormScreen';
 import { PhotoField } from '../../../shared/media/PhotoField';
 import { FormChoiceChips } from '../../../shared/ui/form/FormChoiceChips';
 import { FormNumberField } from '../../../shared/ui/form/FormNumberField';
 import { FormTextField } from '../../../shared/ui/form/FormTextField';
 import { SectionLabel } from '../../../shared/ui/SectionLabel';
 import { Text } from '../../../shared/ui/Text';
-import { CompanyFormScreen } from '../components/CompanyFormScreen';
 import { documentSettingsSchema } from '../domain/companyForms';
 import { LANGUAGE_OPTIONS } from '../domain/languages';
 import { useCompanyForm } from '../hooks/useCompanyForm';
@@ -33,7 +33,7 @@ export function DocumentSettingsScreen() {
   };
 
   return (
-    <CompanyFormScreen title={t('links.DocumentSettings')} onSave={submit}>
+    <FormScreen title={t('links.DocumentSettings')} onSave={submit}>
       <SectionLabel title={t('documents.letterhead')} />
       <PhotoField
         label={t('documents.logo')}
@@ -73,6 +73,6 @@ export function DocumentSettingsScreen() {
       <Text variant="metadata" color="muted-foreground">
         {t('documents.warrantyHint')}
       </Text>
-    </CompanyFormScreen>
+    </FormScreen>
   );
 }

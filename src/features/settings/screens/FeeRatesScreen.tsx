@@ -1,5 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
+import { FormScreen } from '../../../shared/components/FormScreen';
 import { calculateTotals } from '../../../shared/domain/budgets';
 import { formatMoney } from '../../../shared/domain/decimals';
 import { formatPercentInput } from '../../../shared/forms/rateSchemas';
@@ -8,7 +9,6 @@ import { KeyValueRow } from '../../../shared/ui/KeyValueRow';
 import { Notice } from '../../../shared/ui/Notice';
 import { RowGroup } from '../../../shared/ui/RowGroup';
 import { SectionLabel } from '../../../shared/ui/SectionLabel';
-import { CompanyFormScreen } from '../components/CompanyFormScreen';
 import { ratesSchema } from '../domain/companyForms';
 import { useCompanyForm } from '../hooks/useCompanyForm';
 import { useSettingsText } from '../locales';
@@ -28,7 +28,7 @@ export function FeeRatesScreen() {
   const rateProps = { control, unit: '%', className: 'flex-1' };
 
   return (
-    <CompanyFormScreen title={t('links.FeeRates')} onSave={submit}>
+    <FormScreen title={t('links.FeeRates')} onSave={submit}>
       <View className="flex-row gap-3">
         <FormNumberField {...rateProps} name="feeRate" label={t('rates.fee')} />
         <FormNumberField {...rateProps} name="taxRate" label={t('rates.tax')} />
@@ -45,6 +45,6 @@ export function FeeRatesScreen() {
           />
         ))}
       </RowGroup>
-    </CompanyFormScreen>
+    </FormScreen>
   );
 }

@@ -77,7 +77,7 @@ export function StageChart({ counts, onPress }: Props) {
                 {counts[stage]}
               </Text>
             </View>
-            <Text variant="metadata" color="muted-foreground">
+            <Text variant="label" weight="regular" color="muted-foreground">
               {tCommon(`projectStages.${stage}`)}
             </Text>
           </View>

@@ -18,8 +18,7 @@ export function TaskRow({ task }: { task: Task }) {
   const t = useWorkbenchText();
   const tCommon = useCommonText();
   const openRoute = useOpenRoute();
-  const { today, formatRelativeDate, formatTime, formatDateTime } =
-    useCompanyDates();
+  const { today, formatRelativeDate, formatTime } = useCompanyDates();
   const { dueOn, at } = task;
   const overdueDayCount = dueOn ? countDaysBetween(dueOn, today) : 0;
   const { icon, tone } =
@@ -36,14 +35,23 @@ export function TaskRow({ task }: { task: Task }) {
         />
       );
     }
-    if (dueOn && dueOn !== today) {
-      return at ? formatDateTime(at) : formatRelativeDate(dueOn);
+    const dateText =
+      dueOn && dueOn !== today ? formatRelativeDate(dueOn) : undefined;
+    if (!at) {
+      return dateText;
     }
-    return at ? (
-      <Text weight="semibold" isTabular>
-        {formatTime(at)}
-      </Text>
-    ) : undefined;
+    return (
+      <>
+        <Text weight="semibold" isTabular>
+          {formatTime(at)}
+        </Text>
+        {dateText && (
+          <Text variant="metadata" color="muted-foreground">
+            {dateText}
+          </Text>
+        )}
+      </>
+    );
   }
 
   return (

@@ -1,11 +1,11 @@
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
-import { useCommonText } from '../../../shared/locales';
-import { Button } from '../../../shared/ui/Button';
-import { FooterBar } from '../../../shared/ui/FooterBar';
-import { IconButton } from '../../../shared/ui/IconButton';
-import { Screen } from '../../../shared/ui/Screen';
-import { StackHeader } from '../../../shared/ui/StackHeader';
+import { useCommonText } from '../locales';
+import { Button } from '../ui/Button';
+import { FooterBar } from '../ui/FooterBar';
+import { IconButton } from '../ui/IconButton';
+import { Screen } from '../ui/Screen';
+import { StackHeader } from '../ui/StackHeader';
 
 interface Props {
   title: string;
@@ -16,7 +16,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** The frame of a catalog form: Save in the footer, and Delete in the header. */
+/** The frame of a settings or catalog form: Save in the footer, and Delete in the header. */
 export function FormScreen({
   title,
   subtitle,
@@ -34,7 +34,7 @@ export function FormScreen({
           actions={
             onDelete && (
               <IconButton
-                icon={Trash}
+                icon={Trash2}
                 label={tCommon('delete')}
                 onPress={onDelete}
               />

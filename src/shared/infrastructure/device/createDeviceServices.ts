@@ -14,6 +14,7 @@ import { createLocalNotifier } from './localNotifier';
 import { createNetworkMonitor } from './networkMonitor';
 import { PdfViewer } from './PdfViewer';
 import { createPhotoPicker } from './photoPicker';
+import { sendHttpRequest } from './sendHttpRequest';
 import { createSystemLinks } from './systemLinks';
 import { createTokenStore } from './tokenStore';
 
@@ -21,7 +22,7 @@ import { createTokenStore } from './tokenStore';
 export function createDeviceServices(): DeviceServices {
   return {
     presetServerUrl: getPresetServerUrl(appConfig.serverUrl),
-    fetch: request => fetch(request),
+    fetch: sendHttpRequest,
     tokenStore: createTokenStore(),
     keyValueStore: createKeyValueStore(),
     fileStore: createFileStore(),

@@ -50,6 +50,8 @@ async function showNotification(message: PushMessage): Promise<void> {
 export function createLocalNotifier(): LocalNotifier {
   const listeners = new Set<(target: NotificationTarget) => void>();
   const openedIds = new Set<string>();
+  /** Pressed before any listener existed. iOS does not always report it as the initial notification. */
+  let earlyNotification: Notification | undefined;
 
   /** Returns each target once: a cold start reports the press both as an event and as the initial notification. */
   function takeTarget({ id, data }: Notification = {}) {
@@ -65,7 +67,11 @@ export function createLocalNotifier(): LocalNotifier {
   }
 
   async function handleEvent({ type, detail }: Event): Promise<void> {
-    if (type !== EventType.PRESS || listeners.size === 0) {
+    if (type !== EventType.PRESS) {
+      return;
+    }
+    if (listeners.size === 0) {
+      earlyNotification = detail.notification;
       return;
     }
     const target = takeTarget(detail.notification);
@@ -89,7 +95,9 @@ export function createLocalNotifier(): LocalNotifier {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    takeLaunchTarget: async () =>
-      takeTarget((await notifee.getInitialNotification())?.notification),
+    async takeLaunchTarget() {
+      const initialEvent = await notifee.getInitialNotification();
+      return takeTarget(earlyNotification ?? initialEvent?.notification);
+    },
   };
 }

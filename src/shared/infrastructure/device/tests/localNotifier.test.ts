@@ -79,11 +79,16 @@ test('ignores a dismissal', async () => {
 });
 
 test('keeps a press that precedes any listener as the launch target', async () => {
+  jest.mocked(notifee.getInitialNotification).mockResolvedValue(null);
   const notifier = createLocalNotifier();
 
   await emitEvent('onBackgroundEvent');
 
   expect(await notifier.takeLaunchTarget()).toEqual(TARGET);
+});
+
+test('takes the launch target from the initial notification', async () => {
+  expect(await createLocalNotifier().takeLaunchTarget()).toEqual(TARGET);
 });
 
 test('does not repeat a reported press as the launch target', async () => {

@@ -34,7 +34,7 @@ export function FieldFrame({
       {error ? (
         <Text
           role="alert"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="metadata"
           color="destructive"
         >

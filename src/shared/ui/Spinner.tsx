@@ -13,7 +13,7 @@ export function Spinner({ className }: { className?: string }) {
       <View className="h-6 justify-center">
         {isVisible && (
           <ActivityIndicator
-            aria-label={t('loading')}
+            accessibilityLabel={t('loading')}
             color={colors['muted-foreground']}
           />
         )}

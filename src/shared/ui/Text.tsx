@@ -1,6 +1,9 @@
 import clsx from 'clsx';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
+/** WCAG's 200%. At the 357% that iOS allows, the header and footer leave no space for the body. */
+export const MAX_FONT_SCALE = 2;
+
 const VARIANTS = {
   title: { size: 'text-title', weight: 'bold' },
   figure: { size: 'text-figure', weight: 'bold' },
@@ -59,6 +62,7 @@ export function Text({
         className,
       )}
       style={[isTabular && styles.tabular, style]}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
     />
   );

@@ -4,7 +4,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { FocusedFieldContext } from './keyboard/FieldScrollView';
-import { Text } from './Text';
+import { MAX_FONT_SCALE, Text } from './Text';
 import { useThemeColors } from './theme/useThemeColors';
 
 export interface TextFieldProps
@@ -74,6 +74,7 @@ export function TextField({
           aria-label={label}
           accessibilityHint={error ?? hint ?? unit}
           placeholderTextColor={colors['muted-foreground']}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           textAlignVertical={multiline ? 'top' : 'center'}
           {...(!multiline && !onSubmitEditing && NEXT_FIELD_PROPS)}
           {...inputProps}

@@ -1,10 +1,11 @@
 import NativeDateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
-import { Modal, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { DateTimePickerProps } from '../../ports/views';
 import { Button } from '../../ui/Button';
 import { useUiText } from '../../ui/locales';
+import { Overlay } from '../../ui/overlay/Overlay';
 import { useThemeColors } from '../../ui/theme/useThemeColors';
 import { useLanguage } from '../i18n/i18n';
 
@@ -24,7 +25,7 @@ export function IosDateTimePicker({
   const [selection, setSelection] = useState(value);
 
   return (
-    <Modal transparent animationType="fade" onRequestClose={onCancel}>
+    <Overlay isOpen label={t('select')} onClose={onCancel}>
       <Pressable
         accessible={false}
         className="flex-1 bg-scrim/50"
@@ -33,6 +34,7 @@ export function IosDateTimePicker({
       <View
         className="absolute inset-x-0 bottom-0 items-center rounded-t-sheet bg-card pt-2"
         style={{ paddingBottom: insets.bottom }}
+        onAccessibilityEscape={onCancel}
       >
         <View className="flex-row justify-between self-stretch px-5">
           <Button variant="text" label={t('cancel')} onPress={onCancel} />
@@ -53,6 +55,6 @@ export function IosDateTimePicker({
           onValueChange={(_event, date) => setSelection(date)}
         />
       </View>
-    </Modal>
+    </Overlay>
   );
 }

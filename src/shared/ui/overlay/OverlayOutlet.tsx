@@ -1,13 +1,18 @@
+import { ClosingSheet } from './ClosingSheet';
 import { OverlayContext, useUiContext } from './OverlayContext';
 
-/** Renders the confirmation and the toast when `overlayId` is topmost. The root has no id. */
+/** Renders the confirmation, a closing sheet and the toast when `overlayId` is topmost. The root has no id. */
 export function OverlayOutlet({ overlayId }: { overlayId?: string }) {
-  const { alert, alertHostId, toast, toastHostId } =
+  const { alert, alertHostId, toast, topmostId, closedSheetTop } =
     useUiContext(OverlayContext);
+  const isTopmost = overlayId === topmostId;
   return (
     <>
       {overlayId === alertHostId && alert}
-      {overlayId === toastHostId && toast}
+      {isTopmost && closedSheetTop !== undefined && (
+        <ClosingSheet top={closedSheetTop} />
+      )}
+      {isTopmost && toast}
     </>
   );
 }

@@ -17,6 +17,7 @@ import { FieldScrollView } from '../keyboard/FieldScrollView';
 import { KeyboardBar } from '../keyboard/KeyboardBar';
 import { useUiText } from '../locales';
 import { Text } from '../Text';
+import { useClosingAnimation } from './ClosingSheet';
 
 const ENTRY_DISTANCE = 160;
 const CLOSE_DRAG_DISTANCE = 80;
@@ -55,6 +56,8 @@ export function SheetPanel({
     transform: [{ translateY: offset.value }],
   }));
 
+  const setPanelTop = useClosingAnimation(offset);
+
   useEffect(() => {
     offset.value = withTiming(0, SLIDE_TIMING);
   }, [offset]);
@@ -84,6 +87,10 @@ export function SheetPanel({
         style={styles.container}
       >
         <Animated.View
+          testID="sheet-panel"
+          onLayout={event =>
+            setPanelTop(paddingTop + event.nativeEvent.layout.y)
+          }
           style={[
             body === 'list' ? styles.fullPanel : styles.fittedPanel,
             slideStyle,

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useLayoutEffect, useState } from 'react';
 
-/** Time for iOS to remove a dismissed modal. It refuses to present another until then. */
-export const DISMISSAL_DURATION_MS = 100;
+/** Time for a sheet to slide out and for iOS to remove its modal. iOS presents no other until then. */
+export const DISMISSAL_DURATION_MS = 150;
 
 export interface OverlayRequest {
   /** The ids of the enclosing overlays, followed by the overlay's own. */
@@ -26,6 +26,7 @@ export function useOverlayStack() {
   const [requests, setRequests] = useState<OverlayRequest[]>([]);
   const [presentedIds, setPresentedIds] = useState<string[]>([]);
   const [isDismissing, setIsDismissing] = useState(false);
+  const [closedSheetTop, setClosedSheetTop] = useState<number>();
 
   const requestOverlay = useCallback((request: OverlayRequest) => {
     setRequests(current => [...current, request]);
@@ -50,19 +51,21 @@ export function useOverlayStack() {
     if (!isDismissing) {
       return;
     }
-    const timer = setTimeout(
-      () => setIsDismissing(false),
-      DISMISSAL_DURATION_MS,
-    );
+    const timer = setTimeout(() => {
+      setIsDismissing(false);
+      setClosedSheetTop(undefined);
+    }, DISMISSAL_DURATION_MS);
     return () => clearTimeout(timer);
   }, [isDismissing]);
 
   return {
     requestOverlay,
     presentedIds,
+    closedSheetTop: isDismissing ? closedSheetTop : undefined,
+    setClosedSheetTop,
     alertHostId: getNewestPath(requests.filter(request => !request.isAlert))
       .slice(-1)
       .pop(),
-    toastHostId: presentedIds.slice(-1).pop(),
+    topmostId: presentedIds.slice(-1).pop(),
   };
 }

@@ -66,6 +66,16 @@ function NestedSheets({ isOpen }: { isOpen: boolean }) {
   );
 }
 
+function closeMeasuredSheet() {
+  renderUi(<Sheet title="Status" isOpen onClose={jest.fn()} />);
+  fireEvent(screen.getByTestId('sheet-panel'), 'layout', {
+    nativeEvent: { layout: { y: 400 } },
+  });
+  screen.rerender(<></>);
+}
+
+const queryClosingSheet = () => screen.queryByTestId('closing-sheet');
+
 describe('Sheet', () => {
   test('the Android back button requests closing', () => {
     const onClose = jest.fn();
@@ -80,6 +90,17 @@ describe('Sheet', () => {
     expect(screen.queryByText(/First|Second/)).toBeNull();
     await advanceTime(DISMISSAL_DURATION_MS);
     expect(getModalPath('Second')).toEqual(['Second']);
+  });
+
+  test('a sheet that its owner unmounts slides out', () => {
+    closeMeasuredSheet();
+    expect(queryClosingSheet()).not.toBeNull();
+  });
+
+  test('the closing sheet is removed after the dismissal', async () => {
+    closeMeasuredSheet();
+    await advanceTime(DISMISSAL_DURATION_MS);
+    expect(queryClosingSheet()).toBeNull();
   });
 
   test('nested sheets are dismissed innermost first', async () => {

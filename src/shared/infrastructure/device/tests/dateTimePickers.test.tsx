@@ -2,6 +2,7 @@ import NativeDateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { renderUi } from '../../../ui/tests/renderUi';
 import { AndroidDateTimePicker } from '../AndroidDateTimePicker';
 import { IosDateTimePicker } from '../IosDateTimePicker';
 
@@ -25,7 +26,7 @@ beforeEach(() => jest.clearAllMocks());
 describe('on iOS', () => {
   test('Done confirms the selection', () => {
     const props = createProps();
-    render(<IosDateTimePicker {...props} />);
+    renderUi(<IosDateTimePicker {...props} />);
 
     const picker = screen.UNSAFE_getByType(NativeDateTimePicker);
     fireEvent(picker, 'valueChange', {}, CHOSEN_DATE);
@@ -36,7 +37,7 @@ describe('on iOS', () => {
 
   test('Cancel closes the dialog', () => {
     const props = createProps();
-    render(<IosDateTimePicker {...props} />);
+    renderUi(<IosDateTimePicker {...props} />);
 
     fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
 

@@ -1,3 +1,25 @@
+// Node's types declare these and Jest has them, but Hermes and React Native do not.
+const MISSING_GLOBALS = [
+  'Buffer',
+  'ReadableStream',
+  'TextDecoder',
+  'crypto',
+  'structuredClone',
+];
+const MISSING_PROPERTIES = {
+  AbortSignal: ['abort', 'any', 'timeout'],
+  Intl: [
+    'DisplayNames',
+    'ListFormat',
+    'Locale',
+    'RelativeTimeFormat',
+    'Segmenter',
+  ],
+  Response: ['json'],
+  URL: ['canParse'],
+};
+const MISSING_API_MESSAGE = 'It is not available on the phone.';
+
 module.exports = {
   root: true,
   extends: [
@@ -24,6 +46,31 @@ module.exports = {
     ],
   },
   overrides: [
+    {
+      files: ['src/**'],
+      excludedFiles: ['**/tests/**'],
+      rules: {
+        'no-restricted-globals': [
+          'error',
+          ...MISSING_GLOBALS.map(name => ({
+            name,
+            message: MISSING_API_MESSAGE,
+          })),
+        ],
+        'no-restricted-properties': [
+          'error',
+          ...Object.entries(MISSING_PROPERTIES).flatMap(
+            ([object, properties]) =>
+              properties.map(property => ({
+                object,
+                property,
+                message: MISSING_API_MESSAGE,
+              })),
+          ),
+          { property: 'throwIfAborted', message: MISSING_API_MESSAGE },
+        ],
+      },
+    },
     { files: ['*.mts'], parser: '@typescript-eslint/parser' },
     {
       files: ['*.js'],

@@ -30,7 +30,10 @@ export class LiveSocket {
     private readonly connection: ServerConnection,
     listeners: Listeners,
   ) {
-    this.socket = io(connection.serverUrl, {
+    // Socket.IO would read the path of the server's address as a namespace.
+    const { origin, pathname } = new URL(`${connection.serverUrl}/socket.io`);
+    this.socket = io(origin, {
+      path: pathname,
       transports: ['websocket'],
       autoConnect: false,
       forceNew: true,

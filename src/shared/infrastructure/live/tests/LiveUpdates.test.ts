@@ -40,7 +40,7 @@ function createTokens(serial: number) {
 let stopUpdates: () => void;
 
 /** Starts the updates with one customer query on screen. */
-function startUpdates() {
+function startUpdates(serverUrl = 'http://127.0.0.1') {
   const socket = new FakeSocket();
   jest.mocked(io).mockReturnValue(socket as never);
   const services = createFakeServices();
@@ -48,7 +48,7 @@ function startUpdates() {
   services.fetch = refreshTokens;
   const connection = new ServerConnection(
     services,
-    'http://127.0.0.1',
+    serverUrl,
     createTokens(1),
     jest.fn(),
   );
@@ -146,4 +146,13 @@ test('offline, the socket stays closed and nothing is polled', async () => {
 
   expect(socket.active).toBe(false);
   expect(refetch).not.toHaveBeenCalled();
+});
+
+test('the socket of a server under a path prefix keeps the prefix', () => {
+  startUpdates('http://127.0.0.1:8710/mortise');
+
+  expect(io).toHaveBeenLastCalledWith(
+    'http://127.0.0.1:8710',
+    expect.objectContaining({ path: '/mortise/socket.io' }),
+  );
 });

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { Chip } from './Chip';
-import { OptionScrollView, type OptionListProps } from './OptionScrollView';
+import { OptionScrollView, type OptionStripProps } from './OptionScrollView';
 
 interface Props<Value extends string>
-  extends OptionListProps<Value, { count?: number }> {
+  extends OptionStripProps<Value, { count?: number }> {
   accessibilityLabel?: string;
 }
 

@@ -2,7 +2,7 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import type { Option } from './Option';
 
-export interface OptionListProps<Value extends string, Extra = unknown> {
+export interface OptionStripProps<Value extends string, Extra = unknown> {
   options: readonly (Option<Value> & Extra)[];
   value: Value;
   onChange: (value: Value) => void;

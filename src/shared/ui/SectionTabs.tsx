@@ -1,6 +1,6 @@
 import clsx from 'clsx';
 import { Pressable, View } from 'react-native';
-import { OptionScrollView, type OptionListProps } from './OptionScrollView';
+import { OptionScrollView, type OptionStripProps } from './OptionScrollView';
 import { Text } from './Text';
 
 /** Spans the screen: put it in the `header` of a Screen. */
@@ -8,7 +8,7 @@ export function SectionTabs<Value extends string>({
   options,
   value,
   onChange,
-}: OptionListProps<Value>) {
+}: OptionStripProps<Value>) {
   return (
     <View className="mb-2 border-b border-border">
       <OptionScrollView options={options} value={value}>

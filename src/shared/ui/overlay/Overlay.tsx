@@ -12,6 +12,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { IsInButtonRowContext } from '../ButtonRow';
 import { OverlayContext, useUiContext } from './OverlayContext';
 import { OverlayOutlet } from './OverlayOutlet';
+import { useIsScreenFocused } from './useIsScreenFocused';
 
 const OverlayPathContext = createContext<string[]>([]);
 
@@ -37,10 +38,12 @@ export function Overlay({
   const parentPath = useContext(OverlayPathContext);
   const path = useMemo(() => [...parentPath, id], [parentPath, id]);
   const { requestOverlay, presentedIds } = useUiContext(OverlayContext);
+  // A notification can open another screen, which a presented modal would cover.
+  const isRequested = useIsScreenFocused() && isOpen;
 
   useLayoutEffect(
-    () => (isOpen ? requestOverlay({ path, isAlert }) : undefined),
-    [isOpen, requestOverlay, path, isAlert],
+    () => (isRequested ? requestOverlay({ path, isAlert }) : undefined),
+    [isRequested, requestOverlay, path, isAlert],
   );
 
   if (!presentedIds.includes(id)) {

@@ -44,6 +44,8 @@ function createIdleWaiter(page: Page) {
 async function findSeriousViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ['violations'], iframes: false })
+    // A sheet under another: react-native-web removes its role but keeps aria-modal.
+    .exclude('[aria-modal="true"]:not([role])')
     .setLegacyMode()
     .analyze();
   return violations

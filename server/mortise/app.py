@@ -6,7 +6,7 @@ from datetime import timedelta
 from pathlib import Path
 
 from flask import Flask, Response
-from flask_smorest import Api
+from flask_smorest import Api, Blueprint
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from mortise.accounts.authentication import authenticate_request
@@ -16,6 +16,7 @@ from mortise.accounts.sessions import REFRESH_TOKEN_LIFETIME
 from mortise.core.error_handlers import ErrorSchema, register_error_handlers
 from mortise.core.extensions import db, jwt, migrate
 from mortise.core.logs import register_request_logging
+from mortise.core.request_parser import RequestParser
 from mortise.core.settings import Settings
 from mortise.core.transactions import commit_successful_request
 from mortise.notifications.setup import set_up_notifications
@@ -95,6 +96,7 @@ class _MortiseApi(Api):  # type: ignore[misc]
 def _register_routes(app: Flask) -> None:
     """Register the `blueprint` of every domain's `routes` and `*_routes` modules."""
     api = _MortiseApi(app)
+    Blueprint.ARGUMENTS_PARSER = RequestParser()
     for path in sorted(PACKAGE_DIRECTORY.glob("*/*routes.py")):
         module = importlib.import_module(f"mortise.{path.parent.name}.{path.stem}")
         api.register_blueprint(module.blueprint)

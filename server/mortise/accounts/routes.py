@@ -14,7 +14,15 @@ from mortise.accounts.schemas import (
     VerificationSchema,
 )
 
+MAX_BODY_BYTES = 4096
+
 blueprint = Blueprint("auth", __name__)
+
+
+@blueprint.before_request
+def limit_body_size() -> None:
+    """These routes need no session, and validating a 5 MB body occupies a worker for seconds."""
+    request.max_content_length = MAX_BODY_BYTES
 
 
 @blueprint.post("/auth/request-code")

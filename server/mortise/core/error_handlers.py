@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator
 from http import HTTPStatus
+from itertools import islice
 from typing import Any
 
 from flask import Flask, Response, current_app, jsonify, request
@@ -20,6 +21,8 @@ from mortise.core.errors import (
     RateLimitError,
 )
 from mortise.core.schemas import CamelCaseSchema, ResponseSchema
+
+MAX_FIELD_ERROR_COUNT = 100
 
 
 class FieldErrorSchema(ResponseSchema):
@@ -71,11 +74,12 @@ def _handle_http_error(error: HTTPException) -> Response:
 def _handle_validation_error(error: UnprocessableEntity) -> Response:
     # webargs nests the messages under their location, such as "json" or "query".
     messages_by_location = error.data["messages"]  # type: ignore[attr-defined]
-    field_errors = [
+    all_field_errors = (
         field_error
         for messages in messages_by_location.values()
         for field_error in _flatten_messages(messages, ())
-    ]
+    )
+    field_errors = list(islice(all_field_errors, MAX_FIELD_ERROR_COUNT))
     first_error = field_errors[0]
     api_error = InvalidInputError("invalid_input", f"{first_error.field}: {first_error.message}")
     api_error.field_errors = field_errors
@@ -85,7 +89,9 @@ def _handle_validation_error(error: UnprocessableEntity) -> Response:
 def _flatten_messages(messages: Any, path: tuple[str, ...]) -> Iterator[FieldError]:
     if isinstance(messages, dict):
         for key, nested_messages in messages.items():
-            nested_path = path if key == "_schema" else (*path, str(key))
+            # An unknown key can hold a lone surrogate, which UTF-8 cannot encode.
+            name = str(key).encode(errors="replace").decode()
+            nested_path = path if key == "_schema" else (*path, name)
             yield from _flatten_messages(nested_messages, nested_path)
         return
     for message in messages:
@@ -95,7 +101,7 @@ def _flatten_messages(messages: Any, path: tuple[str, ...]) -> Iterator[FieldErr
 
 
 def _handle_oversized_body(error: RequestEntityTooLarge) -> Response:
-    limit_mb = str((request.max_content_length or 0) // 2**20)
+    limit_mb = f"{(request.max_content_length or 0) / 2**20:.2g}"
     message = f"The request body exceeds the limit of {limit_mb} MB."
     return _render_error(ApiError("too_large", message, {"limitMb": limit_mb}), error.code)
 

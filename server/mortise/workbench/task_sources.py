@@ -6,7 +6,7 @@ from sqlalchemy import (
     ColumnElement,
 )
 
-from mortise.models.companies import Role
+from mortise.models.companies import Role, User
 from mortise.models.projects import Project
 from mortise.workbench.project_tasks import (
     select_instalments,
@@ -23,10 +23,10 @@ from mortise.workbench.task_select import (
 
 def select_task_sources(roles: frozenset[str]) -> Iterator[TaskSelect]:
     is_admin = Role.ADMIN in roles
-    # The work of a project with no manager falls to the admins.
+    # The work of a project with no active manager falls to the admins.
     is_manager: ColumnElement[bool] = Project.pm_id == USER_ID
     if is_admin:
-        is_manager |= Project.pm_id.is_(None)
+        is_manager |= ~Project.pm.has(User.active)
 
     yield select_follow_ups()
     yield select_visits()

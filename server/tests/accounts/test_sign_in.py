@@ -143,3 +143,9 @@ def test_administrator_code_survives_a_request_without_a_gateway(app, settings):
 
     assert read_body(visitor.request_code())["delivery"] == "administrator"
     assert visitor.verify_code(result.stdout.strip()).status_code == 200
+
+
+def test_large_body_is_refused_before_validation(app):
+    response = ApiClient(app).post("/auth/verify", {"phone": "1" * 5000})
+
+    assert read_error(response) == (413, "too_large")

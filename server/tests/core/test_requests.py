@@ -36,5 +36,26 @@ def test_malformed_json_is_a_bad_request(team):
     assert read_error(response) == (400, "bad_request")
 
 
+@pytest.mark.parametrize("body", ["[" * 100_000, "1" * 5000], ids=["nesting", "digits"])
+def test_json_beyond_the_decoder_is_a_bad_request(team, body):
+    response = team.sales.request("POST", "/customers", data=body, content_type="application/json")
+
+    assert read_error(response) == (400, "bad_request")
+
+
+def test_unknown_key_with_a_lone_surrogate_is_a_field_error(team):
+    body = '{"\\ud800": 1}'
+
+    response = team.sales.request("POST", "/customers", data=body, content_type="application/json")
+
+    assert "?" in read_field_errors(response)
+
+
+def test_field_errors_are_limited_to_100(team):
+    response = team.sales.post("/customers", {f"key{index}": 0 for index in range(200)})
+
+    assert len(read_field_errors(response)) == 100
+
+
 def test_unknown_route_has_the_error_format(team):
     assert read_error(team.sales.get("/unknown")) == (404, "not_found")

@@ -97,6 +97,12 @@ def test_json_body_size(send_request, byte_count, expected):
     assert read_outcome(response) == expected
 
 
+def test_json_body_full_of_unknown_keys_is_refused(send_request):
+    body = dict.fromkeys(map(str, range(400_000)), 0)
+
+    assert send_request("POST", "/customers", json=body).status_code == 422
+
+
 @pytest.mark.parametrize(
     ("byte_count", "expected"),
     [(25 * MEGABYTE, ACCEPTED), (25 * MEGABYTE + 1, (413, "too_large", "25"))],

@@ -148,6 +148,19 @@ def test_admin_gets_the_work_of_a_project_with_no_manager(team):
     assert list_task_kinds(team.admin) == ["defect_fix"]
 
 
+def test_admin_gets_the_work_of_a_deactivated_manager(team):
+    create_defect(team, team.create_project(pm_id=team.add_member("pm", active=False).id))
+
+    assert list_task_kinds(team.admin) == ["defect_fix"]
+
+
+def test_archived_customer_has_no_follow_up(team):
+    past_time = datetime(2020, 3, 1, tzinfo=UTC)
+    team.create_customer(next_follow_up_at=past_time, archived_at=past_time)
+
+    assert list_task_kinds(team.owner) == []
+
+
 def test_cancelled_project_has_no_tasks(team):
     create_defect(team, team.create_project(stage=ProjectStage.CANCELLED))
 

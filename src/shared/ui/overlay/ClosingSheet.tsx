@@ -37,8 +37,9 @@ export function ClosingSheet({ top }: { top: number }) {
   const distance = useWindowDimensions().height - top;
   const progress = useSharedValue(0);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: 1 - progress.value }));
+  // A late first frame can have a timestamp before the start, and so a negative progress.
   const slideStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: top + distance * progress.value }],
+    transform: [{ translateY: top + distance * Math.max(0, progress.value) }],
   }));
 
   useEffect(() => {

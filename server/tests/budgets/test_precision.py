@@ -28,7 +28,12 @@ def send_rate(team, value):
     return send_draft(team, feeRateOverride=value)
 
 
-CASES = [(send_length, "4.125"), (send_quantity, "2.155"), (send_price, "80.55"), (send_rate, "0.0341")]
+CASES = [
+    (send_length, "4.125"),
+    (send_quantity, "2.155"),
+    (send_price, "80.55"),
+    (send_rate, "0.0341"),
+]
 
 
 @pytest.mark.parametrize(("send_value", "value"), CASES)

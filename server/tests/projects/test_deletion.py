@@ -8,8 +8,8 @@ from tests.budgets.factories import create_room, link_measurement
 from tests.contracts.job import Job
 from tests.designs.factories import create_design
 from tests.inspections.bodies import create_fixed_defect, request_inspection
-from tests.stages.factories import SiteLogFactory, create_stages
 from tests.staff.factories import HandoverFactory, WarrantyTicketFactory
+from tests.stages.factories import SiteLogFactory, create_stages
 from tests.support.api import read_body, read_items
 from tests.support.factories import session
 
@@ -47,7 +47,9 @@ def test_no_row_refers_to_the_project(deleted_project):
 
 
 def test_measurement_stays_with_the_customer(team, deleted_project):
-    measurements = read_items(team.sales.get("/measurements", customerId=deleted_project.customer_id))
+    measurements = read_items(
+        team.sales.get("/measurements", customerId=deleted_project.customer_id)
+    )
 
     assert [measurement["projectId"] for measurement in measurements] == [None]
 

@@ -13,9 +13,3 @@ export async function confirmPicker(
 ): Promise<void> {
   fireEvent(await screen.findByTestId(`${mode}-picker`), 'confirm', value);
 }
-
-export async function cancelPicker(
-  mode: DateTimePickerProps['mode'],
-): Promise<void> {
-  fireEvent(await screen.findByTestId(`${mode}-picker`), 'cancel');
-}

@@ -54,7 +54,7 @@ export class FakeSyncServer implements SyncTransport {
     return fault === 'neverRespond' ? new Promise(() => {}) : response;
   }
 
-  /** Stores `fields` as any client's write does. */
+  /** Stores `fields` like a write from a client. */
   saveRecord(id: string, fields: object) {
     this.versionCount += 1;
     const updatedAt = `version-${this.versionCount}`;

@@ -12,6 +12,7 @@ import type { ProjectSection } from '../../shared/navigation/routes/projects';
 import type { Feature, ScreenProps } from '../../shared/navigation/types';
 import { getLedgerQuery } from '../../shared/queries/contracts';
 import { getStagesQuery } from '../../shared/queries/progress';
+import { useProjectPrefetch } from './useProjectPrefetch';
 
 function renderSection(section: ProjectSection, project: Project) {
   switch (section) {
@@ -44,7 +45,8 @@ function ProjectDetailRoute({
   navigation,
 }: ScreenProps<'ProjectDetail'>) {
   const { projectId, section = 'overview' } = route.params;
-  // The sections mount only once the project has loaded, which would delay their requests.
+  useProjectPrefetch(projectId, section);
+  // Makes the Progress section, and its warning of unpaid instalments, ready before the tap.
   usePrefetchQuery(getLedgerQuery(projectId));
   usePrefetchQuery(getStagesQuery(projectId));
   return (

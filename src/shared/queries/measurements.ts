@@ -5,6 +5,10 @@ export function getCustomerMeasurementsQuery(customerId: string) {
   return createQuery('/measurements', { query: { customerId, limit: 100 } });
 }
 
+export function getProjectMeasurementsQuery(projectId: string) {
+  return createQuery('/measurements', { query: { projectId } });
+}
+
 export function getMeasurementQuery(measurementId: string) {
   return createQuery('/measurements/{measurement_id}', {
     path: { measurement_id: measurementId },

@@ -1,18 +1,12 @@
-import Link from 'lucide-react-native/icons/link';
-import Plus from 'lucide-react-native/icons/plus';
 import { QueryFallback } from '../../../shared/components/QueryFallback';
-import { joinDetails } from '../../../shared/domain/text';
-import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import type { Schemas } from '../../../shared/infrastructure/api/types';
-import { ActionSheet } from '../../../shared/ui/ActionSheet';
 import { Card } from '../../../shared/ui/Card';
 import { SectionLabel } from '../../../shared/ui/SectionLabel';
 import { Text } from '../../../shared/ui/Text';
-import { useMeasurementStart } from '../hooks/useMeasurementStart';
-import { useMeasurementSummary } from '../hooks/useMeasurementSummary';
 import { useProjectMeasurement } from '../hooks/useProjectMeasurement';
 import { useMeasurementText } from '../locales';
+import { MeasurementLinkSheet } from './MeasurementLinkSheet';
 import { MeasurementRow } from './MeasurementRow';
 
 /** The measurement that the project's draft budget follows. Its designer can link a later one. */
@@ -22,20 +16,9 @@ export function ProjectMeasurementCard({
   project: Schemas['Project'];
 }) {
   const t = useMeasurementText();
-  const { formatDateTime } = useCompanyDates();
-  const summarizeRooms = useMeasurementSummary();
   const menu = useDisclosure();
-  const {
-    query,
-    linked,
-    candidates,
-    canLink,
-    openMeasurement,
-    linkMeasurement,
-  } = useProjectMeasurement(project);
-  const { canMeasure, startMeasurement } = useMeasurementStart(
-    project.customer.id,
-  );
+  const { query, linked, canLink, openMeasurement, linkMeasurement } =
+    useProjectMeasurement(project);
   const changeAction = {
     label: t(linked ? 'project.change' : 'project.link'),
     accessibilityLabel: t('project.linkTitle'),
@@ -61,27 +44,13 @@ export function ProjectMeasurementCard({
           )}
         </Card>
       )}
-      <ActionSheet
-        {...menu.props}
-        title={t('project.linkTitle')}
-        actions={[
-          ...candidates.map(measurement => ({
-            icon: Link,
-            label: joinDetails(
-              formatDateTime(measurement.createdAt),
-              summarizeRooms(measurement.rooms),
-            ),
-            description: measurement.serverRecord?.author.displayName,
-            onPress: () => linkMeasurement(measurement.id),
-          })),
-          canMeasure && {
-            icon: Plus,
-            label: t('section.add'),
-            description: t('project.measureHint'),
-            onPress: startMeasurement,
-          },
-        ]}
-      />
+      {menu.props.isOpen && (
+        <MeasurementLinkSheet
+          customerId={project.customer.id}
+          onSelect={linkMeasurement}
+          onClose={menu.props.onClose}
+        />
+      )}
     </>
   );
 }

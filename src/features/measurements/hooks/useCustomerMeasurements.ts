@@ -11,11 +11,14 @@ import {
   type Measurement,
 } from '../domain/measurement';
 
-/** A customer's measurements, newest first, with those that are still on the phone. */
-export function useCustomerMeasurements(customerId: string) {
+/** A customer's measurements, newest first, with those that are still on the phone. `queryOptions` can narrow the server's part. */
+export function useCustomerMeasurements(
+  customerId: string,
+  queryOptions = getCustomerMeasurementsQuery(customerId),
+) {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
-  const query = useQuery(getCustomerMeasurementsQuery(customerId));
+  const query = useQuery(queryOptions);
   const measurements = useOverlaidList('measurement', {
     items: query.data?.items.map(convertServerRecord) ?? [],
     dataUpdatedAt: query.dataUpdatedAt,

@@ -14,13 +14,14 @@ export function useMeasurementStart(customerId: string) {
   const navigation = useNavigation();
   const canMeasure = useIsAllowed('measure');
   const userId = useMembership().user.id;
-  const visits = useQuery({
+  const visitsQuery = useQuery({
     ...getBookedVisitsQuery({ customerId }),
     enabled: canMeasure,
-  }).data?.items;
-  const visit = findVisitToMeasure(visits ?? [], userId);
+  });
+  const visit = findVisitToMeasure(visitsQuery.data?.items ?? [], userId);
   return {
     canMeasure,
+    isLoading: visitsQuery.isLoading,
     hasDraft: useHasDraft(getNewDraftKey(customerId)),
     startMeasurement: () =>
       navigation.navigate('Measurement', {

@@ -1,6 +1,7 @@
 import { useErrorToast } from '../../../shared/errors/useErrorToast';
 import type { Schemas } from '../../../shared/infrastructure/api/types';
 import { useApiWrite } from '../../../shared/infrastructure/query/useApiWrite';
+import { getProjectMeasurementsQuery } from '../../../shared/queries/measurements';
 import { useConfirm } from '../../../shared/ui/useConfirm';
 import { useMeasurementText } from '../locales';
 import { useCustomerMeasurements } from './useCustomerMeasurements';
@@ -12,6 +13,7 @@ export function useProjectMeasurement(project: Schemas['Project']) {
   const showError = useErrorToast();
   const { query, measurements, openMeasurement } = useCustomerMeasurements(
     project.customer.id,
+    getProjectMeasurementsQuery(project.id),
   );
   const linked = measurements.find(
     ({ serverRecord }) => serverRecord?.projectId === project.id,
@@ -38,10 +40,6 @@ export function useProjectMeasurement(project: Schemas['Project']) {
   return {
     query,
     linked,
-    candidates: measurements.filter(
-      ({ serverRecord }) =>
-        serverRecord?.submittedAt && !serverRecord.projectId,
-    ),
     canLink:
       project.allowedActions.includes('link_measurement') &&
       project.stage !== 'cancelled',

@@ -10,6 +10,7 @@ from mortise.models.catalog import StageTemplate
 from mortise.models.stages import Stage, StageState
 from mortise.projects.lifecycle import lock_project_for
 from mortise.projects.policy import ProjectAction
+from mortise.projects.queries import get_project
 from mortise.stages import planning, queries, schemas, transitions
 
 blueprint = Blueprint("stages", __name__)
@@ -65,6 +66,14 @@ def append_stage(creation: planning.StageCreation) -> Stage:
 @blueprint.response(200, schemas.StageSchema)
 def get_stage(stage_id: UUID) -> Stage:
     return get_record(Stage, stage_id)
+
+
+@blueprint.get("/stages/<uuid:stage_id>/context")
+@blueprint.response(200, schemas.StageContextSchema)
+def get_stage_context(stage_id: UUID) -> dict[str, object]:
+    """The stage's project and all its stages, for a client that knows only `stage_id`."""
+    project_id = get_record(Stage, stage_id).project_id
+    return {"project": get_project(project_id), "stages": _get_stage_page(project_id).items}
 
 
 @blueprint.patch("/stages/<uuid:stage_id>")

@@ -25,6 +25,7 @@ from mortise.core.schemas import (
 )
 from mortise.media.schemas import MediaField, MediaKeyField
 from mortise.models.stages import Stage, StageState
+from mortise.projects.schemas import ProjectSchema
 from mortise.stages.planning import MAX_STAGE_COUNT
 from mortise.stages.site_logs import MAX_SITE_LOG_PHOTOS
 
@@ -94,6 +95,11 @@ class StageOverviewSchema(StageSchema):
         """Read the fields of `StageSchema` from `StageOverview.stage`."""
         path = f"stage.{attr}" if hasattr(Stage, attr) else attr
         return super().get_attribute(obj, path, default)
+
+
+class StageContextSchema(ResponseSchema):
+    project = fields.Nested(ProjectSchema)
+    stages = fields.List(fields.Nested(StageOverviewSchema))
 
 
 class StageQuerySchema(CamelCaseSchema):

@@ -36,6 +36,7 @@ def append_stage(team, project, member):
 
 
 @define_access("GET /stages/<stage_id>", EVERYONE)
+@define_access("GET /stages/<stage_id>/context", EVERYONE)
 @define_access("DELETE /stages/<stage_id>", ADMIN_AND_MANAGER)
 @define_access("POST /stages/<stage_id>/start", ADMIN_AND_MANAGER)
 def address_pending_stage(team, project, member):

@@ -1,21 +1,22 @@
 import { useQuery } from '@tanstack/react-query';
 import type { QueryState } from '../../../shared/components/QueryFallback';
 import { ApiError } from '../../../shared/infrastructure/api/ApiError';
-import { createQuery } from '../../../shared/infrastructure/query/queryKeys';
-import { getStagesQuery } from '../../../shared/queries/progress';
+import {
+  getStageContextQuery,
+  getStagesQuery,
+} from '../../../shared/queries/progress';
 import { getProjectQuery } from '../../../shared/queries/projects';
 import type { StageContext } from '../domain/stage';
 
 /** Combines the project and its stages into the state of one query for `stageId`. */
 export function useStageQuery(
   stageId: string,
-  knownProjectId?: string,
+  projectId = '',
 ): QueryState<StageContext> {
-  const lookupQuery = useQuery({
-    ...createQuery('/stages/{stage_id}', { path: { stage_id: stageId } }),
-    enabled: !knownProjectId,
+  const contextQuery = useQuery({
+    ...getStageContextQuery(stageId),
+    enabled: !projectId,
   });
-  const projectId = knownProjectId ?? lookupQuery.data?.projectId ?? '';
   const projectQuery = useQuery({
     ...getProjectQuery(projectId),
     enabled: projectId !== '',
@@ -24,10 +25,11 @@ export function useStageQuery(
     ...getStagesQuery(projectId),
     enabled: projectId !== '',
   });
-  const queries = projectId ? [projectQuery, stagesQuery] : [lookupQuery];
+  const queries = projectId ? [projectQuery, stagesQuery] : [contextQuery];
 
-  const project = projectQuery.data;
-  const stages = stagesQuery.data?.items;
+  // A cached context also serves the forms that open from the stage, offline too.
+  const project = projectQuery.data ?? contextQuery.data?.project;
+  const stages = stagesQuery.data?.items ?? contextQuery.data?.stages;
   const stage = stages?.find(({ id }) => id === stageId);
   const isDeleted = stages && !stage && !stagesQuery.isFetching;
   return {

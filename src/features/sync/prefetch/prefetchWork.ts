@@ -1,7 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { isClientError } from '../../../shared/infrastructure/api/ApiError';
 import type { RecordKind } from '../../../shared/infrastructure/api/types';
-import { createQuery } from '../../../shared/infrastructure/query/queryKeys';
 import type { Membership } from '../../../shared/infrastructure/session/useSession';
 import { getChecklistTemplatesQuery } from '../../../shared/queries/catalog';
 import {
@@ -14,6 +13,7 @@ import {
   getOpenInspectionRequestsQuery,
   getUnresolvedDefectsQuery,
 } from '../../../shared/queries/inspections';
+import { getStageContextQuery } from '../../../shared/queries/progress';
 import {
   getProjectsQuery,
   PICKABLE_PROJECTS_QUERY,
@@ -76,9 +76,7 @@ export async function prefetchWork(
     prefetchProject(loader, id),
   );
   await prefetchEach(getTaskIds('stage'), MAX_PROJECT_COUNT, id =>
-    loader.loadQuery(
-      createQuery('/stages/{stage_id}', { path: { stage_id: id } }),
-    ),
+    loader.loadQuery(getStageContextQuery(id)),
   );
   await Promise.all([
     loader.loadPage(getProjectsQuery({})),

@@ -1,11 +1,9 @@
 import Copy from 'lucide-react-native/icons/copy';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { useCommonText } from '../../../shared/locales';
 import { ActionSheet } from '../../../shared/ui/ActionSheet';
-import { IconButton } from '../../../shared/ui/IconButton';
 import { useConfirm } from '../../../shared/ui/useConfirm';
 import { MAX_ROOM_COUNT } from '../domain/measurement';
 import type { RoomDraft } from '../domain/roomDraft';
@@ -13,17 +11,17 @@ import type { MeasurementEditor } from '../hooks/useMeasurementEditor';
 import { useMeasurementText } from '../locales';
 import { RoomIdentitySheet } from './RoomIdentitySheet';
 
-export function RoomMenu({
-  editor,
-  room,
-}: {
+interface Props {
   editor: MeasurementEditor;
   room: RoomDraft;
-}) {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function RoomMenu({ editor, room, ...menuProps }: Props) {
   const t = useMeasurementText();
   const tCommon = useCommonText();
   const confirm = useConfirm();
-  const menu = useDisclosure();
   const renameSheet = useDisclosure();
   const { rooms } = editor.draft;
 
@@ -46,13 +44,8 @@ export function RoomMenu({
 
   return (
     <>
-      <IconButton
-        icon={Ellipsis}
-        label={tCommon('moreActions')}
-        onPress={menu.open}
-      />
       <ActionSheet
-        {...menu.props}
+        {...menuProps}
         title={room.name}
         actions={[
           { icon: Pencil, label: t('room.rename'), onPress: renameSheet.open },

@@ -79,9 +79,9 @@ export function RoomSketch({ plan, floorArea }: Props) {
                 stroke={colors.foreground}
                 strokeWidth={WALL_WIDTH}
               />
-              {layout.windows.map(({ left: x, size }) => (
+              {layout.windows.map(({ left: x, size }, index) => (
                 <Rect
-                  key={x}
+                  key={index}
                   x={x}
                   y={-3}
                   width={size}
@@ -91,8 +91,8 @@ export function RoomSketch({ plan, floorArea }: Props) {
                   strokeWidth={1.5}
                 />
               ))}
-              {layout.doors.map(door => (
-                <DoorSwing key={door.left} door={door} wallY={width} />
+              {layout.doors.map((door, index) => (
+                <DoorSwing key={index} door={door} wallY={width} />
               ))}
               <DimensionLines plan={plan} layout={layout} />
               {floorArea !== undefined && hasSpaceForArea && (

@@ -4,7 +4,6 @@ import { joinDetails } from '../../../shared/domain/text';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { Card } from '../../../shared/ui/Card';
 import { Screen } from '../../../shared/ui/Screen';
-import { StackHeader } from '../../../shared/ui/StackHeader';
 import { MAX_ROOM_COUNT } from '../domain/measurement';
 import type { RoomDraft } from '../domain/roomDraft';
 import { evaluateRoom } from '../domain/roomEvaluation';
@@ -16,6 +15,7 @@ import { OpeningsSection } from './OpeningsSection';
 import { RoomDimensions } from './RoomDimensions';
 import { RoomFigures } from './RoomFigures';
 import { RoomFooter } from './RoomFooter';
+import { RoomHeader } from './RoomHeader';
 import { RoomIdentitySheet } from './RoomIdentitySheet';
 import { RoomMenu } from './RoomMenu';
 import { RoomSketch } from './RoomSketch';
@@ -29,6 +29,7 @@ export function RoomView({
   room: RoomDraft;
 }) {
   const t = useMeasurementText();
+  const menu = useDisclosure();
   const newRoomSheet = useDisclosure();
   const { canEdit, openRoom, updateRoom } = editor;
   const { rooms } = editor.draft;
@@ -43,14 +44,14 @@ export function RoomView({
   return (
     <Screen
       header={
-        <StackHeader
+        <RoomHeader
           title={room.name}
           subtitle={joinDetails(
             t('room.position', { number: index + 1, count: rooms.length }),
             editor.isDirty && t('savedOnPhone'),
           )}
-          actions={canEdit && <RoomMenu editor={editor} room={room} />}
-          onBack={() => openRoom(null)}
+          openRoom={openRoom}
+          onOpenMenu={canEdit ? menu.open : undefined}
         />
       }
       footer={
@@ -93,6 +94,7 @@ export function RoomView({
         onChange={onChange}
         hasError={hasNoFloor}
       />
+      <RoomMenu {...menu.props} editor={editor} room={room} />
       <RoomIdentitySheet
         {...newRoomSheet.props}
         rooms={rooms}

@@ -1,5 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { memo } from 'react';
 import { View } from 'react-native';
 import {
   KeyboardController,
@@ -10,7 +11,7 @@ import { IconButton } from '../IconButton';
 import { useUiText } from '../locales';
 
 /** Moves between fields, because the decimal pad has no return key. Hidden with the keyboard. */
-export function KeyboardBar() {
+export const KeyboardBar = memo(() => {
   const t = useUiText();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   if (!isKeyboardVisible) {
@@ -38,4 +39,4 @@ export function KeyboardBar() {
       />
     </View>
   );
-}
+});

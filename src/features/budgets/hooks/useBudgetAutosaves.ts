@@ -34,9 +34,15 @@ function createServerPorts(
       }),
     async cacheBudget(budget) {
       // A read that started before the save would bring back the older copy.
+      const wasReading = queryClient.isFetching(query) > 0;
       await queryClient.cancelQueries(query);
       queryClient.setQueryData(query.queryKey, budget);
-      void invalidateKinds(queryClient, ['budget']);
+      // A cancelled read may have been for a colleague's later change, so it is repeated.
+      void invalidateKinds(
+        queryClient,
+        ['budget'],
+        wasReading ? undefined : query.queryKey,
+      );
     },
   };
 }

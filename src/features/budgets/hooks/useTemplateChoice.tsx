@@ -17,7 +17,10 @@ export function useTemplateChoice(
   const showError = useErrorToast();
   const sheet = useDisclosure();
   const { queryClient } = useSession();
-  const templates = useQuery(getBudgetTemplatesQuery()).data?.items ?? [];
+  // `chooseTemplate` fetches them.
+  const templates =
+    useQuery({ ...getBudgetTemplatesQuery(), enabled: false }).data?.items ??
+    [];
 
   async function chooseTemplate() {
     const { items } = await queryClient.fetchQuery(getBudgetTemplatesQuery());

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useSearchText } from '../../../shared/hooks/useSearchText';
@@ -15,16 +16,20 @@ export function useCustomerList() {
   const [filter, setFilter] = useState<Filter>('all');
   const { searchFieldProps, searchText } = useSearchText();
   const status = CUSTOMER_STATUSES.find(value => value === filter);
-  const query = useInfiniteQuery(
-    getCustomersQuery({
+  // A hidden tab stays mounted, and need not refetch until it shows.
+  const subscribed = useIsFocused();
+  const query = useInfiniteQuery({
+    ...getCustomersQuery({
       searchText,
       status,
       isArchived: filter === 'archived' || undefined,
     }),
-  );
-  const { data: counts, refetch: refetchCounts } = useQuery(
-    createQuery('/customers/counts', {}),
-  );
+    subscribed,
+  });
+  const { data: counts, refetch: refetchCounts } = useQuery({
+    ...createQuery('/customers/counts', {}),
+    subscribed,
+  });
   const totalCount =
     counts && CUSTOMER_STATUSES.reduce((sum, value) => sum + counts[value], 0);
 

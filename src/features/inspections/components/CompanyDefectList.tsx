@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { QueryList } from '../../../shared/components/QueryList';
@@ -16,12 +17,15 @@ const FILTERS = ['unresolved', 'open', 'fixed', 'verified'] as const;
 export function CompanyDefectList() {
   const t = useInspectionText();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('unresolved');
-  const { data: counts } = useQuery(DEFECT_COUNTS_QUERY);
-  const query = useInfiniteQuery(
-    filter === 'unresolved'
+  // A hidden tab stays mounted, and need not refetch until it shows.
+  const subscribed = useIsFocused();
+  const { data: counts } = useQuery({ ...DEFECT_COUNTS_QUERY, subscribed });
+  const query = useInfiniteQuery({
+    ...(filter === 'unresolved'
       ? getUnresolvedDefectsQuery()
-      : getDefectsQuery({ state: filter }),
-  );
+      : getDefectsQuery({ state: filter })),
+    subscribed,
+  });
   const countsByFilter = counts && {
     ...counts,
     unresolved: counts.open + counts.fixed,

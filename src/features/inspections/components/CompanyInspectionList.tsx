@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import {
   useInfiniteQuery,
   useQuery,
@@ -30,10 +30,13 @@ export function CompanyInspectionList({
   const queryClient = useQueryClient();
   const canInspect = useIsAllowed('inspect');
   const { query, inspections } = useInspectionList();
-  const { data: counts } = useQuery(DEFECT_COUNTS_QUERY);
+  // A hidden tab stays mounted, and need not refetch until it shows.
+  const subscribed = useIsFocused();
+  const { data: counts } = useQuery({ ...DEFECT_COUNTS_QUERY, subscribed });
   const { data: projects = [] } = useInfiniteQuery({
     ...PICKABLE_PROJECTS_QUERY,
     enabled: canInspect,
+    subscribed,
   });
   const hasInspections = inspections.length > 0;
   // The empty state has its own button; a loading or failed list does not.

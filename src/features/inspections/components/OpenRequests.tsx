@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { View } from 'react-native';
 import { RECORD_APPEARANCE } from '../../../shared/components/recordAppearance';
@@ -16,7 +16,10 @@ import { useInspectionText } from '../locales';
 export function OpenRequests({ projectId }: { projectId?: string }) {
   const t = useInspectionText();
   const navigation = useNavigation();
-  const query = useInfiniteQuery(getOpenInspectionRequestsQuery(projectId));
+  const query = useInfiniteQuery({
+    ...getOpenInspectionRequestsQuery(projectId),
+    subscribed: useIsFocused(),
+  });
   if (!query.data?.length) {
     return null;
   }

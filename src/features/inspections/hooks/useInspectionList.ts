@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useOverlaidList } from '../../../shared/infrastructure/sync/useLocalWrites';
 import { getInspectionsQuery } from '../../../shared/queries/inspections';
@@ -8,7 +9,10 @@ import {
 
 /** Returns the server's inspections after those that are still on the phone. */
 export function useInspectionList(projectId?: string) {
-  const query = useInfiniteQuery(getInspectionsQuery(projectId));
+  const query = useInfiniteQuery({
+    ...getInspectionsQuery(projectId),
+    subscribed: useIsFocused(),
+  });
   const inspections = useOverlaidList<'inspection', InspectionOverview>(
     'inspection',
     {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery, useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useSearchText } from '../../../shared/hooks/useSearchText';
@@ -22,12 +23,16 @@ export function useProjectList() {
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const { searchFieldProps, searchText } = useSearchText();
   const isMine = filter.isMine || undefined;
-  const query = useInfiniteQuery(
-    getProjectsQuery({ isMine, stage: filter.stage, searchText }),
-  );
-  const { data: counts, refetch: refetchCounts } = useQuery(
-    createQuery('/projects/counts', { query: { isMine } }),
-  );
+  // A hidden tab stays mounted, and need not refetch until it shows.
+  const subscribed = useIsFocused();
+  const query = useInfiniteQuery({
+    ...getProjectsQuery({ isMine, stage: filter.stage, searchText }),
+    subscribed,
+  });
+  const { data: counts, refetch: refetchCounts } = useQuery({
+    ...createQuery('/projects/counts', { query: { isMine } }),
+    subscribed,
+  });
   const isFiltered = Boolean(filter.stage || searchText);
 
   function toggleSearch() {

@@ -1,4 +1,4 @@
-import type { QueryClient } from '@tanstack/react-query';
+import { hashKey, type QueryClient } from '@tanstack/react-query';
 import type { RecordKind } from '../api/types';
 import type { ApiQueryKey } from './queryKeys';
 
@@ -85,15 +85,18 @@ const COLLECTIONS_BY_KIND: Record<RecordKind, readonly string[]> = {
 export function invalidateKinds(
   queryClient: QueryClient,
   kinds: readonly RecordKind[],
+  /** A query that already holds the write's response. */
+  excludedKey?: ApiQueryKey,
 ): Promise<void> {
   const collections = new Set([
     ...SUMMARIES,
     ...kinds.flatMap(kind => COLLECTIONS_BY_KIND[kind]),
   ]);
+  const excludedHash = excludedKey && hashKey(excludedKey);
   return queryClient.invalidateQueries({
-    predicate: ({ queryKey }) => {
+    predicate: ({ queryKey, queryHash }) => {
       const [path] = queryKey as ApiQueryKey;
-      return collections.has(path.split('/')[1]);
+      return collections.has(path.split('/')[1]) && queryHash !== excludedHash;
     },
   });
 }

@@ -10,7 +10,6 @@ import sys
 from collections.abc import Iterator, Mapping
 from contextlib import contextmanager
 from pathlib import Path
-from typing import IO
 
 import flask_migrate
 import requests
@@ -23,37 +22,24 @@ START_TIMEOUT_SECONDS = 120
 
 
 @contextmanager
-def run_gunicorn(
-    app_name: str,
-    environment: Mapping[str, str],
-    *extra_options: str,
-    log_file: IO[bytes] | None = None,
-) -> Iterator[tuple[str, subprocess.Popen[bytes]]]:
-    """Serve `app_name` on a free loopback port, and yield its URL and master process."""
+def run_server_process(environment: Mapping[str, str]) -> Iterator[str]:
+    """Serve the dev app through gunicorn on a free loopback port, and yield its URL."""
     with socket.create_server(("127.0.0.1", 0)) as listener:
         url = f"http://127.0.0.1:{listener.getsockname()[1]}"
         options = [f"--bind=fd://{listener.fileno()}", "--worker-class=gevent", "--timeout=120"]
-        options += ["--graceful-timeout=1", "--log-level=warning", *extra_options]
+        options += ["--graceful-timeout=1", "--log-level=warning"]
         process = subprocess.Popen(
-            [sys.executable, "-m", "gunicorn", *options, app_name],
+            [sys.executable, "-m", "gunicorn", *options, "dev.app:create_dev_app()"],
             cwd=SERVER_DIRECTORY,
             env=environment,
             pass_fds=[listener.fileno()],
-            stderr=log_file,
         )
     try:
         requests.get(f"{url}/health", timeout=START_TIMEOUT_SECONDS).raise_for_status()
-        yield url, process
+        yield url
     finally:
         process.terminate()
         process.wait()
-
-
-@contextmanager
-def run_server_process(environment: Mapping[str, str]) -> Iterator[str]:
-    """Serve the dev app, and yield its URL."""
-    with run_gunicorn("dev.app:create_dev_app()", environment) as (url, _):
-        yield url
 
 
 def serve_cluster() -> None:

@@ -5,6 +5,7 @@ import importlib.util
 from datetime import timedelta
 from pathlib import Path
 
+import msgspec
 from flask import Flask, Response
 from flask_smorest import Api, Blueprint
 from werkzeug.middleware.proxy_fix import ProxyFix
@@ -15,6 +16,7 @@ from mortise.accounts.commands import issue_code_command
 from mortise.accounts.sessions import REFRESH_TOKEN_LIFETIME
 from mortise.core.error_handlers import ErrorSchema, register_error_handlers
 from mortise.core.extensions import db, jwt, migrate
+from mortise.core.json_provider import MsgspecJsonProvider
 from mortise.core.logs import register_request_logging
 from mortise.core.request_parser import RequestParser
 from mortise.core.settings import Settings
@@ -63,6 +65,9 @@ def _configure_app(app: Flask, settings: Settings) -> None:
             # Parameters hold phone numbers, which must not reach the logs.
             "hide_parameters": True,
             "pool_size": 10,
+            # The most recently used connection has the most prepared statements.
+            "pool_use_lifo": True,
+            "json_deserializer": msgspec.json.decode,
             # Without these, a request waits for minutes on a database host that has vanished.
             "connect_args": {
                 "connect_timeout": 5,
@@ -80,7 +85,7 @@ def _configure_app(app: Flask, settings: Settings) -> None:
             "components": {"securitySchemes": {"bearer": {"type": "http", "scheme": "bearer"}}},
         },
     )
-    app.json.ensure_ascii = False  # type: ignore[attr-defined]
+    app.json = MsgspecJsonProvider(app)
 
 
 def _add_security_headers(response: Response) -> Response:

@@ -1,16 +1,17 @@
 from typing import NotRequired
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import and_, bindparam, or_, select
 from sqlalchemy.orm import joinedload
 
 from mortise.accounts.policy import CompanyAction, require_company_action
 from mortise.core.pagination import Page, PageQuery, fetch_page
 from mortise.core.record_kinds import RecordKind
 from mortise.core.records import get_record
+from mortise.core.statements import add_condition, add_filters
 from mortise.models.activity import ActivityEntry, ActivityVerb
 from mortise.models.companies import User
-from mortise.models.customers import Customer
+from mortise.models.customers import Customer, FollowUp
 from mortise.models.projects import Project
 
 
@@ -20,30 +21,37 @@ class ActivityQuery(PageQuery):
     is_timeline: bool
 
 
+_ENTRIES = select(ActivityEntry).options(
+    joinedload(ActivityEntry.actor).load_only(User.display_name),
+    joinedload(ActivityEntry.follow_up).load_only(FollowUp.text, FollowUp.next_at),
+)
+_IS_ON_TIMELINE = and_(
+    or_(
+        ActivityEntry.project_id.is_(None),
+        ActivityEntry.ref_kind.in_([RecordKind.PROJECT, RecordKind.CONTRACT, RecordKind.HANDOVER]),
+    ),
+    ActivityEntry.verb != ActivityVerb.UPDATED,
+)
+_IS_VISIBLE_TO_NON_ADMIN = or_(
+    ActivityEntry.ref_kind != RecordKind.COST,
+    ActivityEntry.project_id.in_(select(Project.id).where(Project.pm_id == bindparam("user_id"))),
+)
+
+
 def list_activity(user: User, query: ActivityQuery) -> Page[ActivityEntry]:
-    statement = select(ActivityEntry).options(
-        joinedload(ActivityEntry.actor), joinedload(ActivityEntry.follow_up)
-    )
+    statement = _ENTRIES
     if "project_id" in query:
-        project = get_record(Project, query["project_id"])
-        statement = statement.where(ActivityEntry.project_id == project.id)
+        get_record(Project, query["project_id"])
+        statement = add_filters(statement, query, ActivityEntry.project_id)
     elif "customer_id" in query:
-        customer = get_record(Customer, query["customer_id"])
-        statement = statement.where(ActivityEntry.customer_id == customer.id)
+        get_record(Customer, query["customer_id"])
+        statement = add_filters(statement, query, ActivityEntry.customer_id)
     else:
         require_company_action(CompanyAction.VIEW_REPORTS)
 
     if query["is_timeline"]:
-        is_milestone = ActivityEntry.project_id.is_(None) | ActivityEntry.ref_kind.in_(
-            [RecordKind.PROJECT, RecordKind.CONTRACT, RecordKind.HANDOVER]
-        )
-        statement = statement.where(is_milestone, ActivityEntry.verb != ActivityVerb.UPDATED)
+        statement = add_condition(statement, _IS_ON_TIMELINE)
     if not user.is_admin:
-        managed_project_ids = select(Project.id).where(Project.pm_id == user.id)
-        statement = statement.where(
-            or_(
-                ActivityEntry.ref_kind != RecordKind.COST,
-                ActivityEntry.project_id.in_(managed_project_ids),
-            )
-        )
-    return fetch_page(statement, query, [ActivityEntry.created_at, ActivityEntry.id])
+        statement = add_condition(statement, _IS_VISIBLE_TO_NON_ADMIN)
+    sort_columns = [ActivityEntry.created_at, ActivityEntry.id]
+    return fetch_page(statement, query, sort_columns, parameters={"user_id": user.id})

@@ -11,7 +11,12 @@ from mortise.core.errors import InvalidFieldError
 from mortise.core.extensions import db
 from mortise.core.pagination import Page, SearchQuery, fetch_page
 from mortise.core.records import add_record, apply_changes, delete_record
+from mortise.core.search import create_text_parameters
+from mortise.core.statements import add_condition, add_filters
 from mortise.models.catalog import BudgetTemplate, PriceItem
+
+_PRICE_ITEMS = select(PriceItem)
+_MATCHES_TEXT = PriceItem.match_text()
 
 
 class PriceItemQuery(SearchQuery):
@@ -51,13 +56,13 @@ def lock_price_list() -> None:
 
 
 def list_price_items(query: PriceItemQuery) -> Page[PriceItem]:
-    statement = select(PriceItem)
-    if "category" in query:
-        statement = statement.where(PriceItem.category == query["category"])
+    statement = add_filters(_PRICE_ITEMS, query, PriceItem.category)
+    parameters = None
     if search_text := query.get("search_text"):
-        statement = statement.where(PriceItem.match_text(search_text))
+        statement = add_condition(statement, _MATCHES_TEXT)
+        parameters = create_text_parameters(search_text)
     sort_columns = [PriceItem.category, PriceItem.name, PriceItem.id]
-    return fetch_page(statement, query, sort_columns, is_descending=False)
+    return fetch_page(statement, query, sort_columns, is_descending=False, parameters=parameters)
 
 
 def list_categories() -> Sequence[Row[str, int]]:

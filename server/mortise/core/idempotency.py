@@ -5,7 +5,7 @@ from datetime import datetime
 from uuid import UUID
 
 from flask import Response, g, request
-from sqlalchemy import ForeignKey, update
+from sqlalchemy import ForeignKey, bindparam, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -33,6 +33,13 @@ class IdempotencyKey(Base):
     """The `id` in the response, if it has one."""
 
 
+_CLAIM_STATEMENT = insert(IdempotencyKey).on_conflict_do_nothing().returning(IdempotencyKey.key)
+_STORE_STATEMENT = update(IdempotencyKey).where(
+    IdempotencyKey.user_id == bindparam("claimed_user_id"),
+    IdempotencyKey.key == bindparam("claimed_key"),
+)
+
+
 def claim_idempotency_key(user_id: UUID) -> Response | None:
     """Reserve the request's key in this transaction, or return the response stored under it.
 
@@ -48,17 +55,15 @@ def claim_idempotency_key(user_id: UUID) -> Response | None:
 
     request_line = f"{request.method} {request.full_path}\n".encode()
     request_hash = hashlib.sha256(request_line + request.get_data()).digest()
-    claimed_key = db.session.scalar(
-        insert(IdempotencyKey)
-        .values(
-            user_id=user_id,
-            key=key,
-            path=request.path,
-            request_hash=request_hash,
-            created_at=get_current_time(),
-        )
-        .on_conflict_do_nothing()
-        .returning(IdempotencyKey.key)
+    claimed_key = db.session.connection().scalar(
+        _CLAIM_STATEMENT,
+        {
+            "user_id": user_id,
+            "key": key,
+            "path": request.path,
+            "request_hash": request_hash,
+            "created_at": get_current_time(),
+        },
     )
     if claimed_key:
         g.claimed_idempotency_key = (user_id, key)
@@ -77,13 +82,13 @@ def store_idempotent_response(response: Response) -> None:
     user_id, key = g.claimed_idempotency_key
     body = response.get_json(silent=True)
     record_id = body.get("id") if isinstance(body, dict) else None
-    db.session.execute(
-        update(IdempotencyKey)
-        .where(IdempotencyKey.user_id == user_id, IdempotencyKey.key == key)
-        .values(
-            response_status=response.status_code,
-            response_body=response.get_data(),
-            record_id=record_id and UUID(record_id),
-        )
-        .execution_options(synchronize_session=False)
+    db.session.connection().execute(
+        _STORE_STATEMENT,
+        {
+            "claimed_user_id": user_id,
+            "claimed_key": key,
+            "response_status": response.status_code,
+            "response_body": response.get_data(),
+            "record_id": record_id and UUID(record_id),
+        },
     )

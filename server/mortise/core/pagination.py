@@ -1,13 +1,13 @@
 """Keyset pagination."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
-from functools import cache
+from functools import cache, lru_cache
 from typing import Any, Generic, NotRequired, TypedDict, TypeVar
 
 from itsdangerous import BadData, URLSafeSerializer
 from marshmallow import Schema, fields
-from sqlalchemy import Select, cast, literal, tuple_
+from sqlalchemy import Result, Select, Text, bindparam, cast, literal_column, tuple_
 from sqlalchemy.orm import QueryableAttribute
 from sqlalchemy.sql.elements import KeyedColumnElement
 
@@ -20,7 +20,6 @@ DEFAULT_PAGE_SIZE = 30
 MAX_PAGE_SIZE = 100
 
 ItemT = TypeVar("ItemT")
-SelectT = TypeVar("SelectT", bound=Select[*tuple[Any, ...]])
 SortColumns = Sequence[QueryableAttribute[Any] | KeyedColumnElement[Any]]
 
 
@@ -65,10 +64,14 @@ def fetch_page(
     sort_columns: SortColumns,
     *,
     is_descending: bool = True,
+    parameters: Mapping[str, object] | None = None,
 ) -> Page[ItemT]:
-    """Return one page of records. `sort_columns` are non-null and together unique."""
-    page_statement = _select_page(statement, query, sort_columns, is_descending)
-    return _create_page(db.session.scalars(page_statement).all(), query, sort_columns)
+    """Return one page of records. `sort_columns` are non-null and together unique.
+
+    The values of `query` and `parameters` fill the bind parameters of the same names.
+    """
+    result = _execute_page(statement, query, sort_columns, is_descending, parameters or {})
+    return _create_page(result.scalars().all(), query, sort_columns)
 
 
 def fetch_row_page(
@@ -79,29 +82,61 @@ def fetch_row_page(
     is_descending: bool = True,
 ) -> Page[Any]:
     """Like `fetch_page`, for a statement of columns that include `sort_columns`."""
-    page_statement = _select_page(statement, query, sort_columns, is_descending)
-    return _create_page(db.session.execute(page_statement).all(), query, sort_columns)
+    result = _execute_page(statement, query, sort_columns, is_descending, {})
+    return _create_page(result.all(), query, sort_columns)
 
 
+def _execute_page(
+    statement: Select[*tuple[Any, ...]],
+    query: PageQuery,
+    sort_columns: SortColumns,
+    is_descending: bool,
+    parameters: Mapping[str, object],
+) -> Result[*tuple[Any, ...]]:
+    page_statement = _select_page(
+        statement, tuple(sort_columns), is_descending, query["limit"], "cursor" in query
+    )
+    return db.session.execute(
+        page_statement,
+        {**query, **parameters, **_read_cursor(query, sort_columns)},
+        # One character matches either few records or a tenth of them, and no plan suits both.
+        execution_options={"needs_custom_plan": len(str(query.get("search_text", ""))) == 1},
+    )
+
+
+@lru_cache
 def _select_page(
-    statement: SelectT, query: PageQuery, sort_columns: SortColumns, is_descending: bool
-) -> SelectT:
-    """Select one item more than the limit, which shows whether a next page exists."""
-    if "cursor" in query:
-        try:
-            values = _create_cursor_serializer(sort_columns).loads(query["cursor"])
-        except BadData as error:
-            raise InvalidFieldError("cursor", "invalid", "cursor is not from this list.") from error
+    statement: Select[*tuple[Any, ...]],
+    sort_columns: SortColumns,
+    is_descending: bool,
+    limit: int,
+    has_cursor: bool,
+) -> Select[*tuple[Any, ...]]:
+    """Select one item more than `limit`, which shows whether a next page exists."""
+    if has_cursor:
         position = tuple_(
             *(
-                cast(literal(value), column.type)
-                for value, column in zip(values, sort_columns, strict=True)
+                cast(bindparam(f"cursor_{column.key}", type_=Text), column.type)
+                for column in sort_columns
             )
         )
         sort_key = tuple_(*sort_columns)
         statement = statement.where(sort_key < position if is_descending else sort_key > position)
     ordering = [column.desc() if is_descending else column.asc() for column in sort_columns]
-    return statement.order_by(*ordering).limit(query["limit"] + 1)
+    # With the limit as a parameter, PostgreSQL would plan every execution again.
+    return statement.order_by(*ordering).limit(literal_column(f"{limit + 1:d}"))
+
+
+def _read_cursor(query: PageQuery, sort_columns: SortColumns) -> dict[str, str]:
+    if "cursor" not in query:
+        return {}
+    try:
+        values = _create_cursor_serializer(sort_columns).loads(query["cursor"])
+    except BadData as error:
+        raise InvalidFieldError("cursor", "invalid", "cursor is not from this list.") from error
+    return {
+        f"cursor_{column.key}": value for column, value in zip(sort_columns, values, strict=True)
+    }
 
 
 def _create_page(

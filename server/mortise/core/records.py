@@ -2,11 +2,12 @@
 
 from collections.abc import Mapping
 from datetime import datetime
-from typing import TypeVar
+from functools import lru_cache
+from typing import Any, TypeVar
 from uuid import UUID
 
 from marshmallow import Schema
-from sqlalchemy import select
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.sql.base import ExecutableOption
 
 from mortise.core.database import Record
@@ -17,11 +18,11 @@ RecordT = TypeVar("RecordT", bound=Record)
 
 
 def get_record(model: type[RecordT], record_id: UUID, *options: ExecutableOption) -> RecordT:
-    """Return the record, or raise 404 if it is missing or belongs to another company."""
-    record = db.session.scalar(select(model).where(model.id == record_id).options(*options))
-    if record is None:
-        raise NotFoundError(model.__name__, record_id)
-    return record
+    """Return the record, or raise 404 if it is missing or belongs to another company.
+
+    Pass `options` that are module constants, so that the statement is reused.
+    """
+    return _fetch_record(_select_record(model, *options), model, record_id)
 
 
 def lock_record(model: type[RecordT], record_id: UUID) -> RecordT:
@@ -29,12 +30,25 @@ def lock_record(model: type[RecordT], record_id: UUID) -> RecordT:
 
     To avoid deadlocks, lock a project first, then its records, then its customer.
     """
-    record = db.session.scalar(
-        select(model)
-        .where(model.id == record_id)
+    return _fetch_record(_select_locked_record(model), model, record_id)
+
+
+@lru_cache
+def _select_record(model: type[Record], *options: ExecutableOption) -> Select[Any]:
+    return select(model).where(model.id == bindparam("record_id")).options(*options)
+
+
+@lru_cache
+def _select_locked_record(model: type[Record]) -> Select[Any]:
+    return (
+        _select_record(model)
         .with_for_update(of=model, key_share=True)
         .execution_options(populate_existing=True)
     )
+
+
+def _fetch_record(statement: Select[Any], model: type[RecordT], record_id: UUID) -> RecordT:
+    record: RecordT | None = db.session.scalar(statement, {"record_id": record_id})
     if record is None:
         raise NotFoundError(model.__name__, record_id)
     return record

@@ -8,14 +8,13 @@ import re
 import unicodedata
 from collections.abc import Iterable
 
-from pypinyin import lazy_pinyin, pinyin
-from pypinyin.constants import Style
-from sqlalchemy import ColumnElement, Index, and_
+from sqlalchemy import ColumnElement, Index, and_, bindparam
 from sqlalchemy.orm import Mapped, mapped_column
 
 from mortise.core.database import CompanyRecord
+from mortise.core.pinyin import get_pinyin_terms
 
-HAN_CHARACTER_PATTERN = re.compile("[\u3400-\u9fff]")
+LIKE_SPECIAL_CHARACTER_PATTERN = re.compile(r"[\\%_]")
 
 
 class SearchableRecord(CompanyRecord):
@@ -26,18 +25,28 @@ class SearchableRecord(CompanyRecord):
 
     def index_text(self, name: str, *other_texts: str, extra_grams: Iterable[str] = ()) -> None:
         """Make `name`, its pinyin and initials, and `other_texts` searchable."""
-        terms = [_normalize_text(text) for text in (name, *_get_pinyin_terms(name), *other_texts)]
+        terms = [_normalize_text(text) for text in (name, *get_pinyin_terms(name), *other_texts)]
         self.search_text = "\n".join(terms)
         grams = {gram for term in terms for size in (1, 2) for gram in split_grams(term, size)}
         self.search_grams = sorted(grams.union(extra_grams))
 
     @classmethod
-    def match_text(cls, search_text: str) -> ColumnElement[bool]:
-        term = _normalize_text(search_text)
+    def match_text(cls) -> ColumnElement[bool]:
+        """`create_text_parameters` gives the values of the bind parameters."""
         return and_(
-            cls.search_grams.contains(split_grams(term, 2) or list(term)),
-            cls.search_text.contains(term, autoescape=True),
+            cls.search_grams.contains(bindparam("text_grams")),
+            cls.search_text.like(bindparam("text_pattern")),
         )
+
+
+def create_text_parameters(search_text: str) -> dict[str, object]:
+    term = _normalize_text(search_text)
+    escaped_term = LIKE_SPECIAL_CHARACTER_PATTERN.sub(r"\\\g<0>", term)
+    return {
+        "text_grams": split_grams(term, 2) or list(term),
+        # A term of one gram needs no second check, which would skew the planner's row estimate.
+        "text_pattern": f"%{escaped_term}%" if len(term) > 2 else "%",
+    }
 
 
 def create_search_index(table_name: str) -> Index:
@@ -50,21 +59,3 @@ def split_grams(text: str, size: int) -> list[str]:
 
 def _normalize_text(text: str) -> str:
     return "".join(unicodedata.normalize("NFKC", text).casefold().split())
-
-
-def _get_pinyin_terms(name: str) -> list[str]:
-    """Return the pinyin and initials of `name`, with every reading of its first character.
-
-    A surname such as 曾 or 单 is not read as the same character is in ordinary words.
-    """
-    if not HAN_CHARACTER_PATTERN.search(name):
-        return []
-    syllables = lazy_pinyin(name)
-    first_readings = syllables[:1]
-    if HAN_CHARACTER_PATTERN.match(name):
-        first_readings = pinyin(name[0], style=Style.NORMAL, heteronym=True)[0]
-    terms = []
-    for first_reading in first_readings:
-        reading = [first_reading, *syllables[1:]]
-        terms += ["".join(reading), "".join(syllable[0] for syllable in reading)]
-    return terms

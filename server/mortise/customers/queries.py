@@ -3,13 +3,14 @@ from datetime import date, timedelta
 from typing import NotRequired
 from uuid import UUID
 
-from sqlalchemy import func, select
-from sqlalchemy.orm import joinedload
+from sqlalchemy import bindparam, func, select
+from sqlalchemy.orm import joinedload, load_only
 
 from mortise.core.clock import get_start_of_day
 from mortise.core.extensions import db
 from mortise.core.pagination import Page, PageQuery, SearchQuery, fetch_page
 from mortise.core.records import get_record
+from mortise.core.statements import add_condition, add_filters
 from mortise.customers.search import match_customer
 from mortise.models.companies import User
 from mortise.models.customers import (
@@ -38,28 +39,65 @@ class AppointmentQuery(PageQuery):
     date: NotRequired[date]
 
 
-def list_customers(query: CustomerQuery) -> Page[Customer]:
-    statement = select(Customer).where(
-        Customer.archived_at.is_not(None)
-        if query["is_archived"]
-        else Customer.archived_at.is_(None)
+REFERENCE_COLUMNS = (
+    Customer.name,
+    Customer.phone,
+    Customer.can_view_phone,
+    Customer.address,
+    Customer.area_m2,
+    Customer.owner_id,
+)
+"""What `CustomerReferenceSchema` and the policies read."""
+
+_SUMMARIES = select(Customer).options(
+    load_only(
+        *REFERENCE_COLUMNS,
+        Customer.status,
+        Customer.next_follow_up_at,
+        Customer.next_visit_at,
+        Customer.updated_at,
     )
-    if "status" in query:
-        statement = statement.where(Customer.status == query["status"])
+)
+_IS_ARCHIVED = Customer.archived_at.is_not(None)
+_IS_NOT_ARCHIVED = Customer.archived_at.is_(None)
+_COUNTS = select(Customer.status, _IS_ARCHIVED, func.count()).group_by(
+    Customer.status, _IS_ARCHIVED
+)
+_LOAD_OWNER = joinedload(Customer.owner)
+_FOLLOW_UPS = (
+    select(FollowUp)
+    .where(FollowUp.customer_id == bindparam("customer_id"))
+    .options(joinedload(FollowUp.author))
+)
+_APPOINTMENTS = select(Appointment).options(
+    joinedload(Appointment.designer).load_only(User.display_name),
+    joinedload(Appointment.customer)
+    .load_only(*REFERENCE_COLUMNS)
+    .joinedload(Customer.owner)
+    .load_only(User.display_name, User.phone),
+)
+
+
+def get_customer(customer_id: UUID) -> Customer:
+    return get_record(Customer, customer_id, _LOAD_OWNER)
+
+
+def list_customers(query: CustomerQuery) -> Page[Customer]:
     if "owner_id" in query:
-        statement = statement.where(Customer.owner_id == get_record(User, query["owner_id"]).id)
+        get_record(User, query["owner_id"])
+    statement = add_filters(_SUMMARIES, query, Customer.status, Customer.owner_id)
+    statement = add_condition(statement, _IS_ARCHIVED if query["is_archived"] else _IS_NOT_ARCHIVED)
+    parameters = None
     if search_text := query.get("search_text"):
-        statement = statement.where(match_customer(search_text))
-    return fetch_page(statement, query, [Customer.updated_at, Customer.id])
+        condition, parameters = match_customer(search_text)
+        statement = add_condition(statement, condition)
+    return fetch_page(statement, query, [Customer.updated_at, Customer.id], parameters=parameters)
 
 
 def count_customers() -> dict[str, int]:
     """Return the number of customers in each status, and of archived ones under `archived`."""
-    is_archived = Customer.archived_at.is_not(None)
     counts = dict.fromkeys([*CustomerStatus, "archived"], 0)
-    for status, has_archived_at, count in db.session.execute(
-        select(Customer.status, is_archived, func.count()).group_by(Customer.status, is_archived)
-    ):
+    for status, has_archived_at, count in db.session.execute(_COUNTS):
         counts["archived" if has_archived_at else status] += count
     return counts
 
@@ -73,28 +111,18 @@ def list_phone_owners(phone: str, excluded_customer_id: UUID | None) -> Sequence
 
 
 def list_follow_ups(query: FollowUpQuery) -> Page[FollowUp]:
-    customer = get_record(Customer, query["customer_id"])
-    statement = (
-        select(FollowUp)
-        .where(FollowUp.customer_id == customer.id)
-        .options(joinedload(FollowUp.author))
-    )
-    return fetch_page(statement, query, [FollowUp.created_at, FollowUp.id])
+    get_record(Customer, query["customer_id"])
+    return fetch_page(_FOLLOW_UPS, query, [FollowUp.created_at, FollowUp.id])
 
 
 def list_appointments(query: AppointmentQuery, time_zone: str) -> Page[Appointment]:
-    statement = select(Appointment).options(
-        joinedload(Appointment.designer),
-        joinedload(Appointment.customer).joinedload(Customer.owner),
-    )
     if "customer_id" in query:
-        customer = get_record(Customer, query["customer_id"])
-        statement = statement.where(Appointment.customer_id == customer.id)
+        get_record(Customer, query["customer_id"])
     if "designer_id" in query:
-        designer = get_record(User, query["designer_id"])
-        statement = statement.where(Appointment.designer_id == designer.id)
-    if "state" in query:
-        statement = statement.where(Appointment.state == query["state"])
+        get_record(User, query["designer_id"])
+    statement = add_filters(
+        _APPOINTMENTS, query, Appointment.customer_id, Appointment.designer_id, Appointment.state
+    )
     if "date" in query:
         statement = statement.where(
             Appointment.at >= get_start_of_day(query["date"], time_zone),

@@ -2,14 +2,13 @@ from datetime import timedelta
 from uuid import UUID
 
 from flask_smorest import Blueprint
-from sqlalchemy.orm import joinedload
 
 from mortise.accounts.authentication import get_current_user
 from mortise.accounts.policy import CompanyAction, require_company_action
 from mortise.core.errors import InvalidFieldError
 from mortise.core.pagination import Page, create_page_schema
 from mortise.core.rate_limits import RateLimit
-from mortise.core.records import get_record, lock_record, require_fresh_record
+from mortise.core.records import lock_record, require_fresh_record
 from mortise.customers import queries, schemas, service
 from mortise.customers.policy import CustomerAction, require_customer_action
 from mortise.customers.status import set_status
@@ -63,7 +62,7 @@ def reassign_customers(customer_ids: list[UUID], owner_id: UUID) -> None:
 @blueprint.get("/customers/<uuid:customer_id>")
 @blueprint.response(200, schemas.CustomerSchema)
 def get_customer(customer_id: UUID) -> Customer:
-    return get_record(Customer, customer_id, joinedload(Customer.owner))
+    return queries.get_customer(customer_id)
 
 
 @blueprint.patch("/customers/<uuid:customer_id>")

@@ -6,6 +6,7 @@ from sqlalchemy.orm import joinedload
 
 from mortise.core.pagination import Page, PageQuery, fetch_page
 from mortise.core.records import get_record
+from mortise.core.statements import add_filters
 from mortise.models.customers import Customer
 from mortise.models.measurements import Measurement
 from mortise.models.projects import Project
@@ -21,6 +22,7 @@ _LOAD_OPTIONS = (
     joinedload(Measurement.author),
     joinedload(Measurement.project),
 )
+_MEASUREMENTS = select(Measurement).options(*_LOAD_OPTIONS)
 
 
 def get_measurement(measurement_id: UUID) -> Measurement:
@@ -28,11 +30,9 @@ def get_measurement(measurement_id: UUID) -> Measurement:
 
 
 def list_measurements(query: MeasurementQuery) -> Page[Measurement]:
-    statement = select(Measurement).options(*_LOAD_OPTIONS)
     if "customer_id" in query:
-        customer = get_record(Customer, query["customer_id"])
-        statement = statement.where(Measurement.customer_id == customer.id)
+        get_record(Customer, query["customer_id"])
     if "project_id" in query:
-        project = get_record(Project, query["project_id"])
-        statement = statement.where(Measurement.project_id == project.id)
+        get_record(Project, query["project_id"])
+    statement = add_filters(_MEASUREMENTS, query, Measurement.customer_id, Measurement.project_id)
     return fetch_page(statement, query, [Measurement.created_at, Measurement.id])

@@ -35,7 +35,7 @@ class Customer(SearchableRecord):
     __tablename__ = "customer"
     __table_args__ = (
         Index(None, "company_id", "updated_at", "id"),
-        Index(None, "company_id", "status", "updated_at", "id"),
+        Index(None, "company_id", "status", "updated_at", "id", postgresql_include=["archived_at"]),
         Index(None, "company_id", "phone"),
         Index(None, "owner_id", "updated_at", "id"),
         Index(

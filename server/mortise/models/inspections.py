@@ -4,7 +4,7 @@ from decimal import Decimal
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, Numeric
+from sqlalchemy import ForeignKey, Index, Numeric, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from mortise.core.database import CompanyRecord, TypedJson
@@ -129,7 +129,16 @@ class DefectEvent:
 
 class Defect(CompanyRecord):
     __tablename__ = "defect"
-    __table_args__ = (Index(None, "company_id", "state", "due_date", "id"),)
+    __table_args__ = (
+        Index(None, "company_id", "due_date", "id"),
+        Index(
+            "ix_defect_unresolved",
+            "company_id",
+            "due_date",
+            "id",
+            postgresql_where=text("state IN ('open', 'fixed')"),
+        ),
+    )
 
     inspection_id: Mapped[UUID] = mapped_column(
         ForeignKey("inspection.id", ondelete="CASCADE"), index=True

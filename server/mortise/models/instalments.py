@@ -4,7 +4,7 @@ from decimal import Decimal
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from mortise.core.database import CompanyRecord, Money, TypedJson
@@ -48,12 +48,7 @@ class Instalment(CompanyRecord):
     __tablename__ = "instalment"
     __table_args__ = (
         Index(None, "project_id", "order"),
-        Index(
-            "ix_instalment_unpaid",
-            "company_id",
-            "due_on",
-            postgresql_where=text("paid_amount < amount"),
-        ),
+        Index("ix_instalment_unpaid", "company_id", "due_on", postgresql_where=text("is_unpaid")),
         Index("ix_instalment_needs_stage", "company_id", postgresql_where=text("needs_stage")),
         CheckConstraint("paid_amount BETWEEN 0 AND amount", name="paid_amount"),
     )
@@ -69,6 +64,8 @@ class Instalment(CompanyRecord):
     amount: Mapped[Money]
     """`original_amount` less the reductions that reached this instalment."""
     paid_amount: Mapped[Money] = mapped_column(default=ZERO)
+    is_unpaid: Mapped[bool] = mapped_column(Computed("paid_amount < amount"), init=False)
+    """A column, because the planner has no statistics on a comparison of two columns."""
     trigger: Mapped[InstalmentTrigger]
     trigger_date: Mapped[date | None] = mapped_column(default=None)
     stage_name: Mapped[str] = mapped_column(default="")

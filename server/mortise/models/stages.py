@@ -32,6 +32,8 @@ class Stage(CompanyRecord):
     __table_args__ = (
         Index(None, "project_id", "order"),
         Index(None, "company_id", "state", "planned_end"),
+        Index(None, "company_id", "state", "planned_start"),
+        Index(None, "company_id", "actual_end"),
         Index(
             "uq_stage_active", "project_id", unique=True, postgresql_where=text("state = 'active'")
         ),

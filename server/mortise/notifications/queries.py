@@ -2,7 +2,7 @@ from collections.abc import Collection
 from typing import NotRequired
 from uuid import UUID
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import bindparam, exists, func, select
 
 from mortise.core.errors import NotFoundError
 from mortise.core.extensions import db
@@ -15,18 +15,21 @@ class NotificationQuery(PageQuery):
     read: NotRequired[bool]
 
 
+_IS_FOR_USER = Notification.user_id == bindparam("user_id")
+_NOTIFICATIONS = select(Notification).where(_IS_FOR_USER)
+_UNREAD_COUNT = select(func.count(Notification.id)).where(_IS_FOR_USER, ~Notification.read)
+
+
 def list_notifications(user: User, query: NotificationQuery) -> Page[Notification]:
-    statement = select(Notification).filter_by(user_id=user.id)
+    statement = _NOTIFICATIONS
     if "read" in query:
         statement = statement.where(Notification.read if query["read"] else ~Notification.read)
-    return fetch_page(statement, query, [Notification.created_at, Notification.id])
+    sort_columns = [Notification.created_at, Notification.id]
+    return fetch_page(statement, query, sort_columns, parameters={"user_id": user.id})
 
 
 def count_unread_notifications(user: User) -> int:
-    statement = select(func.count(Notification.id)).where(
-        Notification.user_id == user.id, ~Notification.read
-    )
-    return db.session.execute(statement).scalar_one()
+    return db.session.execute(_UNREAD_COUNT, {"user_id": user.id}).scalar_one()
 
 
 def get_notification(user: User, notification_id: UUID) -> Notification:

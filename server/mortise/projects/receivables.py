@@ -40,7 +40,7 @@ def _select_unpaid_instalments() -> Select[Instalment]:
         select(Instalment)
         .join(Instalment.project)
         .options(contains_eager(Instalment.project))
-        .where(Instalment.paid_amount < Instalment.amount, Project.stage != ProjectStage.CANCELLED)
+        .where(Instalment.is_unpaid, Project.stage != ProjectStage.CANCELLED)
     )
 
 

@@ -116,9 +116,7 @@ def select_overdue_instalments(today: date) -> Source:
     return (
         _select_records(Instalment, Project.name, Instalment.name, Instalment.due_on, unpaid_amount)
         .join(Instalment.project)
-        .where(
-            Instalment.paid_amount < Instalment.amount, Instalment.due_on < today, _IS_NOT_CANCELLED
-        )
+        .where(Instalment.is_unpaid, Instalment.due_on < today, _IS_NOT_CANCELLED)
     )
 
 

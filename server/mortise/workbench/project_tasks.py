@@ -11,6 +11,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import aliased
 
+from mortise.core.statements import inline_member
 from mortise.models.budgets import Budget
 from mortise.models.companies import Role, User
 from mortise.models.contracts import ChangeOrder
@@ -62,7 +63,7 @@ def select_reviews() -> Iterator[TaskSelect]:
     for kind, model, amount, is_current in sources:
         statement = select_tasks(kind, model, model.version, Project.name, amount=amount)
         yield join_project(statement, model.project_id).where(
-            model.state == ReviewState.SUBMITTED,
+            model.state == inline_member(ReviewState.SUBMITTED),
             is_current,
             or_(model.author_id != USER_ID, is_only_reviewer),
         )
@@ -75,7 +76,7 @@ def select_stages(is_manager: ColumnElement[bool]) -> Iterator[TaskSelect]:
         .where(
             earlier_stage.project_id == Stage.project_id,
             earlier_stage.order < Stage.order,
-            earlier_stage.state != StageState.DONE,
+            earlier_stage.state != inline_member(StageState.DONE),
         )
         .exists()
     )
@@ -83,9 +84,13 @@ def select_stages(is_manager: ColumnElement[bool]) -> Iterator[TaskSelect]:
         (
             TaskKind.STAGE_START,
             Stage.planned_start,
-            and_(Stage.state == StageState.PENDING, is_next),
+            and_(Stage.state == inline_member(StageState.PENDING), is_next),
         ),
-        (TaskKind.STAGE_COMPLETION, Stage.planned_end, Stage.state == StageState.ACTIVE),
+        (
+            TaskKind.STAGE_COMPLETION,
+            Stage.planned_end,
+            Stage.state == inline_member(StageState.ACTIVE),
+        ),
     ]:
         statement = select_tasks(kind, Stage, Stage.name, Project.name, due_on=due_on)
         yield join_project(statement, Stage.project_id).where(
@@ -100,7 +105,9 @@ def select_site_tasks(
         statement = select_tasks(
             kind, Defect, Defect.item_text, Project.name, due_on=Defect.due_date
         )
-        return join_project(statement, Defect.project_id).where(Defect.state == state)
+        return join_project(statement, Defect.project_id).where(
+            Defect.state == inline_member(state)
+        )
 
     yield select_defects(TaskKind.DEFECT_FIX, DefectState.OPEN).where(is_manager)
     fixed_defects = select_defects(TaskKind.DEFECT_VERIFICATION, DefectState.FIXED)
@@ -121,7 +128,7 @@ def select_site_tasks(
         due_on=InspectionRequest.due_date,
     )
     yield join_project(requests, InspectionRequest.project_id).where(
-        InspectionRequest.state == InspectionRequestState.OPEN, is_asked
+        InspectionRequest.state == inline_member(InspectionRequestState.OPEN), is_asked
     )
 
     tickets = select_tasks(
@@ -132,7 +139,8 @@ def select_site_tasks(
         due_on=WarrantyTicket.due_date,
     )
     yield join_project(tickets, WarrantyTicket.project_id).where(
-        WarrantyTicket.state == WarrantyTicketState.OPEN, WarrantyTicket.assignee_id == USER_ID
+        WarrantyTicket.state == inline_member(WarrantyTicketState.OPEN),
+        WarrantyTicket.assignee_id == USER_ID,
     )
 
 
@@ -151,7 +159,7 @@ def select_instalments(is_admin: bool) -> Iterator[TaskSelect]:
             amount=unpaid_amount,
         )
         statement = join_project(statement, Instalment.project_id).where(
-            Instalment.paid_amount < Instalment.amount, is_pending
+            Instalment.is_unpaid, is_pending
         )
         if not is_admin:
             statement = statement.join(Project.customer).where(

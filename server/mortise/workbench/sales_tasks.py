@@ -7,6 +7,7 @@ from sqlalchemy import (
     select,
 )
 
+from mortise.core.statements import inline_member
 from mortise.models.customers import (
     Appointment,
     AppointmentState,
@@ -41,7 +42,7 @@ def select_follow_ups() -> TaskSelect:
     ).where(
         Customer.owner_id == USER_ID,
         Customer.next_follow_up_at < _get_start_of_day(1),
-        Customer.status != CustomerStatus.LOST,
+        Customer.status != inline_member(CustomerStatus.LOST),
         Customer.archived_at.is_(None),
     )
 
@@ -60,7 +61,7 @@ def select_visits() -> TaskSelect:
         .join(Appointment.customer)
         .where(
             Appointment.designer_id == USER_ID,
-            Appointment.state == AppointmentState.BOOKED,
+            Appointment.state == inline_member(AppointmentState.BOOKED),
             Appointment.at < _get_start_of_day(UPCOMING_VISIT_DAYS + 1),
         )
     )

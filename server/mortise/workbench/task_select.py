@@ -13,11 +13,12 @@ from sqlalchemy import (
     Uuid,
     bindparam,
     cast,
-    literal,
     select,
 )
 
 from mortise.core.database import CompanyRecord
+from mortise.core.record_kinds import RecordKind
+from mortise.core.statements import inline_member
 from mortise.models.projects import Project, ProjectStage
 
 USER_ID = bindparam("user_id", type_=Uuid)
@@ -55,8 +56,8 @@ def select_tasks(
     amount: Expression | None = None,
 ) -> TaskSelect:
     return select(
-        literal(kind.value).label("kind"),
-        literal(model.__tablename__).label("ref_kind"),
+        cast(inline_member(kind), Text).label("kind"),
+        cast(inline_member(RecordKind(model.__tablename__)), Text).label("ref_kind"),
         model.id.label("ref_id"),
         cast(subject, Text).label("subject"),
         cast(context, Text).label("context"),
@@ -68,5 +69,5 @@ def select_tasks(
 
 def join_project(statement: TaskSelect, project_id: Expression) -> TaskSelect:
     return statement.join(Project, Project.id == project_id).where(
-        Project.stage != ProjectStage.CANCELLED
+        Project.stage != inline_member(ProjectStage.CANCELLED)
     )

@@ -1,0 +1,17 @@
+"""Encodes responses with msgspec. Requests are still parsed by Flask's default provider."""
+
+from typing import Any
+
+import msgspec
+from flask.json.provider import DefaultJSONProvider
+from werkzeug.sansio.response import Response
+
+_encoder = msgspec.json.Encoder(order="sorted", enc_hook=str)
+
+
+class MsgspecJsonProvider(DefaultJSONProvider):
+    ensure_ascii = False
+
+    def response(self, *args: Any, **kwargs: Any) -> Response:
+        content = _encoder.encode(self._prepare_response_obj(args, kwargs))
+        return self._app.response_class(content, mimetype=self.mimetype)

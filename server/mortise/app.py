@@ -1,5 +1,6 @@
 """Builds the Flask app."""
 
+import gc
 import importlib
 import importlib.util
 from datetime import timedelta
@@ -8,6 +9,7 @@ from pathlib import Path
 import msgspec
 from flask import Flask, Response
 from flask_smorest import Api, Blueprint
+from sqlalchemy.orm import configure_mappers
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from mortise.accounts.authentication import authenticate_request
@@ -52,6 +54,10 @@ def create_app(
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
         app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count
     )
+    configure_mappers()
+    # A full collection would otherwise pause a request to scan every object of the start-up.
+    gc.collect()
+    gc.freeze()
     return app
 
 

@@ -1,6 +1,7 @@
 """Authenticates every request. A route requires a company member unless it opts out."""
 
 from collections.abc import Callable
+from functools import lru_cache
 from typing import Any, TypeVar
 from uuid import UUID
 
@@ -11,12 +12,16 @@ from jwt import PyJWTError
 from sqlalchemy import and_, bindparam, select
 from sqlalchemy.orm import joinedload
 
+from mortise.core.clock import get_current_time
 from mortise.core.company_scope import set_company_scope
 from mortise.core.errors import ForbiddenError, UnauthorizedError
-from mortise.core.extensions import db
+from mortise.core.extensions import db, get_settings
 from mortise.core.idempotency import claim_idempotency_key
 from mortise.models.accounts import AuthSession
 from mortise.models.companies import User, find_current_user
+
+MAX_CACHED_TOKENS = 1024
+INVALID_TOKEN_MESSAGE = "The bearer token is missing, invalid or expired."
 
 ViewT = TypeVar("ViewT", bound=Callable[..., Any])
 
@@ -46,7 +51,8 @@ def authenticate_request() -> Response | None:
     view = current_app.view_functions.get(request.endpoint or "")
     if view is None or request.method == "OPTIONS" or hasattr(view, "allows_anonymous"):
         return None
-    g.account_id, user = load_session(UUID(read_token_claims()["sid"]))
+    g.session_id = _read_session_id()
+    g.account_id, user = load_session(g.session_id)
     if user:
         set_current_user(user)
     if hasattr(view, "allows_without_company"):
@@ -56,11 +62,29 @@ def authenticate_request() -> Response | None:
     return claim_idempotency_key(user.id)
 
 
+def _read_session_id() -> UUID:
+    header = request.headers.get("Authorization")
+    session_id, expiry_timestamp = _verify_access_token(header, get_settings().secret_key)
+    if expiry_timestamp <= get_current_time().timestamp():
+        raise UnauthorizedError(INVALID_TOKEN_MESSAGE)
+    return session_id
+
+
+@lru_cache(MAX_CACHED_TOKENS)
+def _verify_access_token(_header: str | None, _secret_key: str) -> tuple[UUID, int]:
+    """Verify the request's token. The parameters are the cache key; a failure is not cached.
+
+    Only the signature check is saved: each request still reads its session and user.
+    """
+    claims = read_token_claims()
+    return UUID(claims["sid"]), claims["exp"]
+
+
 def read_token_claims(*, is_refresh_token: bool = False) -> dict[str, Any]:
     try:
         verify_jwt_in_request(refresh=is_refresh_token)
     except (JWTExtendedException, PyJWTError) as error:
-        raise UnauthorizedError("The bearer token is missing, invalid or expired.") from error
+        raise UnauthorizedError(INVALID_TOKEN_MESSAGE) from error
     return get_jwt()
 
 

@@ -3,8 +3,8 @@
 from typing import Any
 
 import msgspec
+from flask import Response
 from flask.json.provider import DefaultJSONProvider
-from werkzeug.sansio.response import Response
 
 _encoder = msgspec.json.Encoder(order="sorted", enc_hook=str)
 
@@ -14,4 +14,4 @@ class MsgspecJsonProvider(DefaultJSONProvider):
 
     def response(self, *args: Any, **kwargs: Any) -> Response:
         content = _encoder.encode(self._prepare_response_obj(args, kwargs))
-        return self._app.response_class(content, mimetype=self.mimetype)
+        return Response(content, mimetype=self.mimetype)

@@ -17,7 +17,8 @@ from mortise.models.companies import Company
 from mortise.pdf import Label
 from mortise.spreadsheets.writer import MONEY_FORMAT, CellValue, Column, Sheet
 
-BATCH_ROW_COUNT = 1000
+# Other requests of the worker run only while a batch is being fetched.
+BATCH_ROW_COUNT = 200
 WIDE_COLUMN_WIDTH = 36
 
 

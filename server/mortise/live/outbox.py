@@ -7,7 +7,6 @@ from typing import Any
 from uuid import UUID
 
 from flask import g
-from flask_jwt_extended import get_jwt
 from sqlalchemy import event
 from sqlalchemy.orm import Session, SessionTransaction
 
@@ -39,7 +38,7 @@ def get_outbox() -> Outbox:
 def _send_in_background(session: Session) -> None:
     """The request never waits for Redis. Under gevent the thread is a greenlet."""
     if "outbox" in session.info and not session.in_nested_transaction():
-        session_id = get_jwt()["sid"] if "account_id" in g else None
+        session_id = str(g.session_id) if "session_id" in g else None
         arguments = (get_socket_server(), session.info["outbox"], session_id)
         Thread(target=_send_messages, args=arguments, daemon=True).start()
 

@@ -64,7 +64,9 @@ class Instalment(CompanyRecord):
     amount: Mapped[Money]
     """`original_amount` less the reductions that reached this instalment."""
     paid_amount: Mapped[Money] = mapped_column(default=ZERO)
-    is_unpaid: Mapped[bool] = mapped_column(Computed("paid_amount < amount"), init=False)
+    is_unpaid: Mapped[bool] = mapped_column(
+        Computed("paid_amount < amount", persisted=True), init=False
+    )
     """A column, because the planner has no statistics on a comparison of two columns."""
     trigger: Mapped[InstalmentTrigger]
     trigger_date: Mapped[date | None] = mapped_column(default=None)

@@ -5,26 +5,21 @@ from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime
 from decimal import Decimal
+from functools import cache
 from io import BytesIO
 from pathlib import Path
 from typing import Any
 
-from openpyxl import Workbook
-from openpyxl.cell import WriteOnlyCell
-from openpyxl.cell.cell import Cell
-from openpyxl.drawing.image import Image
-from openpyxl.styles import Alignment, Font, PatternFill
-from openpyxl.utils import get_column_letter
+from PIL import Image
+from xlsxwriter import Workbook
 
 MONEY_FORMAT = "#,##0.00"
 LOGO_HEIGHT_PIXELS = 60
-POINTS_PER_PIXEL = 0.75
 # One of these makes the whole workbook unreadable.
 NON_XML_CHARACTER_PATTERN = re.compile("[\x00-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]")
 
-_BOLD_FONT = Font(bold=True)
-_HEADER_FILL = PatternFill("solid", fgColor="E8F0FE")
-_WRAPPED_ALIGNMENT = Alignment(wrap_text=True, vertical="top")
+DATE_FORMATS: dict[type, str] = {date: "yyyy-mm-dd", datetime: "yyyy-mm-dd h:mm:ss"}
+HEADER_COLOR = "#E8F0FE"
 
 CellValue = str | int | Decimal | date | datetime | None
 """A datetime is written as the wall-clock time of its own time zone."""
@@ -62,72 +57,70 @@ class Sheet:
 
 def write_workbook(sheets: Iterable[Sheet]) -> bytes:
     """Return the XLSX file. Rows are streamed, so `Sheet.rows` can be a generator."""
-    workbook = Workbook(write_only=True)
-    for sheet in sheets:
-        _write_sheet(workbook.create_sheet(sheet.name), sheet)
     output = BytesIO()
-    workbook.save(output)
+    with Workbook(output, {"constant_memory": True, "remove_timezone": True}) as workbook:
+        for sheet in sheets:
+            _write_sheet(workbook, sheet)
     return output.getvalue()
 
 
-def _write_sheet(worksheet: Any, sheet: Sheet) -> None:
-    header_row_number = len(sheet.title_rows) + 1
-    worksheet.freeze_panes = f"A{header_row_number + 1}"
-    worksheet.print_title_rows = f"{header_row_number}:{header_row_number}"
-    worksheet.sheet_properties.pageSetUpPr.fitToPage = True
-    worksheet.page_setup.fitToHeight = 0
-    worksheet.oddFooter.center.text = "&P / &N"
+def _write_sheet(workbook: Any, sheet: Sheet) -> None:
+    @cache
+    def get_format(column: Column | None, value_type: type, is_bold: bool) -> Any:
+        properties: dict[str, object] = {"bold": is_bold}
+        if number_format := (column and column.number_format) or DATE_FORMATS.get(value_type):
+            properties["num_format"] = number_format
+        if column and column.is_wrapped:
+            properties |= {"text_wrap": True, "valign": "top"}
+        return workbook.add_format(properties)
+
+    def write_row(row_index: int, row: Row, columns: Sequence[Column]) -> None:
+        values = row.values if isinstance(row, BoldRow) else row
+        for index, value in enumerate(values):
+            column = columns[index] if index < len(columns) else None
+            cell_format = get_format(column, type(value), isinstance(row, BoldRow))
+            _write_cell(worksheet, row_index, index, value, cell_format)
+
+    worksheet = workbook.add_worksheet(sheet.name)
+    _set_up_page(worksheet, sheet)
+    for row_index, row in enumerate(sheet.title_rows):
+        write_row(row_index, row, ())
+    header_index = len(sheet.title_rows)
+    header_format = workbook.add_format({"bold": True, "bg_color": HEADER_COLOR})
+    for index, column in enumerate(sheet.columns):
+        _write_cell(worksheet, header_index, index, column.title, header_format)
+    for row_index, row in enumerate(sheet.rows, start=header_index + 1):
+        write_row(row_index, row, sheet.columns)
+
+
+def _set_up_page(worksheet: Any, sheet: Sheet) -> None:
+    header_index = len(sheet.title_rows)
+    worksheet.freeze_panes(header_index + 1, 0)
+    worksheet.repeat_rows(header_index)
+    worksheet.fit_to_pages(1, 0)
+    worksheet.set_footer("&C&P / &N")
+    for index, column in enumerate(sheet.columns):
+        worksheet.set_column(index, index, column.width)
     if sheet.logo_path:
-        _add_logo(worksheet, sheet.logo_path, len(sheet.columns))
-    for number, column in enumerate(sheet.columns, start=1):
-        worksheet.column_dimensions[get_column_letter(number)].width = column.width
-
-    for row in sheet.title_rows:
-        worksheet.append(_create_cells(worksheet, row))
-    header_cells = _create_cells(worksheet, BoldRow([column.title for column in sheet.columns]))
-    for cell in header_cells:
-        cell.fill = _HEADER_FILL
-    worksheet.append(header_cells)
-
-    for row in sheet.rows:
-        worksheet.append(_create_body_row(worksheet, row, sheet.columns))
+        with Image.open(sheet.logo_path) as logo:
+            # A stored image has no resolution, so one of its pixels is one screen pixel.
+            scale = LOGO_HEIGHT_PIXELS / logo.height
+        worksheet.set_row_pixels(0, LOGO_HEIGHT_PIXELS)
+        options = {"x_scale": scale, "y_scale": scale}
+        worksheet.insert_image(0, len(sheet.columns) - 1, str(sheet.logo_path), options)
 
 
-def _add_logo(worksheet: Any, logo_path: Path, column_number: int) -> None:
-    logo = Image(logo_path)
-    logo.width = round(logo.width * LOGO_HEIGHT_PIXELS / logo.height)
-    logo.height = LOGO_HEIGHT_PIXELS
-    worksheet.row_dimensions[1].height = LOGO_HEIGHT_PIXELS * POINTS_PER_PIXEL
-    worksheet.add_image(logo, f"{get_column_letter(column_number)}1")
-
-
-def _create_body_row(worksheet: Any, row: Row, columns: Sequence[Column]) -> list[Cell]:
-    cells = _create_cells(worksheet, row)
-    for cell, column in zip(cells, columns, strict=False):
-        if column.number_format:
-            cell.number_format = column.number_format
-        if column.is_wrapped:
-            cell.alignment = _WRAPPED_ALIGNMENT
-    return cells
-
-
-def _create_cells(worksheet: Any, row: Row) -> list[Cell]:
-    if not isinstance(row, BoldRow):
-        return [_create_cell(worksheet, value) for value in row]
-    cells = _create_cells(worksheet, row.values)
-    for cell in cells:
-        cell.font = _BOLD_FONT
-    return cells
-
-
-def _create_cell(worksheet: Any, value: CellValue) -> Cell:
-    cell = WriteOnlyCell(worksheet)
-    if isinstance(value, str):
-        # openpyxl would type "=A1" as a formula.
-        cell.value = NON_XML_CHARACTER_PATTERN.sub(" ", value)
-        cell.data_type = "s"
-    elif isinstance(value, datetime):
-        cell.value = value.replace(tzinfo=None, microsecond=0)
+def _write_cell(
+    worksheet: Any, row_index: int, column_index: int, value: CellValue, cell_format: Any
+) -> None:
+    if isinstance(value, datetime):
+        value = value.replace(microsecond=0)
+    if not (value and isinstance(value, str)):
+        worksheet.write(row_index, column_index, value, cell_format)
+        return
+    text = NON_XML_CHARACTER_PATTERN.sub(" ", value)
+    if text.startswith("<r>"):
+        # `write_string` would take such a text for XML. Rich text escapes its fragments.
+        worksheet.write_rich_string(row_index, column_index, "<", "r", text[2:], cell_format)
     else:
-        cell.value = value
-    return cell
+        worksheet.write_string(row_index, column_index, text, cell_format)

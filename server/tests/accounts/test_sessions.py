@@ -28,6 +28,15 @@ def test_access_token_lasts_15_minutes(app, tokens, time_machine, minutes, expec
     assert ApiClient(app, tokens.access_token).get("/me").status_code == expected_status
 
 
+def test_access_token_that_was_already_used_expires(app, tokens, time_machine):
+    client = ApiClient(app, tokens.access_token)
+    assert client.get("/me").status_code == 200
+
+    time_machine.shift(timedelta(minutes=16))
+
+    assert client.get("/me").status_code == 401
+
+
 @pytest.mark.parametrize(("days", "expected_status"), [(29, 200), (31, 401)])
 def test_refresh_token_lasts_30_days(app, tokens, time_machine, days, expected_status):
     time_machine.shift(timedelta(days=days))

@@ -19,13 +19,25 @@ def test_search_finds_name_pinyin_and_address(team, search_text):
     assert search_names(team, search_text) == ["王磊"]
 
 
+def test_search_finds_the_reading_of_a_listed_phrase(team):
+    team.create_customer(name="格力空调")
+
+    assert search_names(team, "kongtiao") == ["格力空调"]
+
+
+def test_search_finds_a_term_with_pattern_characters(team):
+    team.create_customer(name="A_1%\\B")
+
+    assert search_names(team, "_1%\\b") == ["A_1%\\B"]
+
+
 def test_search_finds_the_surname_reading(team):
     team.create_customer(name="曾强")
 
     assert search_names(team, "zengqiang") == ["曾强"]
 
 
-@pytest.mark.parametrize("search_text", ["%", "_", "\\", "磊王"])
+@pytest.mark.parametrize("search_text", ["%", "_", "王%磊", "w_ng", "\\", "磊王"])
 def test_search_text_is_literal(team, search_text):
     team.create_customer(name="王磊")
 

@@ -14,7 +14,9 @@ def write_cell(value):
     return load_workbook(BytesIO(content)).active["A2"]
 
 
-@pytest.mark.parametrize("text", ["=SUM(A1:A9)", "+2间卧室要改", "#REF!", "<b>bold</b>", "007"])
+@pytest.mark.parametrize(
+    "text", ["=SUM(A1:A9)", "+2间卧室要改", "#REF!", "<b>bold</b>", "<r>a & b</r>", "007"]
+)
 def test_text_stays_text(text):
     cell = write_cell(text)
 

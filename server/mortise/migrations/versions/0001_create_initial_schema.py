@@ -270,6 +270,7 @@ def upgrade() -> None:
         "customer",
         ["company_id", "status", "updated_at", "id"],
         unique=False,
+        postgresql_include=["archived_at"],
     )
     op.create_index(
         op.f("ix_customer_company_id_updated_at_id"),
@@ -1124,9 +1125,18 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_stage")),
     )
     op.create_index(
+        op.f("ix_stage_company_id_actual_end"), "stage", ["company_id", "actual_end"], unique=False
+    )
+    op.create_index(
         op.f("ix_stage_company_id_state_planned_end"),
         "stage",
         ["company_id", "state", "planned_end"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_stage_company_id_state_planned_start"),
+        "stage",
+        ["company_id", "state", "planned_start"],
         unique=False,
     )
     op.create_index(
@@ -1523,13 +1533,20 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_defect")),
     )
     op.create_index(
-        op.f("ix_defect_company_id_state_due_date_id"),
+        op.f("ix_defect_company_id_due_date_id"),
         "defect",
-        ["company_id", "state", "due_date", "id"],
+        ["company_id", "due_date", "id"],
         unique=False,
     )
     op.create_index(op.f("ix_defect_inspection_id"), "defect", ["inspection_id"], unique=False)
     op.create_index(op.f("ix_defect_project_id"), "defect", ["project_id"], unique=False)
+    op.create_index(
+        "ix_defect_unresolved",
+        "defect",
+        ["company_id", "due_date", "id"],
+        unique=False,
+        postgresql_where=sa.text("state IN ('open', 'fixed')"),
+    )
     op.create_table(
         "inspection_request",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1617,6 +1634,12 @@ def upgrade() -> None:
         sa.Column("amount", sa.Numeric(precision=16, scale=2), nullable=False),
         sa.Column("paid_amount", sa.Numeric(precision=16, scale=2), nullable=False),
         sa.Column(
+            "is_unpaid",
+            sa.Boolean(),
+            sa.Computed("paid_amount < amount", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
             "trigger",
             sa.Enum(
                 "date",
@@ -1678,15 +1701,13 @@ def upgrade() -> None:
         "instalment",
         ["company_id", "due_on"],
         unique=False,
-        postgresql_where=sa.text("paid_amount < amount"),
+        postgresql_where=sa.text("is_unpaid"),
     )
 
 
 def downgrade() -> None:
     op.drop_index(
-        "ix_instalment_unpaid",
-        table_name="instalment",
-        postgresql_where=sa.text("paid_amount < amount"),
+        "ix_instalment_unpaid", table_name="instalment", postgresql_where=sa.text("is_unpaid")
     )
     op.drop_index(op.f("ix_instalment_stage_id"), table_name="instalment")
     op.drop_index(op.f("ix_instalment_project_id_order"), table_name="instalment")
@@ -1703,9 +1724,14 @@ def downgrade() -> None:
         op.f("ix_inspection_request_company_id_state_due_date_id"), table_name="inspection_request"
     )
     op.drop_table("inspection_request")
+    op.drop_index(
+        "ix_defect_unresolved",
+        table_name="defect",
+        postgresql_where=sa.text("state IN ('open', 'fixed')"),
+    )
     op.drop_index(op.f("ix_defect_project_id"), table_name="defect")
     op.drop_index(op.f("ix_defect_inspection_id"), table_name="defect")
-    op.drop_index(op.f("ix_defect_company_id_state_due_date_id"), table_name="defect")
+    op.drop_index(op.f("ix_defect_company_id_due_date_id"), table_name="defect")
     op.drop_table("defect")
     op.drop_index(
         "uq_change_order_draft",
@@ -1747,7 +1773,9 @@ def downgrade() -> None:
         "uq_stage_active", table_name="stage", postgresql_where=sa.text("state = 'active'")
     )
     op.drop_index(op.f("ix_stage_project_id_order"), table_name="stage")
+    op.drop_index(op.f("ix_stage_company_id_state_planned_start"), table_name="stage")
     op.drop_index(op.f("ix_stage_company_id_state_planned_end"), table_name="stage")
+    op.drop_index(op.f("ix_stage_company_id_actual_end"), table_name="stage")
     op.drop_table("stage")
     op.drop_index(op.f("ix_payment_project_id_paid_on"), table_name="payment")
     op.drop_index(op.f("ix_payment_company_id_paid_on_id"), table_name="payment")
@@ -1824,7 +1852,11 @@ def downgrade() -> None:
         postgresql_where=sa.text("next_follow_up_at IS NOT NULL"),
     )
     op.drop_index(op.f("ix_customer_company_id_updated_at_id"), table_name="customer")
-    op.drop_index(op.f("ix_customer_company_id_status_updated_at_id"), table_name="customer")
+    op.drop_index(
+        op.f("ix_customer_company_id_status_updated_at_id"),
+        table_name="customer",
+        postgresql_include=["archived_at"],
+    )
     op.drop_index(op.f("ix_customer_company_id_phone"), table_name="customer")
     op.drop_table("customer")
     op.drop_index("uq_user_active_account", table_name="user", postgresql_where=sa.text("active"))

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { pressButtons } from '../support/browser/projects';
 import type { Scenario } from '../support/browser/scenarios';
 import {
   enlargeText,
@@ -8,12 +9,6 @@ import {
 
 function openList(page: Page) {
   return page.getByRole('tab', { name: 'Customers' }).click();
-}
-
-async function pressButtons(page: Page, ...names: string[]) {
-  for (const name of names) {
-    await page.getByRole('button', { name }).last().click();
-  }
 }
 
 async function openCustomer(

@@ -49,8 +49,13 @@ export function useActivityDescription(entry: ActivityEntry) {
   return {
     title: getTitle(),
     details: joinDetails(
-      scheduledAt && `${formatDate(scheduledAt)} ${formatTime(scheduledAt)}`,
-      subject,
+      scheduledAt
+        ? t('visitDetails', {
+            date: formatDate(scheduledAt),
+            time: formatTime(scheduledAt),
+            designer: subject,
+          })
+        : subject,
       amount && formatMoney(amount),
       fieldNames.size > 0 &&
         t('changedFields', {

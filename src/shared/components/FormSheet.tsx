@@ -12,6 +12,7 @@ interface Props extends Omit<SheetPanelProps, 'footer'> {
   onSubmit: () => unknown;
   /** Adds a delete button. */
   onDelete?: () => unknown;
+  deleteLabel?: string;
 }
 
 /** A sheet with a submit button. It is open while it is mounted. */
@@ -20,6 +21,7 @@ export function FormSheet({
   submitLabel,
   onSubmit,
   onDelete,
+  deleteLabel,
   onClose,
   ...sheetProps
 }: Props) {
@@ -43,7 +45,7 @@ export function FormSheet({
             <Button
               variant="destructive"
               icon={Trash2}
-              label={t('delete')}
+              label={deleteLabel ?? t('delete')}
               onPress={onDelete}
             />
           )}

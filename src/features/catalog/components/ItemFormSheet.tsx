@@ -4,9 +4,7 @@ import {
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
-import { Button } from '../../../shared/ui/Button';
-import { Sheet } from '../../../shared/ui/Sheet';
-import { useConfirmDiscard } from '../../../shared/ui/useConfirmDiscard';
+import { FormSheet } from '../../../shared/components/FormSheet';
 import { useCatalogText } from '../locales';
 
 interface Props<Input extends FieldValues, Output> {
@@ -31,7 +29,6 @@ export function ItemFormSheet<Input extends FieldValues, Output>({
 }: Props<Input, Output>) {
   const t = useCatalogText();
   const { isDirty } = useFormState({ control: form.control });
-  const confirmDiscard = useConfirmDiscard(isDirty);
 
   const saveItem = form.handleSubmit(values => {
     onSave(values);
@@ -43,35 +40,18 @@ export function ItemFormSheet<Input extends FieldValues, Output>({
     onClose();
   }
 
-  async function requestClose() {
-    if (await confirmDiscard()) {
-      onClose();
-    }
-  }
-
   return (
-    <Sheet
-      isOpen
-      onClose={requestClose}
+    <FormSheet
       title={title}
       subtitle={subtitle}
-      footer={[
-        onRemove && (
-          <Button
-            key="remove"
-            variant="destructive"
-            label={t('template.remove')}
-            onPress={removeItem}
-          />
-        ),
-        <Button
-          key="done"
-          label={t('template.done')}
-          onPress={() => saveItem()}
-        />,
-      ]}
+      isDirty={isDirty}
+      submitLabel={t('template.done')}
+      onSubmit={() => saveItem()}
+      deleteLabel={t('template.remove')}
+      onDelete={onRemove && removeItem}
+      onClose={onClose}
     >
       {children}
-    </Sheet>
+    </FormSheet>
   );
 }

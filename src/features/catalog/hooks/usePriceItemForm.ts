@@ -5,6 +5,7 @@ import { pickDirtyValues } from '../../../shared/forms/pickDirtyValues';
 import { useBaseVersion } from '../../../shared/forms/useBaseVersion';
 import { useNewRecordId } from '../../../shared/forms/useNewRecordId';
 import { useSchemaForm } from '../../../shared/forms/useSchemaForm';
+import { useDeletion } from '../../../shared/hooks/useDeletion';
 import { useApiWrite } from '../../../shared/infrastructure/query/useApiWrite';
 import { useCommonText } from '../../../shared/locales';
 import {
@@ -18,7 +19,6 @@ import {
   priceItemSchema,
 } from '../domain/priceItemForm';
 import { useCatalogText } from '../locales';
-import { useDeleteAction } from './useDeleteAction';
 
 /** Edits `item`, or creates one if it is undefined. */
 export function usePriceItemForm(item?: PriceItem) {
@@ -27,6 +27,7 @@ export function usePriceItemForm(item?: PriceItem) {
   const navigation = useNavigation();
   const write = useApiWrite();
   const showToast = useToast();
+  const confirmDeletion = useDeletion();
   const newId = useNewRecordId();
   const id = item?.id ?? newId;
   const params = { path: { price_item_id: id } };
@@ -64,19 +65,23 @@ export function usePriceItemForm(item?: PriceItem) {
     navigation.goBack();
   });
 
-  const confirmDeletion = useDeleteAction({
-    message: t('priceItem.deleteMessage'),
-    deleteRecord: () =>
-      write(['price_item'], api =>
-        api.DELETE('/price-items/{price_item_id}', { params }),
-      ),
-    allowLeave,
-  });
+  function deleteItem({ name }: PriceItem) {
+    return confirmDeletion(
+      {
+        title: t('deleteTitle', { name }),
+        message: t('priceItem.deleteMessage'),
+      },
+      () =>
+        write(['price_item'], api =>
+          api.DELETE('/price-items/{price_item_id}', { params }),
+        ).then(allowLeave),
+    );
+  }
 
   return {
     control,
     submit,
-    confirmDeletion,
+    deleteItem: item && (() => deleteItem(item)),
     categoryNames: categories.map(({ name }) => name),
   };
 }

@@ -6,11 +6,11 @@ import { pickDirtyValues } from '../../../shared/forms/pickDirtyValues';
 import { useBaseVersion } from '../../../shared/forms/useBaseVersion';
 import { useNewRecordId } from '../../../shared/forms/useNewRecordId';
 import { useSchemaForm } from '../../../shared/forms/useSchemaForm';
+import { useDeletion } from '../../../shared/hooks/useDeletion';
 import { useCommonText } from '../../../shared/locales';
 import { useDiscardGuard } from '../../../shared/ui/useDiscardGuard';
 import { useToast } from '../../../shared/ui/useToast';
 import { useCatalogText } from '../locales';
-import { useDeleteAction } from './useDeleteAction';
 
 const templateSchema = z.object({ name: nameSchema });
 
@@ -45,6 +45,7 @@ export function useTemplateEditor<Item extends { id: string }>({
   const tCommon = useCommonText();
   const navigation = useNavigation();
   const showToast = useToast();
+  const confirmDeletion = useDeletion();
   const newId = useNewRecordId();
   const id = template?.id ?? newId;
   const { form, control, createSubmitHandler } = useSchemaForm(templateSchema, {
@@ -89,16 +90,20 @@ export function useTemplateEditor<Item extends { id: string }>({
     }
   });
 
-  const confirmDeletion = useDeleteAction({
-    message: t('template.deleteMessage'),
-    deleteRecord: () => deleteTemplate(id),
-    allowLeave,
-  });
+  function requestDeletion(name: string) {
+    return confirmDeletion(
+      {
+        title: t('deleteTitle', { name }),
+        message: t('template.deleteMessage'),
+      },
+      () => deleteTemplate(id).then(allowLeave),
+    );
+  }
 
   return {
     control,
     submit,
-    deleteTemplate: template && (() => confirmDeletion(template.name)),
+    deleteTemplate: template && (() => requestDeletion(template.name)),
     items,
     itemsError: isSubmitted ? getItemsError() : undefined,
     setItems,

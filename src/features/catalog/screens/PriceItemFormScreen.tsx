@@ -40,14 +40,13 @@ function ExistingPriceItem({ priceItemId }: { priceItemId: string }) {
 
 function PriceItemForm({ item }: { item?: PriceItem }) {
   const t = useCatalogText();
-  const { control, submit, confirmDeletion, categoryNames } =
-    usePriceItemForm(item);
+  const { control, submit, deleteItem, categoryNames } = usePriceItemForm(item);
   return (
     <FormScreen
       title={t(item ? 'priceItem.editTitle' : 'priceItem.createTitle')}
       subtitle={item?.name}
       onSave={submit}
-      onDelete={item && (() => confirmDeletion(item.name))}
+      onDelete={deleteItem}
     >
       <FormTextField
         control={control}

@@ -25,7 +25,7 @@ export function CustomerCard({ customer }: { customer: Customer }) {
       <View className="flex-row items-center gap-3">
         <Avatar name={name} size="large" />
         <View className="flex-1 gap-0.5">
-          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
             <Text role="heading" variant="figure" className="shrink">
               {name}
             </Text>

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useErrorToast } from '../../../shared/errors/useErrorToast';
+import { useDeletion } from '../../../shared/hooks/useDeletion';
 import { useApiWrite } from '../../../shared/infrastructure/query/useApiWrite';
-import { useCommonText } from '../../../shared/locales';
-import { useConfirm } from '../../../shared/ui/useConfirm';
 import { useToast } from '../../../shared/ui/useToast';
 import {
   isConvertible,
@@ -13,10 +12,9 @@ import { useCustomerText } from '../locales';
 
 export function useCustomerActions(customer: Customer) {
   const t = useCustomerText();
-  const tCommon = useCommonText();
   const navigation = useNavigation();
   const write = useApiWrite();
-  const confirm = useConfirm();
+  const confirmDeletion = useDeletion();
   const showToast = useToast();
   const showError = useErrorToast();
   const params = { path: { customer_id: customer.id } };
@@ -38,18 +36,17 @@ export function useCustomerActions(customer: Customer) {
     }
   }
 
-  async function deleteCustomer() {
-    const isConfirmed = await confirm({
-      title: t('detail.deleteTitle', { name: customer.name }),
-      message: t('detail.deleteMessage'),
-      confirmLabel: tCommon('delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await write(['customer'], api =>
-        api.DELETE('/customers/{customer_id}', { params }),
-      ).then(() => navigation.goBack(), showError);
-    }
+  function deleteCustomer() {
+    return confirmDeletion(
+      {
+        title: t('detail.deleteTitle', { name: customer.name }),
+        message: t('detail.deleteMessage'),
+      },
+      () =>
+        write(['customer'], api =>
+          api.DELETE('/customers/{customer_id}', { params }),
+        ),
+    );
   }
 
   function restoreCustomer() {

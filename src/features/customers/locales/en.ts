@@ -68,6 +68,7 @@ export const en = {
   followUp: {
     title: 'Follow-up',
     text: 'What did you discuss?',
+    placeholder: 'Wants an open kitchen; comparing two quotes',
     nextDate: 'Next follow-up',
     none: 'No reminder',
     inThreeDays: 'In 3 days',

@@ -65,6 +65,7 @@ export const zh = {
   followUp: {
     title: '跟进',
     text: '沟通了什么？',
+    placeholder: '想做开放式厨房，正在对比两家报价',
     nextDate: '下次跟进',
     none: '不提醒',
     inThreeDays: '3 天后',

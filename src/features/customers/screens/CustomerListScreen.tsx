@@ -1,20 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import { View } from 'react-native';
+import { ActionMenu } from '../../../shared/components/ActionMenu';
 import { QueryList } from '../../../shared/components/QueryList';
-import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import {
   useIsAllowed,
   useMembership,
 } from '../../../shared/infrastructure/session/useSession';
-import { useCommonText } from '../../../shared/locales';
-import { ActionSheet } from '../../../shared/ui/ActionSheet';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { FilterChips } from '../../../shared/ui/FilterChips';
-import { IconButton } from '../../../shared/ui/IconButton';
 import { QuickActionButton } from '../../../shared/ui/QuickActionButton';
 import { Screen } from '../../../shared/ui/Screen';
 import { SearchField } from '../../../shared/ui/SearchField';
@@ -25,14 +21,14 @@ import { useCustomerText } from '../locales';
 
 export function CustomerListScreen() {
   const t = useCustomerText();
-  const tCommon = useCommonText();
   const navigation = useNavigation();
   const { company } = useMembership();
   const canCreate = useIsAllowed('create_customer');
   const canReassign = useIsAllowed('reassign_customers');
   const list = useCustomerList();
-  const menu = useDisclosure();
-  const hasActions = canCreate && !list.hasNoCustomers;
+  // The empty state and the error state have their own buttons.
+  const hasActions =
+    canCreate && !list.hasNoCustomers && !list.query.isLoadingError;
 
   const addAction = {
     icon: Plus,
@@ -64,10 +60,9 @@ export function CustomerListScreen() {
             }
             trailing={
               hasActions && (
-                <IconButton
-                  icon={Ellipsis}
-                  label={tCommon('moreActions')}
-                  onPress={menu.open}
+                <ActionMenu
+                  title={t('list.title')}
+                  actions={[importAction, canReassign && reassignAction]}
                 />
               )
             }
@@ -102,11 +97,6 @@ export function CustomerListScreen() {
             actions={canCreate ? [addAction, importAction] : []}
           />
         }
-      />
-      <ActionSheet
-        {...menu.props}
-        title={t('list.title')}
-        actions={[importAction, canReassign && reassignAction]}
       />
     </Screen>
   );

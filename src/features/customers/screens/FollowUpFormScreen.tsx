@@ -31,6 +31,7 @@ export function FollowUpFormScreen({ route }: ScreenProps<'FollowUpForm'>) {
         control={control}
         name="text"
         label={t('followUp.text')}
+        placeholder={t('followUp.placeholder')}
         multiline
         autoFocus
       />
@@ -42,7 +43,7 @@ export function FollowUpFormScreen({ route }: ScreenProps<'FollowUpForm'>) {
         minDate={today}
         isClearable
       />
-      <View className="flex-row flex-wrap gap-2">
+      <View className="flex-row flex-wrap gap-x-2">
         <Chip
           role="button"
           label={tCommon('tomorrow')}

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { View } from 'react-native';
 import { QueryScreen } from '../../../shared/components/QueryScreen';
 import { joinDetails } from '../../../shared/domain/text';
@@ -18,7 +19,6 @@ import { Notice } from '../../../shared/ui/Notice';
 import { Screen } from '../../../shared/ui/Screen';
 import { SectionLabel } from '../../../shared/ui/SectionLabel';
 import { StackHeader } from '../../../shared/ui/StackHeader';
-import { Text } from '../../../shared/ui/Text';
 import { VisitRows } from '../components/VisitRows';
 import type { Visit } from '../domain/visits';
 import { useVisitForm } from '../hooks/useVisitForm';
@@ -113,7 +113,11 @@ function VisitForm({
               }
             />
           ) : (
-            <Text color="muted-foreground">{t('visit.noOtherVisits')}</Text>
+            <Notice
+              tone="success"
+              icon={CalendarCheck}
+              message={t('visit.noOtherVisits')}
+            />
           )}
         </>
       )}

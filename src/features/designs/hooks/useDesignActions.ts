@@ -1,20 +1,16 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useErrorToast } from '../../../shared/errors/useErrorToast';
 import { useNewRecordId } from '../../../shared/forms/useNewRecordId';
+import { useDeletion } from '../../../shared/hooks/useDeletion';
 import { ApiError } from '../../../shared/infrastructure/api/ApiError';
 import { useApiWrite } from '../../../shared/infrastructure/query/useApiWrite';
-import { useCommonText } from '../../../shared/locales';
-import { useConfirm } from '../../../shared/ui/useConfirm';
 import { getFileKeys, type Design } from '../domain/design';
 import { useDesignText } from '../locales';
 
 export function useDesignActions(design: Design) {
   const t = useDesignText();
-  const tCommon = useCommonText();
   const navigation = useNavigation();
   const write = useApiWrite();
-  const confirm = useConfirm();
-  const showError = useErrorToast();
+  const confirmDeletion = useDeletion();
   const newVersionId = useNewRecordId();
   const params = { path: { design_id: design.id } };
 
@@ -44,18 +40,17 @@ export function useDesignActions(design: Design) {
     }
   }
 
-  async function deleteDraft() {
-    const isConfirmed = await confirm({
-      title: t('detail.deleteTitle', { name: design.title }),
-      message: t('detail.deleteMessage'),
-      confirmLabel: tCommon('delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await write(['design'], api =>
-        api.DELETE('/designs/{design_id}', { params }),
-      ).then(() => navigation.goBack(), showError);
-    }
+  function deleteDraft() {
+    return confirmDeletion(
+      {
+        title: t('detail.deleteTitle', { name: design.title }),
+        message: t('detail.deleteMessage'),
+      },
+      () =>
+        write(['design'], api =>
+          api.DELETE('/designs/{design_id}', { params }),
+        ),
+    );
   }
 
   return {

@@ -6,6 +6,7 @@ export const en = {
   nextFollowUp: 'Next: {{date}}',
   userDeactivated: 'Staff member deactivated',
   visitBooked: 'Visit booked',
+  visitDetails: '{{date}} {{time}} with {{designer}}',
   changedFields: 'Changed: {{fields}}',
   listSeparator: ', ',
   kinds: {

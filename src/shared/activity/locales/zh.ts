@@ -6,6 +6,7 @@ export const zh = {
   nextFollowUp: '下次跟进：{{date}}',
   userDeactivated: '员工已停用',
   visitBooked: '已预约量房',
+  visitDetails: '{{date}} {{time}} 由 {{designer}} 量房',
   changedFields: '修改了：{{fields}}',
   listSeparator: '、',
   kinds: {
@@ -55,7 +56,7 @@ export const zh = {
     completed: '已完成',
     delayed: '已延期',
     undone: '操作已撤销',
-    fixed: '已整改',
+    fixed: '已处理',
     verified: '已复验',
     reopened: '已重新打开',
     signed: '已签署',

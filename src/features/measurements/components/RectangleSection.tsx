@@ -64,7 +64,7 @@ export function RectangleSection<Kind extends string>({
       <PressableArea
         key={index}
         onPress={onChange && (() => setEditedIndex(index))}
-        className="min-h-11 flex-row items-center gap-2.5 px-4 py-2"
+        className="min-h-11 flex-row items-center gap-2 px-4 py-2"
       >
         <Icon icon={icon} color="muted-foreground" />
         <Text weight="semibold">{label}</Text>

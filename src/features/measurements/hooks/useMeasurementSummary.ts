@@ -9,6 +9,6 @@ export function useMeasurementSummary(): (rooms: readonly Room[]) => string {
   return rooms =>
     joinDetails(
       t('roomCount', { count: rooms.length }),
-      `${calculateBaseQuantity('floor', rooms)} m²`,
+      `${calculateBaseQuantity('floor', rooms)}\u00A0m²`,
     );
 }

@@ -41,7 +41,7 @@ export const zh = {
     delete: '删除草稿',
     deleteTitle: '删除{{name}}的量房草稿？',
     deleteMessage: '其中的房间和照片会一并删除。',
-    readOnly: '只有设计师或管理员可以修改量房记录。',
+    readOnly: '仅设计师或管理员可以修改。',
     projectCancelled: '项目已取消，仅可查看。',
     budgetFollows: '保存后，{{name}}的预算草稿会同步更新工程量。',
   },

@@ -4,6 +4,7 @@ import { Card } from '../../../shared/ui/Card';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { FormSelectField } from '../../../shared/ui/form/FormSelectField';
 import { KeyValueRow } from '../../../shared/ui/KeyValueRow';
+import { Notice } from '../../../shared/ui/Notice';
 import {
   REPLACEMENTS,
   type AssignmentCounts,
@@ -53,15 +54,18 @@ export function ReplacementCards({ colleagues, counts, control }: Props) {
             value={String(counts[countName])}
           />
         ))}
-        <FormSelectField
-          control={control}
-          name={name}
-          label={t(`offboarding.replacements.${name}`)}
-          placeholder={t('offboarding.keep')}
-          hint={options.length === 0 ? t('offboarding.nobody') : undefined}
-          options={options}
-          isClearable
-        />
+        {options.length === 0 ? (
+          <Notice tone="neutral" message={t('offboarding.nobody')} />
+        ) : (
+          <FormSelectField
+            control={control}
+            name={name}
+            label={t(`offboarding.replacements.${name}`)}
+            placeholder={t('offboarding.keep')}
+            options={options}
+            isClearable
+          />
+        )}
       </Card>
     );
   });

@@ -6,7 +6,7 @@ export const en = {
     nameHint: 'Colleagues see it on your work.',
     language: 'Language',
     theme: 'Appearance',
-    followPhone: 'Follow the phone',
+    followPhone: 'System',
     light: 'Light',
     dark: 'Dark',
     signOut: 'Sign out',

@@ -6,7 +6,7 @@ export const zh = {
     nameHint: '同事会在你的工作记录中看到它。',
     language: '语言',
     theme: '外观',
-    followPhone: '跟随手机',
+    followPhone: '跟随系统',
     light: '浅色',
     dark: '深色',
     signOut: '退出登录',

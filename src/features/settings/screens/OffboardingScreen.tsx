@@ -32,6 +32,9 @@ function Offboarding({ user }: { user: User }) {
   });
   const usersQuery = useQuery(getActiveUsersQuery());
   const { control, canSubmit, submit } = useOffboarding(user);
+  const hasOpenWork = Object.values(countsQuery.data ?? {}).some(
+    count => count > 0,
+  );
   return (
     <Screen
       header={
@@ -41,14 +44,18 @@ function Offboarding({ user }: { user: User }) {
         />
       }
       footer={
-        <FooterBar>
-          <Button
-            variant={user.active ? 'destructive' : 'primary'}
-            label={t(user.active ? 'staff.deactivate' : 'offboarding.reassign')}
-            isDisabled={!canSubmit}
-            onPress={submit}
-          />
-        </FooterBar>
+        (user.active || hasOpenWork) && (
+          <FooterBar>
+            <Button
+              variant={user.active ? 'destructive' : 'primary'}
+              label={t(
+                user.active ? 'staff.deactivate' : 'offboarding.reassign',
+              )}
+              isDisabled={!canSubmit}
+              onPress={submit}
+            />
+          </FooterBar>
+        )
       }
     >
       {user.active && (

@@ -54,7 +54,7 @@ class Notification(CompanyRecord):
     subject: Mapped[str]
     """The name of the customer or project."""
     detail: Mapped[str] = mapped_column(default="")
-    """Text that needs no translation, such as a defect's item, `v2` or a visit's time."""
+    """Text such as a defect's item or `v2`, or a visit's local time in ISO 8601."""
     read: Mapped[bool] = mapped_column(default=False)
     reminder_key: Mapped[str | None] = mapped_column(default=None)
     """For a reminder, the due date or time. A record is reminded of once for each value."""

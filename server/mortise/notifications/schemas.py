@@ -24,7 +24,10 @@ class NotificationSchema(RecordSchema):
         lambda notification: format_title(notification, get_request_language()),
         metadata={"type": "string"},
     )
-    body = fields.Function(format_body, metadata={"type": "string"})
+    body = fields.Function(
+        lambda notification: format_body(notification, get_request_language()),
+        metadata={"type": "string"},
+    )
     text = fields.Function(
         lambda notification: format_text(notification, get_request_language()),
         metadata={"type": "string"},

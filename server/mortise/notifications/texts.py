@@ -1,5 +1,7 @@
 """The words of notifications, translated on output."""
 
+from datetime import datetime
+
 from mortise.core.labels import Label
 from mortise.core.localization import Language
 from mortise.core.record_kinds import RecordKind
@@ -40,10 +42,20 @@ def format_title(notification: Notification, language: Language) -> str:
     return _TITLES[notification.kind].format(record=record_name).translate(language)
 
 
-def format_body(notification: Notification) -> str:
-    return " · ".join(filter(None, [notification.subject, notification.detail]))
+def format_body(notification: Notification, language: Language) -> str:
+    detail = notification.detail
+    # A visit's reminder holds only the time of day.
+    is_reminder = notification.kind == NotificationKind.VISIT_DUE
+    if notification.ref_kind == RecordKind.APPOINTMENT and not is_reminder:
+        detail = _format_time(datetime.fromisoformat(detail)).translate(language)
+    return " · ".join(filter(None, [notification.subject, detail]))
 
 
 def format_text(notification: Notification, language: Language) -> str:
     title = format_title(notification, language)
-    return _TEXT.format(title=title, body=format_body(notification)).translate(language)
+    body = format_body(notification, language)
+    return _TEXT.format(title=title, body=body).translate(language)
+
+
+def _format_time(time: datetime) -> Label:
+    return Label(f"{time.day} {time:%b %H:%M}", f"{time.month}月{time.day}日 {time:%H:%M}")

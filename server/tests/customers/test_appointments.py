@@ -49,6 +49,14 @@ def test_designer_is_notified_of_booking_and_change(team, customer):
     assert list_notification_kinds(team.designer) == ["visit_booked", "visit_changed"]
 
 
+def test_notification_names_the_visit_time_in_words(team, customer):
+    read_body(book_visit(team, customer, at="2030-03-02T02:00:00Z"))
+
+    [notification] = read_items(team.designer.get("/notifications"))
+
+    assert notification["body"] == f"{customer.name} · 2 Mar 10:00"
+
+
 def test_both_designers_are_notified_of_a_reassigned_visit(team, customer):
     visit = read_body(book_visit(team, customer))
 

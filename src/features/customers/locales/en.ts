@@ -87,7 +87,7 @@ export const en = {
     clash: '{{designer}} has another visit at {{time}}.',
     states: { booked: 'Booked', done: 'Done', cancelled: 'Cancelled' },
     people: 'People',
-    ownerRole: 'Customer’s consultant',
+    ownerRole: 'Customer owner',
     callPerson: 'Call {{name}}',
     measure: 'Start measuring',
     cancel: 'Cancel visit',

@@ -29,7 +29,7 @@ export const en = {
     notePlaceholder: 'What should the reviewer know?',
     filesHint: 'Pictures up to 25 MB, and PDFs up to 50 MB.',
     addFiles: 'Add files',
-    addPictures: 'Add photos',
+    addPictures: 'Photos',
     uploading: 'Uploading {{percent}}%',
     retryFile: 'Retry {{name}}',
     removeFile: 'Remove {{name}}',

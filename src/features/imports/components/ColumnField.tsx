@@ -44,8 +44,10 @@ export function ColumnField({
     if (columnIndex === null && isSectionField) {
       return t('columns.fromHeadings');
     }
-    return columnOptions.find(({ value }) => value === String(columnIndex))
-      ?.description;
+    const values = columnOptions.find(
+      ({ value }) => value === String(columnIndex),
+    )?.description;
+    return values && t('columns.samples', { values });
   }
 
   return (

@@ -59,6 +59,7 @@ export const en = {
     choose: 'Choose a column',
     none: 'No column',
     fromHeadings: 'Taken from the sheet’s section headings, if it has any',
+    samples: 'For example: {{values}}',
     ambiguous: 'Could be {{titles}}',
     unanswered: 'Choose the column for this',
     needsChoice_one: '{{count}} field needs your choice of column.',
@@ -68,7 +69,7 @@ export const en = {
   preview: {
     created: 'New',
     updated: 'Updated',
-    unchanged: 'Unchanged',
+    unchanged: 'Same',
     skipped: 'Skipped',
     lines: 'Lines',
     rooms: 'Rooms',

@@ -55,6 +55,7 @@ export const zh = {
     choose: '请选择一列',
     none: '不使用任何列',
     fromHeadings: '如表中有分组标题，将按标题填写',
+    samples: '例如：{{values}}',
     ambiguous: '可能是：{{titles}}',
     unanswered: '请选择对应的列',
     needsChoice_other: '有 {{count}} 个字段需要你选择对应的列。',

@@ -1,4 +1,6 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { Card } from '../../../shared/ui/Card';
+import { IconTile } from '../../../shared/ui/IconTile';
 import { SectionLabel } from '../../../shared/ui/SectionLabel';
 import { Text } from '../../../shared/ui/Text';
 import { useReportText } from '../locales';
@@ -8,8 +10,11 @@ export function EmptySection({ title }: { title: string }) {
   return (
     <>
       <SectionLabel title={title} />
-      <Card>
-        <Text color="muted-foreground">{t('nothingInPeriod')}</Text>
+      <Card className="items-center gap-2">
+        <IconTile icon={ChartColumn} tone="neutral" />
+        <Text variant="metadata" color="muted-foreground">
+          {t('nothingInPeriod')}
+        </Text>
       </Card>
     </>
   );

@@ -11,7 +11,7 @@ async function openTab(page: Page, name: string, ...buttonNames: string[]) {
 }
 
 function openPriceImport(page: Page) {
-  return openTab(page, 'Me', 'Price list', 'More actions', 'Import from');
+  return openTab(page, 'Me', 'Price list', 'More actions', 'Import a');
 }
 
 /** Without `text`, the file is the sample called `name`. */

@@ -9,6 +9,7 @@ import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
+import { formatMoney } from '../../src/shared/domain/decimals';
 import { addMember, createCompany, unwrap, type Member } from '../support/api';
 import { createApprovedJob, signContract } from '../support/contracts';
 import {
@@ -228,6 +229,34 @@ test('a rejected change order is copied into the next number', async () => {
   expect(
     screen.getByText('Moves the completion date by 2 days'),
   ).toBeOnTheScreen();
+});
+
+test('a price item is added to a change order at its list price', async () => {
+  const { admin } = await openSignedLedger();
+  const [item] = (await unwrap(admin.api.GET('/price-items'))).items;
+  await pressTab('Changes');
+  await pressButton('New change order');
+  await fillField('Reason', 'More work');
+
+  await pressButton('From price list');
+  await pressText(item.name);
+  await pressButton(/^Add 1/);
+  await pressButton('Save draft');
+
+  await screen.findByRole('button', { name: 'Submit for review' });
+  expect(
+    screen.getByText(`1 ${item.unit} × ${formatMoney(item.unitPrice)}`),
+  ).toBeOnTheScreen();
+});
+
+test('a history entry opens its contract', async () => {
+  await openSignedLedger();
+  await pressButton('Back');
+  await pressText('History');
+
+  await userEvent.press((await screen.findAllByText(/contract/i))[0]);
+
+  expect(await screen.findByText('Signing date')).toBeOnTheScreen();
 });
 
 test('a recorded cost lowers the margin', async () => {

@@ -25,7 +25,8 @@ function createIdleWaiter(page: Page) {
     lastResponseTime = Date.now();
   }
   page.on('request', request => pendingRequests.add(request));
-  page.on('requestfinished', recordResponse);
+  // `requestfinished` never fires for a response whose body the app does not read.
+  page.on('response', response => recordResponse(response.request()));
   page.on('requestfailed', recordResponse);
 
   return async function waitUntilIdle() {

@@ -40,17 +40,21 @@ def count_planned_days(stage: Stage | StageSnapshot) -> int:
 def forecast_stages(stages: Sequence[Stage | StageSnapshot], today: date) -> list[DateRange]:
     """Return the actual or expected dates of each of `stages`.
 
-    Unfinished work never ends before `today` or its planned end, and a late start is not made up.
+    Unfinished work never ends before `today`, and keeps its planned duration.
     """
-    forecasts = []
+    forecasts: list[DateRange] = []
     earliest_start = today
-    for stage in stages:
+    for index, stage in enumerate(stages):
         if stage.state == StageState.DONE:
             start = stage.actual_start or stage.planned_start
             forecasts.append(DateRange(start, stage.actual_end or stage.planned_end))
             continue
-        start = stage.actual_start or max(stage.planned_start, earliest_start)
-        end = max(start + _get_expected_span(stage), stage.planned_end, today)
+        expected_start = stage.planned_start
+        # A gap in the plan, such as a wait for materials, holds the stage at its planned start.
+        if index > 0 and stage.planned_start <= stages[index - 1].planned_end + ONE_DAY:
+            expected_start = min(expected_start, forecasts[-1].end + ONE_DAY)
+        start = stage.actual_start or max(expected_start, earliest_start)
+        end = max(_calculate_expected_end(stage, start), today)
         forecasts.append(DateRange(start, end))
         earliest_start = end + ONE_DAY
     return forecasts
@@ -82,11 +86,14 @@ def summarize_schedule(
     )
 
 
-def _get_expected_span(stage: Stage | StageSnapshot) -> timedelta:
+def _calculate_expected_end(stage: Stage | StageSnapshot, start: date) -> date:
     """A delay on an active stage may cover its late start, so it is not counted a second time."""
+    planned_span = stage.planned_end - stage.planned_start
     if stage.state == StageState.ACTIVE and stage.original_start and stage.original_end:
-        return stage.original_end - stage.original_start
-    return stage.planned_end - stage.planned_start
+        original_span = stage.original_end - stage.original_start
+        if original_span < planned_span:
+            return max(start + original_span, stage.planned_end)
+    return start + planned_span
 
 
 def _calculate_percent(stages: Sequence[Stage | StageSnapshot]) -> int:

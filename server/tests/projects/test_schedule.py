@@ -71,6 +71,30 @@ def test_late_start_pushes_the_forecast():
     assert get_forecast(stages, today=3) == (12, 2)
 
 
+def test_early_completion_brings_the_forecast_forward():
+    stages = [create_stage((1, 10), actual=(1, 4)), create_stage((11, 15)), create_stage((16, 20))]
+
+    assert get_forecast(stages, today=4) == (14, 0)
+
+
+def test_early_start_brings_the_forecast_forward():
+    stages = [create_stage((5, 9), actual=(1, None)), create_stage((10, 14))]
+
+    assert get_forecast(stages, today=2) == (10, 0)
+
+
+def test_stage_after_a_gap_keeps_its_planned_start():
+    stages = [create_stage((1, 10), actual=(1, 4)), create_stage((15, 20))]
+
+    assert get_forecast(stages, today=4) == (20, 0)
+
+
+def test_delayed_stage_that_started_early_ends_on_its_new_date():
+    stages = [create_stage((5, 12), original=(5, 9), actual=(1, None))]
+
+    assert get_forecast(stages, today=4) == (12, 0)
+
+
 def test_pending_stage_cannot_start_in_the_past():
     assert get_forecast([create_stage((1, 5))], today=4) == (8, 3)
 

@@ -32,6 +32,8 @@ const ROUTE_FACTORIES: { [Kind in RecordKind]?: (id: string) => Route } = {
     name: 'WarrantyTicketDetail',
     params: { ticketId },
   }),
+  contract: contractId => ({ name: 'ContractDetail', params: { contractId } }),
+  cost: costId => ({ name: 'CostForm', params: { costId } }),
   change_order: changeOrderId => ({
     name: 'ChangeOrderDetail',
     params: { changeOrderId },

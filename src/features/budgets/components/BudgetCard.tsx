@@ -4,9 +4,9 @@ import { formatMoney, formatRate } from '../../../shared/domain/decimals';
 import { joinDetails } from '../../../shared/domain/text';
 import { ReviewStateBadge } from '../../../shared/review/ReviewStateBadge';
 import { Card } from '../../../shared/ui/Card';
-import { Figure } from '../../../shared/ui/Figure';
 import { Icon } from '../../../shared/ui/Icon';
 import { KeyValueRow } from '../../../shared/ui/KeyValueRow';
+import { Text } from '../../../shared/ui/Text';
 import { hasDiscount, type BudgetSummary } from '../domain/budget';
 import { useBudgetText } from '../locales';
 
@@ -33,24 +33,22 @@ export function BudgetCard({
       accessibilityLabel={t('section.open', { version })}
       className="gap-3"
     >
-      <View className="flex-row items-start gap-1">
-        <View className="flex-1">
-          <Figure
-            size="large"
-            labelPosition="above"
-            label={joinDetails(
+      <View>
+        <View className="flex-row items-center gap-1">
+          <Text variant="metadata" color="muted-foreground" className="flex-1">
+            {joinDetails(
               t('editor.title', { version }),
               t('lineCount', { count: lineCount }),
             )}
-            value={formatMoney(budget.amountPayable)}
-          />
-        </View>
-        <View className="flex-row items-center gap-1">
+          </Text>
           <ReviewStateBadge state={budget.state} />
           <Icon icon={ChevronRight} size={18} color="muted-foreground" />
         </View>
+        <Text variant="title" isTabular numberOfLines={1} adjustsFontSizeToFit>
+          {formatMoney(budget.amountPayable)}
+        </Text>
       </View>
-      <View className="gap-1 rounded-control bg-muted px-3 py-2.5">
+      <View className="gap-1 border-t border-border pt-3">
         {amounts.map(([label, amount]) => (
           <KeyValueRow
             key={label}

@@ -44,9 +44,11 @@ export function BudgetFooter({ budget, saveState, onEditAdjustments }: Props) {
     <ReviewFooter
       record={budget}
       summary={
-        <PressableArea onPress={canEdit ? onEditAdjustments : undefined}>
-          <TotalsBreakdown budget={budget} />
-        </PressableArea>
+        budget.lineCount > 0 && (
+          <PressableArea onPress={canEdit ? onEditAdjustments : undefined}>
+            <TotalsBreakdown budget={budget} />
+          </PressableArea>
+        )
       }
       leading={
         isDecisionPending ? (

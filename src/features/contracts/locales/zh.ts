@@ -231,11 +231,11 @@ export const zh = {
   line: {
     empty: '请添加变更的项目；如仅顺延工期，可不添加。',
     add: '手动添加',
-    fromPriceList: '从价目表选',
-    revise: '调整合同项目',
+    fromPriceList: '从价格表选',
+    revise: '调整合同明细',
     reviseQuantity: '调整工程量',
-    editTitle: '编辑项目',
-    save: '保存项目',
+    editTitle: '编辑明细',
+    save: '保存明细',
     search: '搜索项目或房间',
     directions: {
       addition: '增项',
@@ -248,7 +248,7 @@ export const zh = {
     contractQty: '合同数量',
     contractPrice: '合同单价',
     newQty: '调整后数量',
-    newQtyHint: '填 0 表示取消该项目',
+    newQtyHint: '填 0 表示取消此项',
   },
   totals: {
     subtotal: '直接费',

@@ -31,7 +31,11 @@ export function ContractDetailScreen({
 }: ScreenProps<'ContractDetail'>) {
   const t = useContractText();
   const query = useQuery(getContractQuery(params.contractId));
-  const { data: ledger } = useQuery(getLedgerQuery(params.projectId));
+  const projectId = params.projectId ?? query.data?.projectId;
+  const { data: ledger } = useQuery({
+    ...getLedgerQuery(projectId ?? ''),
+    enabled: projectId !== undefined,
+  });
   const isCurrent = ledger?.contract?.id === params.contractId;
   return (
     <QueryScreen query={query} title={t('contract.title')}>

@@ -22,7 +22,7 @@ import { useCostForm } from '../hooks/useCostForm';
 import { useContractText } from '../locales';
 
 export function CostFormScreen({ route: { params } }: ScreenProps<'CostForm'>) {
-  return params.costId ? (
+  return 'costId' in params ? (
     <ExistingCostForm costId={params.costId} />
   ) : (
     <CostForm projectId={params.projectId} />

@@ -91,7 +91,7 @@ function CostRow({ cost }: { cost: Cost }) {
   const t = useContractText();
   const navigation = useNavigation();
   const { formatRelativeDate } = useCompanyDates();
-  const { id, projectId, kind } = cost;
+  const { id, kind } = cost;
   return (
     <ListRow
       title={cost.payee}
@@ -105,7 +105,7 @@ function CostRow({ cost }: { cost: Cost }) {
           </Text>
         </>
       }
-      onPress={() => navigation.navigate('CostForm', { projectId, costId: id })}
+      onPress={() => navigation.navigate('CostForm', { costId: id })}
     />
   );
 }

@@ -66,8 +66,20 @@ function PendingHandover({ project }: { project: Project }) {
           </Text>
         </View>
       </View>
+      {count > 0 && (
+        <Button
+          label={t('viewDefects')}
+          onPress={() =>
+            navigation.navigate('ProjectDetail', {
+              projectId: project.id,
+              section: 'inspections',
+            })
+          }
+        />
+      )}
       {project.allowedActions.includes('hand_over') && (
         <Button
+          variant={count > 0 ? 'secondary' : 'primary'}
           label={t('handOver')}
           onPress={() =>
             navigation.navigate('HandoverForm', { projectId: project.id })

@@ -5,6 +5,7 @@ export const en = {
   blockedTitle: 'Not ready for handover',
   unverifiedDefects_one: '{{count}} defect must be verified first.',
   unverifiedDefects_other: '{{count}} defects must be verified first.',
+  viewDefects: 'View defects',
   handOver: 'Hand over',
   certificate: 'Handover certificate',
   signedOn: 'Signed {{date}}',

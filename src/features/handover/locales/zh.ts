@@ -4,6 +4,7 @@ export const zh = {
   readyMessage: '客户签字后开始计算保修期。',
   blockedTitle: '暂不能交付',
   unverifiedDefects_other: '还有 {{count}} 个整改项需要复验通过。',
+  viewDefects: '查看整改项',
   handOver: '办理交付',
   certificate: '交付及保修证书',
   signedOn: '{{date}}签署',

@@ -1,18 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import Plus from 'lucide-react-native/icons/plus';
-import Send from 'lucide-react-native/icons/send';
 import { QueryContent } from '../../../shared/components/QueryContent';
-import {
-  isProjectActionAvailable,
-  type Project,
-} from '../../../shared/domain/projects';
+import { type Project } from '../../../shared/domain/projects';
 import { getUnresolvedDefectsQuery } from '../../../shared/queries/inspections';
 import { ShowMoreButton } from '../../../shared/repairs/ShowMoreButton';
-import { Button } from '../../../shared/ui/Button';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { RowGroup } from '../../../shared/ui/RowGroup';
 import { SectionLabel } from '../../../shared/ui/SectionLabel';
@@ -20,20 +13,20 @@ import type { Defect } from '../domain/inspections';
 import { useInspectionList } from '../hooks/useInspectionList';
 import { useInspectionText } from '../locales';
 import { DefectRow } from './DefectRow';
+import { InspectionActions } from './InspectionActions';
 import { InspectionRow } from './InspectionRow';
 import { OpenRequests } from './OpenRequests';
 import { UnfinishedInspections } from './UnfinishedInspections';
 
 export function InspectionsSection({ project }: { project: Project }) {
   const t = useInspectionText();
-  const navigation = useNavigation();
   const projectId = project.id;
   const { query, inspections } = useInspectionList(projectId);
   const defectsQuery = useInfiniteQuery(getUnresolvedDefectsQuery(projectId));
-  const canInspect = isProjectActionAvailable(project, 'inspect');
 
   return (
     <>
+      <InspectionActions project={project} />
       <UnfinishedInspections projects={[project]} />
       {(query.data || defectsQuery.data) && (
         <UnresolvedDefects query={defectsQuery} />
@@ -64,23 +57,6 @@ export function InspectionsSection({ project }: { project: Project }) {
             />
           )}
         </QueryContent>
-      )}
-      {canInspect && (
-        <Button
-          icon={Plus}
-          label={t('list.add')}
-          onPress={() => navigation.navigate('InspectionForm', { projectId })}
-        />
-      )}
-      {isProjectActionAvailable(project, 'request_inspection') && (
-        <Button
-          variant={canInspect ? 'secondary' : 'primary'}
-          icon={Send}
-          label={t('request.add')}
-          onPress={() =>
-            navigation.navigate('InspectionRequestForm', { projectId })
-          }
-        />
       )}
     </>
   );

@@ -18,7 +18,7 @@ export const en = {
     hasDefects: 'Passed with defects',
     notPassed: 'Not passed',
     notScored: 'Not scored',
-    voided: 'Void',
+    voided: 'Voided',
   },
   list: {
     title: 'Inspections',
@@ -122,7 +122,7 @@ export const en = {
       open: 'Open',
       fixed: 'Fixed',
       verified: 'Verified',
-      voided: 'Void',
+      voided: 'Voided',
     },
     events: {
       found: 'Found',

@@ -8,6 +8,7 @@ import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import type { ScreenProps } from '../../../shared/navigation/types';
 import { DueDateBadge } from '../../../shared/repairs/DueDateBadge';
 import { PhotoNoteSheet } from '../../../shared/repairs/PhotoNoteSheet';
+import { ProjectLinkRow } from '../../../shared/repairs/ProjectLinkRow';
 import { Button } from '../../../shared/ui/Button';
 import { FooterBar } from '../../../shared/ui/FooterBar';
 import { Notice } from '../../../shared/ui/Notice';
@@ -114,6 +115,7 @@ function DefectDetail({
         }}
       />
       <DefectHistory defect={defect} />
+      <ProjectLinkRow project={project} />
       <PhotoNoteSheet
         {...reopeningSheet.props}
         draftKey={`defectReopening/${defect.id}`}

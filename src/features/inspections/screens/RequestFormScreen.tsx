@@ -23,26 +23,25 @@ export function RequestFormScreen({
   const query = useQuery(getStagesQuery(params.projectId));
   return (
     <QueryScreen query={query} title={t('request.add')}>
-      {({ items }) => (
-        <RequestForm projectId={params.projectId} stages={items} />
-      )}
+      {({ items }) => <RequestForm {...params} stages={items} />}
     </QueryScreen>
   );
 }
 
 interface Props {
   projectId: string;
+  stageId?: string;
   stages: Schemas['StageOverview'][];
 }
 
-function RequestForm({ projectId, stages }: Props) {
+function RequestForm({ projectId, stageId, stages }: Props) {
   const t = useInspectionText();
   const { today } = useCompanyDates();
   const projectName = useProjectName(projectId);
   const activeStage = stages.find(({ state }) => state === 'active');
   const { control, submit } = useRequestForm(
     projectId,
-    activeStage?.id ?? null,
+    stageId ?? activeStage?.id ?? null,
   );
   return (
     <Screen

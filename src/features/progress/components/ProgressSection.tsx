@@ -4,8 +4,8 @@ import { QueryContent } from '../../../shared/components/QueryContent';
 import type { Project } from '../../../shared/domain/projects';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { getStagesQuery } from '../../../shared/queries/progress';
-import { Button } from '../../../shared/ui/Button';
 import { EmptyState } from '../../../shared/ui/EmptyState';
+import { SectionLabel } from '../../../shared/ui/SectionLabel';
 import { canManageStages } from '../domain/stage';
 import { useProgressText } from '../locales';
 import { ScheduleRow } from './ScheduleRow';
@@ -18,6 +18,7 @@ export function ProgressSection({ project }: { project: Project }) {
   const query = useQuery(getStagesQuery(project.id));
   const newStageSheet = useDisclosure();
   const canManage = canManageStages(project);
+  const canAddStage = canManage && project.stage !== 'completed';
 
   function renderEmptyState() {
     return canManage ? (
@@ -40,19 +41,23 @@ export function ProgressSection({ project }: { project: Project }) {
           ) : (
             <>
               <ScheduleRow project={project} />
+              <SectionLabel
+                title={t('stage.listTitle')}
+                action={
+                  canAddStage
+                    ? {
+                        icon: Plus,
+                        label: t('form.add'),
+                        onPress: newStageSheet.open,
+                      }
+                    : undefined
+                }
+              />
               <StageTimeline
                 project={project}
                 stages={stages}
                 dataUpdatedAt={query.dataUpdatedAt}
               />
-              {canManage && project.stage !== 'completed' && (
-                <Button
-                  variant="secondary"
-                  icon={Plus}
-                  label={t('form.add')}
-                  onPress={newStageSheet.open}
-                />
-              )}
             </>
           )}
           {newStageSheet.props.isOpen && (

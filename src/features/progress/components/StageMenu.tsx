@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChartGantt from 'lucide-react-native/icons/chart-gantt';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Send from 'lucide-react-native/icons/send';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { ActionMenu } from '../../../shared/components/ActionMenu';
@@ -24,6 +26,8 @@ export function StageMenu({ context, actions }: Props) {
   const { project, stage } = context;
   const { deleteStage } = useStageWrites(stage);
   const canEdit = actions.canManage && stage.state === 'pending';
+  const inspectionParams = { projectId: project.id, stageId: stage.id };
+  const hasStarted = stage.state !== 'pending';
   const canUndo =
     isProjectActionAvailable(project, 'undo_stage_transition') &&
     isLatestTransition(context);
@@ -37,6 +41,20 @@ export function StageMenu({ context, actions }: Props) {
     <ActionMenu
       title={stage.name}
       actions={[
+        hasStarted &&
+          isProjectActionAvailable(project, 'inspect') && {
+            icon: ClipboardCheck,
+            label: t('stage.inspect'),
+            onPress: () =>
+              navigation.navigate('InspectionForm', inspectionParams),
+          },
+        hasStarted &&
+          isProjectActionAvailable(project, 'request_inspection') && {
+            icon: Send,
+            label: t('stage.requestInspection'),
+            onPress: () =>
+              navigation.navigate('InspectionRequestForm', inspectionParams),
+          },
         canEdit && {
           icon: Pencil,
           label: t('form.edit'),

@@ -53,7 +53,7 @@ export function StageBadges({ stage }: { stage: Stage }) {
       )}
       {defectCount > 0 ? (
         <StatusBadge
-          tone="destructive"
+          tone="warning"
           label={t('stage.defects', { count: defectCount })}
         />
       ) : (

@@ -8,6 +8,7 @@ export const en = {
   },
   stage: {
     title: 'Stage',
+    listTitle: 'Stages',
     planned: 'Planned {{range}}',
     started: 'started {{date}}',
     progress: 'Progress of {{name}}',
@@ -23,6 +24,8 @@ export const en = {
     forecastDates: 'Forecast',
     since: 'Since {{date}}',
     quality: 'Quality',
+    inspect: 'Inspect this stage',
+    requestInspection: 'Request inspection',
     latestInspection: 'Latest inspection',
     unverifiedDefect: 'Defect not verified yet',
   },

@@ -26,13 +26,13 @@ export const zh = {
     overdueDefects_other: '{{count}} 个整改项逾期',
     noDesign: '还没有设计方案',
     design: {
-      draft: '方案 v{{version}} 草稿中',
+      draft: '方案 v{{version}} 编制中',
       submitted: '方案 v{{version}} 审核中',
       approved: '方案 v{{version}} 已通过',
       rejected: '方案 v{{version}} 已驳回',
     },
     budget: {
-      draft: '预算 v{{version}} 草稿中',
+      draft: '预算 v{{version}} 编制中',
       submitted: '预算 v{{version}} 审核中',
       approved: '预算 v{{version}} 已通过',
       rejected: '预算 v{{version}} 已驳回',

@@ -9,11 +9,11 @@ export const zh = {
   needsAttention: '需要处理',
   waiting: '等待同步',
   syncNow: '立即同步',
-  stillPending: '暂时无法同步。内容已保存在手机上，榫卯会继续重试。',
+  stillPending: '暂时无法同步。内容已保存在本机，榫卯会继续重试。',
   offline: {
     title: '当前没有网络',
     message:
-      '可以继续工作。跟进、量房、施工日志和巡检会保存在手机上，有信号后自动同步。',
+      '可以继续工作。跟进、量房、施工日志和巡检会保存在本机，有信号后自动同步。',
   },
   empty: {
     title: '已全部同步',
@@ -27,8 +27,8 @@ export const zh = {
   },
   progress: {
     label: '照片上传',
-    waiting: '已保存在手机上',
-    paused: '已保存在手机上 · 照片已上传 {{number}}/{{total}}',
+    waiting: '已保存在本机',
+    paused: '已保存在本机 · 照片已上传 {{number}}/{{total}}',
     uploading: '正在上传照片 {{number}}/{{total}}',
     sending: '正在发送…',
   },

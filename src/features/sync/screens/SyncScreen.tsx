@@ -1,6 +1,9 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
+import { getErrorMessage } from '../../../shared/errors/errorMessages';
+import { hasErrorCode } from '../../../shared/infrastructure/api/ApiError';
+import { useQueueState } from '../../../shared/infrastructure/sync/SyncContext';
 import { Button } from '../../../shared/ui/Button';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { FooterBar } from '../../../shared/ui/FooterBar';
@@ -24,7 +27,30 @@ export function SyncScreen() {
   const isOnline = useIsOnline();
   const syncNow = useSyncNow();
   const { rows, pendingCount } = useSyncRows();
+  const retryError = useQueueState('retryError');
   const [move, setMove] = useState<Move | null>(null);
+
+  function renderNotice() {
+    if (!isOnline) {
+      return (
+        <Notice
+          icon={CloudOff}
+          title={t('offline.title')}
+          message={t('offline.message')}
+        />
+      );
+    }
+    return (
+      pendingCount > 0 &&
+      hasErrorCode(retryError, 'server_storage_full') && (
+        <Notice
+          tone="warning"
+          title={getErrorMessage(retryError)}
+          message={t('stillPending')}
+        />
+      )
+    );
+  }
 
   function renderRow(row: SyncRow) {
     switch (row.type) {
@@ -70,15 +96,7 @@ export function SyncScreen() {
         getItemType={row => row.type}
         renderItem={renderRow}
         onRefresh={syncNow}
-        header={
-          !isOnline && (
-            <Notice
-              icon={CloudOff}
-              title={t('offline.title')}
-              message={t('offline.message')}
-            />
-          )
-        }
+        header={renderNotice()}
         empty={
           <EmptyState
             illustration="done"

@@ -3,7 +3,8 @@ export type LedgerSection = 'instalments' | 'payments' | 'changeOrders';
 export type ContractsRoutes = {
   Ledger: { projectId: string; section?: LedgerSection };
   ContractForm: { projectId: string; isExisting?: boolean };
-  ContractDetail: { contractId: string; projectId: string };
+  /** `projectId` lets the ledger load together with the contract. */
+  ContractDetail: { contractId: string; projectId?: string };
   InstalmentDetail: { instalmentId: string };
   InstalmentSchedule: undefined;
   PaymentForm: { projectId: string };
@@ -12,5 +13,5 @@ export type ContractsRoutes = {
   ChangeOrderForm: { projectId: string; sourceId?: string; isCopy?: boolean };
   ChangeOrderDetail: { changeOrderId: string };
   Costs: { projectId: string };
-  CostForm: { projectId: string; costId?: string };
+  CostForm: { projectId: string } | { costId: string };
 };

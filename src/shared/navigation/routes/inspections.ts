@@ -12,6 +12,7 @@ export type InspectionsRoutes = {
   InspectionForm: InspectionFormParams | undefined;
   InspectionDetail: { inspectionId: string };
   InspectionRequest: { requestId: string };
-  InspectionRequestForm: { projectId: string };
+  /** `stageId` defaults to the active stage. */
+  InspectionRequestForm: { projectId: string; stageId?: string };
   DefectDetail: { defectId: string };
 };

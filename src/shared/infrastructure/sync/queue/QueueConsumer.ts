@@ -81,10 +81,11 @@ export class QueueConsumer {
         const photos = findLocalPhotos([entry.body, entry.sentWrite]);
         sentFileNames.push(...photos.map(photo => photo.fileName));
       }
-    } catch {
+      this.store.finishPass(null);
+    } catch (error) {
       this.scheduleRetry();
+      this.store.finishPass(error);
     }
-    this.store.setActivity(null);
     await deleteUnreferencedFiles(this.services, sentFileNames);
   }
 

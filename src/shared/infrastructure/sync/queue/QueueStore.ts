@@ -35,6 +35,8 @@ export interface QueueSnapshot {
   queuedPhotoKeys: ReadonlySet<string>;
   /** The entry that is being sent. */
   activity: Activity | null;
+  /** Why the last pass ended early, or null if it sent every entry. */
+  retryError: unknown;
 }
 
 /** One user's persisted queue, as an external store for React. */
@@ -53,6 +55,7 @@ export class QueueStore {
     unreadableIds: [],
     queuedPhotoKeys: new Set(),
     activity: null,
+    retryError: null,
   };
 
   constructor(private readonly keyValueStore: KeyValueStore, scope: SyncScope) {
@@ -110,8 +113,12 @@ export class QueueStore {
     });
   }
 
-  setActivity(activity: Activity | null): void {
+  setActivity(activity: Activity): void {
     this.publishChanges({ activity });
+  }
+
+  finishPass(retryError: unknown): void {
+    this.publishChanges({ activity: null, retryError });
   }
 
   getDraft(draftKey: string): unknown {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { LocalPhoto } from '../../../media/photo';
+import { ApiError } from '../../api/ApiError';
 import type { Failure, JsonObject, QueuedKind } from './records';
 
 export interface WriteRequest {
@@ -79,7 +80,8 @@ export function parseOutcome(
     };
     return { type: 'rejected', failure };
   }
-  throw new Error(
-    `Response with status=${status} does not decide id=${expectedId}.`,
-  );
+  throw new ApiError(status, {
+    code: code ?? 'unavailable',
+    message: `Response with status=${status} does not decide id=${expectedId}.`,
+  });
 }

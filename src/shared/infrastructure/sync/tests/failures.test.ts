@@ -83,3 +83,25 @@ test('a newer edit is sent when the replay before it is refused', async () => {
 
   expect(phone.server.records.get('measurement-1')?.note).toBe('valid');
 });
+
+describe('a write that meets a full server disk', () => {
+  beforeEach(async () => {
+    phone.server.faults.push(
+      createResponse(507, { code: 'server_storage_full' }),
+    );
+    await phone.saveWrite();
+  });
+
+  test('stays pending with the reason', () => {
+    expect(phone.snapshot).toMatchObject({
+      entries: [{ failure: null }],
+      retryError: { code: 'server_storage_full' },
+    });
+  });
+
+  test('loses the reason once it is sent', async () => {
+    await phone.drainQueue();
+
+    expect(phone.snapshot).toMatchObject({ entries: [], retryError: null });
+  });
+});

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { openProject, pressButtons } from '../support/browser/projects';
 import type { Scenario } from '../support/browser/scenarios';
+import { enlargeText } from '../support/browser/states';
 import {
   createDraft,
   createFloorLine,
@@ -48,6 +49,15 @@ async function createProjectWithExtremeLines() {
     }),
   ]);
   await saveRooms([livingRoom]);
+  return designer;
+}
+
+async function createProjectWithManyLines() {
+  const { designer, project } = await createMeasuredProject();
+  const lines = Array.from({ length: 500 }, (_value, index) =>
+    createLine({ name: `Item ${index + 1}` }),
+  );
+  await createDraft(designer, project.id, lines);
   return designer;
 }
 
@@ -168,5 +178,18 @@ export const scenarios: Scenario[] = [
     name: 'take-off',
     signInAs: 'pm',
     steps: openSection(APPROVED_PROJECT, 'Take-off'),
+  },
+  {
+    name: 'editor-500-lines',
+    signInAs: createProjectWithManyLines,
+    steps: openBudget(PROJECT_NAME),
+  },
+  {
+    name: 'editor-large-text',
+    signInAs: 'designer',
+    async steps(page) {
+      await openBudget(DRAFT_PROJECT)(page);
+      await enlargeText(page);
+    },
   },
 ];

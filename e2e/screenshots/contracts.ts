@@ -2,6 +2,11 @@ import type { Page } from '@playwright/test';
 import { openProject, pressButtons } from '../support/browser/projects';
 import type { Scenario } from '../support/browser/scenarios';
 import {
+  enlargeText,
+  refuseRequests,
+  suspendRequests,
+} from '../support/browser/states';
+import {
   approveBudget,
   createDraft,
   createLine,
@@ -189,6 +194,30 @@ export const scenarios: Scenario[] = [
     async steps(page) {
       await page.getByRole('tab', { name: 'Me', exact: true }).click();
       await pressButtons(page, 'Instalment schedule');
+    },
+  },
+  {
+    name: 'large-text',
+    signInAs: 'pm',
+    async steps(page) {
+      await openLedger(RUNNING_JOB)(page);
+      await enlargeText(page);
+    },
+  },
+  {
+    name: 'loading',
+    signInAs: 'pm',
+    async steps(page) {
+      await suspendRequests(page, /cost-summary$/);
+      await openLedger(RUNNING_JOB, 'Instalments', 'Costs')(page);
+    },
+  },
+  {
+    name: 'forbidden',
+    signInAs: 'pm',
+    async steps(page) {
+      await refuseRequests(page, /cost-summary$/, 'forbidden');
+      await openLedger(RUNNING_JOB, 'Instalments', 'Costs')(page);
     },
   },
 ];

@@ -1,12 +1,38 @@
 import type { Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
 import { createPngBytes } from '../../dev/fakes/createPngBytes';
+import { unwrap } from '../support/api';
 import { drawSignature, drawStroke } from '../support/browser/drawing';
 import { openProject, pressButtons } from '../support/browser/projects';
 import type { Scenario } from '../support/browser/scenarios';
+import { enlargeText } from '../support/browser/states';
+import {
+  createMeasuredProject,
+  PROJECT_NAME as MEASURED_PROJECT_NAME,
+} from '../support/budgets';
 
 const PROJECT_NAME = 'Riverside 12-1803';
+const LONG_CHECKLIST_NAME = 'Final acceptance of the whole home';
 const FIXED_DEFECT = 'No hollow or cracked wall tiles';
 const REOPENED_DEFECT = 'Corners and pipe roots are reinforced';
+
+async function createLongChecklist() {
+  const { admin } = await createMeasuredProject();
+  const items = Array.from({ length: 200 }, (_value, index) => ({
+    id: randomUUID(),
+    text: `${
+      index + 1
+    }. 卫生间及阳台防水层闭水试验不少于二十四小时，蓄水深度不低于二十毫米，楼下顶面无渗漏`,
+    weight: 100,
+    isCritical: index === 0,
+  }));
+  await unwrap(
+    admin.api.POST('/checklist-templates', {
+      body: { id: randomUUID(), name: LONG_CHECKLIST_NAME, items },
+    }),
+  );
+  return admin;
+}
 
 function openTab(page: Page) {
   return page.getByRole('tab', { name: 'Inspections' }).click();
@@ -148,6 +174,35 @@ export const scenarios: Scenario[] = [
     async steps(page) {
       await openTab(page);
       await page.getByRole('button', { name: /^Tiling Riverside/ }).click();
+    },
+  },
+  {
+    name: 'project-picker',
+    signInAs: 'inspector',
+    async steps(page) {
+      await openTab(page);
+      await pressButtons(page, 'New inspection', 'Project');
+      await page.getByRole('dialog').waitFor();
+    },
+  },
+  {
+    name: 'checklist-200-items',
+    signInAs: createLongChecklist,
+    async steps(page) {
+      await openProject(page, MEASURED_PROJECT_NAME, 'Inspections');
+      await pressButtons(page, 'New inspection');
+      await page.getByRole('radio', { name: LONG_CHECKLIST_NAME }).click();
+      await pressButtons(page, 'Start inspection');
+    },
+  },
+  {
+    name: 'checklist-large-text',
+    signInAs: 'inspector',
+    async steps(page) {
+      await openSetup(page);
+      await pressButtons(page, 'Start inspection');
+      await answerItem(page, FIXED_DEFECT, 'Fail');
+      await enlargeText(page);
     },
   },
 ];

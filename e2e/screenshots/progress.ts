@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { openProject, pressButtons } from '../support/browser/projects';
 import type { Scenario } from '../support/browser/scenarios';
+import { enlargeText } from '../support/browser/states';
 
 const RIVERSIDE = 'Riverside 12-1803';
 
@@ -73,5 +74,18 @@ export const scenarios: Scenario[] = [
     name: 'delay',
     signInAs: 'pm',
     steps: openProgress('Maple Court 3-502', 'Schedule', 'Record a delay'),
+  },
+  {
+    name: 'stages-large-text',
+    signInAs: 'pm',
+    async steps(page) {
+      await openProgress(RIVERSIDE)(page);
+      await enlargeText(page);
+    },
+  },
+  {
+    name: 'stage-menu',
+    signInAs: 'admin',
+    steps: openProgress(RIVERSIDE, 'Tiling Planned', 'More actions'),
   },
 ];

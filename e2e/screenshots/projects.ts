@@ -1,12 +1,36 @@
 import type { Page } from '@playwright/test';
+import { unwrap } from '../support/api';
 import {
   openProject,
   openProjectList,
   pressButtons,
 } from '../support/browser/projects';
 import type { Scenario } from '../support/browser/scenarios';
+import {
+  enlargeText,
+  refuseRequests,
+  suspendRequests,
+} from '../support/browser/states';
+import { createMeasuredProject } from '../support/budgets';
 
 const RIVERSIDE = 'Riverside 12-1803';
+const LONG_NAME =
+  '滨江国际花园二期观澜府十二号楼三单元顶层复式 Riverside International Gardens penthouse';
+
+async function createExtremeProject() {
+  const { admin, project } = await createMeasuredProject();
+  await unwrap(
+    admin.api.PATCH('/projects/{project_id}', {
+      params: { path: { project_id: project.id } },
+      body: {
+        name: LONG_NAME,
+        contractAmount: '9999999.99',
+        updatedAt: project.updatedAt,
+      },
+    }),
+  );
+  return admin;
+}
 
 function openMenuAction(actionName: string) {
   return async (page: Page) => {
@@ -25,7 +49,9 @@ export const scenarios: Scenario[] = [
       await openProjectList(page);
       await pressButtons(page, 'Search projects');
       await page.getByPlaceholder('Search project').fill('an');
-      await page.getByText(RIVERSIDE).waitFor({ state: 'hidden' });
+      await page
+        .getByRole('button', { name: new RegExp(`^${RIVERSIDE}`) })
+        .waitFor({ state: 'hidden' });
     },
   },
   {
@@ -88,6 +114,43 @@ export const scenarios: Scenario[] = [
       await pressButtons(page, 'Album');
       await page.getByRole('radio', { name: 'By room' }).click();
       await page.getByRole('radio', { name: 'Kitchen' }).click();
+    },
+  },
+  {
+    name: 'list-loading',
+    signInAs: 'new-company',
+    async steps(page) {
+      await suspendRequests(page, /^\/projects$/);
+      await page.reload();
+      await openProjectList(page);
+    },
+  },
+  {
+    name: 'gone',
+    signInAs: createExtremeProject,
+    async steps(page) {
+      await refuseRequests(page, /^\/projects\/[\w-]{36}$/, 'not_found');
+      await page.reload();
+      await openProjectList(page);
+      await pressButtons(page, LONG_NAME);
+    },
+  },
+  {
+    name: 'list-extreme',
+    signInAs: createExtremeProject,
+    steps: openProjectList,
+  },
+  {
+    name: 'overview-extreme',
+    signInAs: createExtremeProject,
+    steps: page => openProject(page, LONG_NAME),
+  },
+  {
+    name: 'overview-large-text',
+    signInAs: 'pm',
+    async steps(page) {
+      await openProject(page, RIVERSIDE);
+      await enlargeText(page);
     },
   },
 ];

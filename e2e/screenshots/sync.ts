@@ -148,6 +148,16 @@ export const scenarios: Scenario[] = [
       );
     },
   }),
+  defineScenario('server-full', createPendingWrites, {
+    beforeStart: page =>
+      page.route(/\/media$/, route =>
+        route.fulfill({
+          status: 507,
+          headers: { 'Access-Control-Allow-Origin': '*' },
+          json: { code: 'server_storage_full', message: 'The disk is full.' },
+        }),
+      ),
+  }),
   defineScenario('failed', createOrphanedWrites),
   defineScenario('move-customer', createOrphanedWrites, {
     steps: page => pressButtons(page, 'Move to another customer'),

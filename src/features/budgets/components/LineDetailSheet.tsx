@@ -1,12 +1,14 @@
+import { View } from 'react-native';
 import { formatMoney } from '../../../shared/domain/decimals';
 import { joinDetails } from '../../../shared/domain/text';
+import { Figure } from '../../../shared/ui/Figure';
 import { KeyValueRow } from '../../../shared/ui/KeyValueRow';
 import { RowGroup } from '../../../shared/ui/RowGroup';
 import { SectionLabel } from '../../../shared/ui/SectionLabel';
 import { Sheet } from '../../../shared/ui/Sheet';
 import { Text } from '../../../shared/ui/Text';
 import type { BudgetLine } from '../domain/budget';
-import { formatQuantity } from '../domain/lineText';
+import { formatPricing } from '../domain/lineText';
 import { useLineText } from '../hooks/useLineText';
 import { useBudgetText } from '../locales';
 
@@ -31,6 +33,13 @@ export function LineDetailSheet({
       )}
       onClose={onClose}
     >
+      <View className="rounded-control bg-muted px-4 py-3">
+        <Figure
+          labelPosition="above"
+          label={formatPricing(line)}
+          value={formatMoney(line.amount)}
+        />
+      </View>
       <RowGroup>
         <KeyValueRow label={t('line.room')} value={formatLocation(line)} />
         {line.formula && (
@@ -40,18 +49,6 @@ export function LineDetailSheet({
           />
         )}
         {working && <KeyValueRow label={t('line.working')} value={working} />}
-        <KeyValueRow
-          label={t('line.qty')}
-          value={formatQuantity(line.qty, line.unit)}
-        />
-        <KeyValueRow
-          label={t('line.unitPrice')}
-          value={formatMoney(line.unitPrice)}
-        />
-        <KeyValueRow
-          label={t('line.amount')}
-          value={formatMoney(line.amount)}
-        />
       </RowGroup>
       {line.note !== '' && (
         <>

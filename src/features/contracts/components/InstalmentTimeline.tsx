@@ -60,8 +60,8 @@ function InstalmentCard({ instalment }: { instalment: InstalmentSummary }) {
         navigation.navigate('InstalmentDetail', { instalmentId: id })
       }
     >
-      <View className="flex-row flex-wrap justify-between gap-x-3">
-        <Text weight="semibold" className="shrink">
+      <View className="flex-row gap-2">
+        <Text weight="semibold" className="flex-1">
           {name}
         </Text>
         <AmountText>{formatMoney(amount)}</AmountText>

@@ -63,7 +63,7 @@ function ConstructionCard({
   const navigation = useNavigation();
   const { formatDate, formatDateRange } = useCompanyDates();
   const isDone = areAllStagesDone(schedule);
-  const stageText = joinDetails(
+  const stageDetails = [
     t('status.stageNumber', {
       number: schedule.currentStageNumber,
       total: schedule.stageCount,
@@ -71,7 +71,10 @@ function ConstructionCard({
     schedule.currentStageState === 'pending'
       ? t('status.starts', { date: formatDate(schedule.currentStageStart) })
       : t('status.ends', { date: formatDate(schedule.currentStageEnd) }),
-  );
+  ];
+  const details = isDone
+    ? [formatDateRange(schedule.start, schedule.forecastEnd)]
+    : stageDetails;
   return (
     <Card
       className="flex-row items-center gap-4"
@@ -92,11 +95,13 @@ function ConstructionCard({
         <Text variant="heading" numberOfLines={2}>
           {isDone ? t('status.allStagesDone') : schedule.currentStageName}
         </Text>
-        <Text variant="metadata" color="muted-foreground">
-          {isDone
-            ? formatDateRange(schedule.start, schedule.forecastEnd)
-            : stageText}
-        </Text>
+        <View className="flex-row flex-wrap gap-x-2.5">
+          {details.map(detail => (
+            <Text key={detail} variant="metadata" color="muted-foreground">
+              {detail}
+            </Text>
+          ))}
+        </View>
         <View className="mt-1.5 flex-row flex-wrap gap-1.5">
           <ScheduleBadge schedule={schedule} />
           <DefectCountBadge status={project.status} />

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useWatch } from 'react-hook-form';
 import { FormSheet } from '../../../shared/components/FormSheet';
 import { QueryContent } from '../../../shared/components/QueryContent';
+import { useBaseVersion } from '../../../shared/forms/useBaseVersion';
 import { useSchemaForm } from '../../../shared/forms/useSchemaForm';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
 import { useApiWrite } from '../../../shared/infrastructure/query/useApiWrite';
@@ -25,6 +26,7 @@ export function TriggerSheet({ instalment, onClose }: Props) {
   const t = useContractText();
   const tCommon = useCommonText();
   const write = useApiWrite();
+  const sendEdit = useBaseVersion(instalment);
   const { today } = useCompanyDates();
   const stagesQuery = useQuery(getStagesQuery(instalment.projectId));
   const { form, control, createSubmitHandler } = useSchemaForm(triggerSchema, {
@@ -35,15 +37,14 @@ export function TriggerSheet({ instalment, onClose }: Props) {
   const isDateTrigger = useWatch({ control, name: 'trigger' }) === 'date';
 
   const submit = createSubmitHandler(async ({ stageId, ...values }) => {
-    await write(['instalment'], api =>
-      api.PATCH('/instalments/{instalment_id}', {
-        params: { path: { instalment_id: instalment.id } },
-        body: {
-          ...values,
-          stageId: stageId ?? undefined,
-          updatedAt: instalment.updatedAt,
-        },
-      }),
+    const changes = { ...values, stageId: stageId ?? undefined };
+    await sendEdit(instalment, changes, body =>
+      write(['instalment'], api =>
+        api.PATCH('/instalments/{instalment_id}', {
+          params: { path: { instalment_id: instalment.id } },
+          body,
+        }),
+      ),
     );
     onClose();
   });

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { addDaysToDate } from '../../../shared/domain/dates';
 import { pickDirtyValues } from '../../../shared/forms/pickDirtyValues';
+import { useBaseVersion } from '../../../shared/forms/useBaseVersion';
 import { useNewRecordId } from '../../../shared/forms/useNewRecordId';
 import { useSchemaForm } from '../../../shared/forms/useSchemaForm';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
@@ -19,6 +20,7 @@ const DEFAULT_DUE_DAYS = 7;
 export function useTicketForm(project: TicketProject, ticket?: Ticket) {
   const navigation = useNavigation();
   const write = useApiWrite();
+  const sendEdit = useBaseVersion(ticket);
   const id = useNewRecordId();
   const { uploadPhoto } = useMediaUpload();
   const { today } = useCompanyDates();
@@ -35,20 +37,23 @@ export function useTicketForm(project: TicketProject, ticket?: Ticket) {
 
   const submit = createSubmitHandler(async values => {
     const photos = await Promise.all(values.photos.map(uploadPhoto));
-    const body = { ...values, photos };
-    await write(['warranty_ticket'], api =>
-      ticket
-        ? api.PATCH('/warranty-tickets/{ticket_id}', {
+    const fields = { ...values, photos };
+    if (ticket) {
+      await sendEdit(ticket, pickDirtyValues(fields, dirtyFields), body =>
+        write(['warranty_ticket'], api =>
+          api.PATCH('/warranty-tickets/{ticket_id}', {
             params: { path: { ticket_id: ticket.id } },
-            body: {
-              ...pickDirtyValues(body, dirtyFields),
-              updatedAt: ticket.updatedAt,
-            },
-          })
-        : api.POST('/warranty-tickets', {
-            body: { ...body, id, projectId: project.id },
+            body,
           }),
-    );
+        ),
+      );
+    } else {
+      await write(['warranty_ticket'], api =>
+        api.POST('/warranty-tickets', {
+          body: { ...fields, id, projectId: project.id },
+        }),
+      );
+    }
     allowLeave();
     navigation.goBack();
   });

@@ -1,6 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { FormSheet } from '../../../shared/components/FormSheet';
 import { pickDirtyValues } from '../../../shared/forms/pickDirtyValues';
+import { useBaseVersion } from '../../../shared/forms/useBaseVersion';
 import { useNewRecordId } from '../../../shared/forms/useNewRecordId';
 import { useSchemaForm } from '../../../shared/forms/useSchemaForm';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
@@ -21,6 +22,7 @@ export function StageFormSheet({
   const t = useProgressText();
   const { today } = useCompanyDates();
   const write = useApiWrite();
+  const sendEdit = useBaseVersion(stage);
   const newId = useNewRecordId();
   const { form, control, createSubmitHandler } = useSchemaForm(
     stageSchema,
@@ -30,19 +32,22 @@ export function StageFormSheet({
   const plannedStart = useWatch({ control, name: 'plannedStart' });
 
   const submit = createSubmitHandler(async values => {
-    await write(['stage'], api =>
-      stage
-        ? api.PATCH('/stages/{stage_id}', {
+    if (stage) {
+      await sendEdit(stage, pickDirtyValues(values, dirtyFields), body =>
+        write(['stage'], api =>
+          api.PATCH('/stages/{stage_id}', {
             params: { path: { stage_id: stage.id } },
-            body: {
-              ...pickDirtyValues(values, dirtyFields),
-              updatedAt: stage.updatedAt,
-            },
-          })
-        : api.POST('/stages', {
-            body: { ...values, id: newId, projectId: project.id },
+            body,
           }),
-    );
+        ),
+      );
+    } else {
+      await write(['stage'], api =>
+        api.POST('/stages', {
+          body: { ...values, id: newId, projectId: project.id },
+        }),
+      );
+    }
     onClose();
   });
 

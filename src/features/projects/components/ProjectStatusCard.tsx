@@ -61,7 +61,7 @@ function ConstructionCard({
 }: Props & { schedule: ProjectSchedule }) {
   const t = useProjectText();
   const navigation = useNavigation();
-  const { formatDate, formatDateRange } = useCompanyDates();
+  const { formatDate } = useCompanyDates();
   const isDone = areAllStagesDone(schedule);
   const stageDetails = [
     t('status.stageNumber', {
@@ -73,7 +73,7 @@ function ConstructionCard({
       : t('status.ends', { date: formatDate(schedule.currentStageEnd) }),
   ];
   const details = isDone
-    ? [formatDateRange(schedule.start, schedule.forecastEnd)]
+    ? [t('status.completedOn', { date: formatDate(schedule.forecastEnd) })]
     : stageDetails;
   return (
     <Card

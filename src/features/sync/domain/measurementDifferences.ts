@@ -1,7 +1,9 @@
 import { formatDecimal } from '../../../shared/domain/decimals';
 import type { Schemas } from '../../../shared/infrastructure/api/types';
+import { i18n } from '../../../shared/infrastructure/i18n/i18n';
 import type { ConflictCopy } from '../../../shared/infrastructure/sync/queue/records';
 import type { QueuedBody } from '../../../shared/infrastructure/sync/queuedBodies';
+import '../../../shared/locales';
 import type { Photo } from '../../../shared/media/photo';
 import type { SyncScreenText } from '../locales';
 
@@ -102,7 +104,7 @@ function describeRoom(room: Room, t: SyncScreenText): RoomTexts {
   const { openings = [], floorAdjustments = [], measuredPerimeterM } = room;
   return {
     name: room.name,
-    type: t(`conflict.roomTypes.${room.type}`),
+    type: i18n.t(`roomTypes.${room.type}`, { ns: 'common' }),
     size: formatLengths(room.lengthM, room.widthM, room.heightM),
     perimeter: measuredPerimeterM ? formatLengths(measuredPerimeterM) : '',
     openings: openings

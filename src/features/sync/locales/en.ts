@@ -97,13 +97,5 @@ export const en = {
       photos: 'Photos in one version only',
       status: 'Status',
     },
-    roomTypes: {
-      living: 'Living room',
-      bedroom: 'Bedroom',
-      kitchen: 'Kitchen',
-      bath: 'Bathroom',
-      balcony: 'Balcony',
-      other: 'Other',
-    },
   },
 };

@@ -91,13 +91,5 @@ export const zh = {
       photos: '仅一方有的照片',
       status: '状态',
     },
-    roomTypes: {
-      living: '客厅',
-      bedroom: '卧室',
-      kitchen: '厨房',
-      bath: '卫生间',
-      balcony: '阳台',
-      other: '其他',
-    },
   },
 };

@@ -17,6 +17,7 @@ import {
   pressButton,
   pressTab,
   pressText,
+  selectOption,
 } from '../support/interactions';
 import { openProject } from '../support/projects';
 import { renderApp } from '../support/renderApp';
@@ -27,10 +28,6 @@ async function openBudget(member: Member) {
   await pressButton(/^Open budget/);
   await screen.findByRole('radio', { name: 'By room' });
   return app;
-}
-
-async function chooseOption(role: 'radio' | 'checkbox', name: string) {
-  await userEvent.press(await screen.findByRole(role, { name }));
 }
 
 async function editLine(label: string, text: string) {
@@ -66,9 +63,9 @@ test('acceptance check 4: the floor formula at ¥120/m² gives a total of 1868.8
   await pressButton('Enter a line');
   await fillField('Item', 'Lay floor tiles');
   await fillField('Unit price', '120');
-  await chooseOption('radio', 'Measured');
+  await selectOption('Measured');
   await pressButton(/^Room/);
-  await chooseOption('radio', 'Living room');
+  await selectOption('Living room');
   await pressButton('Add');
 
   await expectTexts(
@@ -146,11 +143,11 @@ test('several price items are added to several rooms at once', async () => {
   await openBudget(designer);
 
   await pressButton('Pick from price list');
-  await chooseOption('checkbox', 'Plasterboard ceiling');
-  await chooseOption('checkbox', 'Kitchen cabinet');
+  await selectOption('Plasterboard ceiling', 'checkbox');
+  await selectOption('Kitchen cabinet', 'checkbox');
   await pressButton(/^Add 2/);
-  await chooseOption('checkbox', 'Living room');
-  await chooseOption('checkbox', 'Study');
+  await selectOption('Living room', 'checkbox');
+  await selectOption('Study', 'checkbox');
   await pressButton('Add 4 lines');
 
   const lines = ['Living room', 'Study'].flatMap(groupName => [

@@ -1,56 +1,17 @@
-import {
-  act,
-  fireEvent,
-  screen,
-  userEvent,
-} from '@testing-library/react-native';
-import { randomUUID } from 'node:crypto';
-import {
-  fireGestureHandler,
-  getByGestureTestId,
-} from 'react-native-gesture-handler/jest-utils';
-import { formatMoney } from '../../src/shared/domain/decimals';
-import { addMember, createCompany, unwrap, type Member } from '../support/api';
+import { screen, userEvent } from '@testing-library/react-native';
+import { addMember, createCompany, unwrap } from '../support/api';
 import { createApprovedJob, signContract } from '../support/contracts';
+import { drawSignature } from '../support/gestures';
 import {
   fillField,
   pressButton,
   pressTab,
   pressText,
+  selectOption,
 } from '../support/interactions';
-import { createProject, openProject } from '../support/projects';
+import { openLedger, openSignedLedger } from '../support/ledger';
+import { createProject } from '../support/projects';
 import { renderApp } from '../support/renderApp';
-
-async function openLedger(member: Member, projectName: string) {
-  const app = await renderApp({ member });
-  await openProject(projectName);
-  await pressText('Contract amount');
-  await screen.findByText('Contract and payments');
-  return app;
-}
-
-async function openSignedLedger() {
-  const { admin, project } = await createApprovedJob();
-  await signContract(admin, project.id);
-  return { admin, project, ...(await openLedger(admin, project.name)) };
-}
-
-async function selectOption(name: string) {
-  await userEvent.press(await screen.findByRole('radio', { name }));
-}
-
-async function drawSignature() {
-  fireEvent(await screen.findByTestId('signature-pad'), 'layout', {
-    nativeEvent: { layout: { width: 200, height: 100 } },
-  });
-  act(() =>
-    fireGestureHandler(getByGestureTestId('signature-gesture'), [
-      { x: 20, y: 70 },
-      { x: 90, y: 20 },
-      { x: 180, y: 60 },
-    ]),
-  );
-}
 
 async function addPhoto() {
   await pressButton('Add photo');
@@ -209,46 +170,6 @@ test('an instalment can be given a date', async () => {
   expect(await screen.findByText('Due today')).toBeOnTheScreen();
 });
 
-test('a rejected change order is copied into the next number', async () => {
-  await openSignedLedger();
-  await pressTab('Changes');
-  await pressButton('New change order');
-  await fillField('Reason', 'Rain');
-  await fillField('Added days', '3');
-  await pressButton('Save draft');
-  await pressButton('Submit for review');
-  await pressButton('Reject');
-  await fillField('Comment', 'Two days are enough');
-  await pressButton('Confirm rejection');
-
-  await pressButton('New version');
-  await fillField('Added days', '2');
-  await pressButton('Save draft');
-
-  expect(await screen.findByText('Change order #2')).toBeOnTheScreen();
-  expect(
-    screen.getByText('Moves the completion date by 2 days'),
-  ).toBeOnTheScreen();
-});
-
-test('a price item is added to a change order at its list price', async () => {
-  const { admin } = await openSignedLedger();
-  const [item] = (await unwrap(admin.api.GET('/price-items'))).items;
-  await pressTab('Changes');
-  await pressButton('New change order');
-  await fillField('Reason', 'More work');
-
-  await pressButton('From price list');
-  await pressText(item.name);
-  await pressButton(/^Add 1/);
-  await pressButton('Save draft');
-
-  await screen.findByRole('button', { name: 'Submit for review' });
-  expect(
-    screen.getByText(`1 ${item.unit} × ${formatMoney(item.unitPrice)}`),
-  ).toBeOnTheScreen();
-});
-
 test('a history entry opens its contract', async () => {
   await openSignedLedger();
   await pressButton('Back');
@@ -257,52 +178,6 @@ test('a history entry opens its contract', async () => {
   await userEvent.press((await screen.findAllByText(/contract/i))[0]);
 
   expect(await screen.findByText('Signing date')).toBeOnTheScreen();
-});
-
-test('a recorded cost lowers the margin', async () => {
-  await openSignedLedger();
-
-  await pressButton('Costs');
-  await pressButton('Record cost');
-  await fillField('Amount', '8250');
-  await fillField('Payee', 'Hongxing Tiles');
-  await pressText('Tiling');
-  await pressButton('Save');
-
-  expect(await screen.findByText('¥2,750.00')).toBeOnTheScreen();
-  expect(screen.getByText('Margin so far · 25%')).toBeOnTheScreen();
-});
-
-test('saving a cost does not silently replace a colleague’s edit', async () => {
-  const { admin, project } = await openSignedLedger();
-  const body = {
-    kind: 'labour',
-    category: 'Tiling',
-    payee: 'Old Chen',
-    amount: '100',
-    incurredOn: '2024-03-05',
-  } as const;
-  const { id, updatedAt } = await unwrap(
-    admin.api.POST('/costs', {
-      body: { ...body, id: randomUUID(), projectId: project.id },
-    }),
-  );
-  await pressButton('Costs');
-  await pressText('Old Chen');
-  await fillField('Amount', '300');
-  await unwrap(
-    admin.api.PATCH('/costs/{cost_id}', {
-      params: { path: { cost_id: id } },
-      body: { ...body, amount: '200', updatedAt },
-    }),
-  );
-
-  await pressButton('Save');
-
-  expect(
-    await screen.findByText(/^Someone else changed this/),
-  ).toBeOnTheScreen();
-  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('300');
 });
 
 test('staff outside the project get no payment or cost action', async () => {

@@ -1,105 +1,27 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
-import { addDaysToDate, getLocalDate } from '../../src/shared/domain/dates';
-import {
-  addMember,
-  createCompany,
-  unwrap,
-  uploadPhoto,
-  type Member,
-} from '../support/api';
+import { addDaysToDate } from '../../src/shared/domain/dates';
+import { addMember, unwrap, uploadPhoto, type Member } from '../support/api';
 import {
   fillField,
   pressButton,
   pressTab,
   pressText,
 } from '../support/interactions';
-import { createProject, openProject } from '../support/projects';
+import {
+  createJob,
+  createStageDefect,
+  createStartedJob,
+  listStages,
+  TODAY,
+} from '../support/progress';
+import { openProject } from '../support/projects';
 import { renderApp } from '../support/renderApp';
-
-const TODAY = getLocalDate(new Date(), 'Asia/Shanghai');
-
-/** Creates a project with one five-day stage for each of `stageNames`, from today. */
-async function createJob(stageNames = ['Demolition', 'Tiling']) {
-  const admin = await createCompany();
-  const manager = await addMember(admin, ['pm']);
-  const { id: projectId } = await createProject(admin, {
-    pmId: manager.user.id,
-  });
-  const stageIds = stageNames.map(() => randomUUID());
-  for (const [index, name] of stageNames.entries()) {
-    const plannedStart = addDaysToDate(TODAY, index * 5);
-    const plannedEnd = addDaysToDate(plannedStart, 4);
-    await unwrap(
-      manager.api.POST('/stages', {
-        body: {
-          id: stageIds[index],
-          projectId,
-          name,
-          plannedStart,
-          plannedEnd,
-        },
-      }),
-    );
-  }
-  return { admin, manager, projectId, stageId: stageIds[0] };
-}
-
-async function createStartedJob(stageNames?: string[]) {
-  const job = await createJob(stageNames);
-  await unwrap(
-    job.manager.api.POST('/stages/{stage_id}/start', {
-      params: { path: { stage_id: job.stageId } },
-      body: {},
-    }),
-  );
-  return job;
-}
-
-type Job = Awaited<ReturnType<typeof createJob>>;
-
-async function listStages({ manager, projectId }: Job) {
-  return (
-    await unwrap(
-      manager.api.GET('/stages', { params: { query: { projectId } } }),
-    )
-  ).items;
-}
 
 async function openProgress(member: Member) {
   const app = await renderApp({ member });
   await openProject('Riverside 12-1803', 'Progress');
   return app;
-}
-
-async function createDefect({ admin, projectId, stageId }: Job) {
-  const item = {
-    id: randomUUID(),
-    text: 'No hollow tiles',
-    weight: 1,
-    isCritical: false,
-  };
-  const template = await unwrap(
-    admin.api.POST('/checklist-templates', {
-      body: { id: randomUUID(), name: 'Tiling check', items: [item] },
-    }),
-  );
-  const { id: itemId, ...itemFields } = item;
-  const { key: photo } = await uploadPhoto(admin);
-  await unwrap(
-    admin.api.POST('/inspections', {
-      body: {
-        id: randomUUID(),
-        projectId,
-        stageId,
-        templateId: template.id,
-        templateName: template.name,
-        results: [
-          { ...itemFields, itemId, result: 'fail', note: 'By the door', photo },
-        ],
-      },
-    }),
-  );
 }
 
 test('acceptance check 7: starting stage 2 while stage 1 is pending is refused with a message', async () => {
@@ -185,7 +107,7 @@ test('completing the last stage completes the project', async () => {
 
 test('completing a stage names its unverified defects and asks for confirmation', async () => {
   const job = await createStartedJob();
-  await createDefect(job);
+  await createStageDefect(job);
   await openProgress(job.manager);
 
   await pressButton('Complete');
@@ -306,4 +228,22 @@ test('starting a stage warns of an unpaid due instalment', async () => {
   expect(
     await screen.findByText('Start payment · ¥30,000.00'),
   ).toBeOnTheScreen();
+});
+
+test('a manager requests an inspection from the stage', async () => {
+  const { manager, projectId, stageId } = await createStartedJob();
+  await openProgress(manager);
+  await pressText('Demolition');
+
+  await pressButton('More actions');
+  await pressButton('Request inspection');
+  await pressButton('Send request');
+
+  await screen.findByText('Site logs');
+  const { items } = await unwrap(
+    manager.api.GET('/inspection-requests', {
+      params: { query: { projectId } },
+    }),
+  );
+  expect(items).toMatchObject([{ stageId }]);
 });

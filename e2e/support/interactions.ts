@@ -8,6 +8,13 @@ export async function pressTab(name: string): Promise<void> {
   await userEvent.press(await screen.findByRole('tab', { name }));
 }
 
+export async function selectOption(
+  name: string,
+  role: 'radio' | 'checkbox' = 'radio',
+): Promise<void> {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
 export async function pressText(text: string | RegExp): Promise<void> {
   await userEvent.press(await screen.findByText(text));
 }

@@ -60,8 +60,8 @@ function InstalmentCard({ instalment }: { instalment: InstalmentSummary }) {
         navigation.navigate('InstalmentDetail', { instalmentId: id })
       }
     >
-      <View className="flex-row gap-2">
-        <Text weight="semibold" className="flex-1">
+      <View className="flex-row flex-wrap gap-x-2">
+        <Text weight="semibold" className="min-w-20 flex-1">
           {name}
         </Text>
         <AmountText>{formatMoney(amount)}</AmountText>

@@ -41,7 +41,7 @@ export function SigningSheet({ statement, onSign, ...sheetProps }: Props) {
     };
   }
 
-  async function submit() {
+  async function submitEvidence() {
     if ((isOnPhone ? strokes : photos).length === 0) {
       setError(t(`signing.missing.${method}`));
       return;
@@ -61,7 +61,7 @@ export function SigningSheet({ statement, onSign, ...sheetProps }: Props) {
   return (
     <Sheet
       {...sheetProps}
-      footer={<Button label={t('signing.confirm')} onPress={submit} />}
+      footer={<Button label={t('signing.confirm')} onPress={submitEvidence} />}
     >
       <Text>{statement}</Text>
       <SegmentedControl

@@ -29,7 +29,7 @@ export const en = {
     edit: 'Edit ticket',
     save: 'Save ticket',
     problem: 'Problem',
-    problemPlaceholder: 'Such as “Damp wall behind the shower”',
+    problemPlaceholder: 'Such as “Damp wall”',
     category: 'Type of work',
     assignee: 'Assigned to',
     dueDate: 'Due date',

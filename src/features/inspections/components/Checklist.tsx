@@ -118,7 +118,7 @@ export function Checklist({ draftKey, initialDraft }: Props) {
               <Button
                 variant="text"
                 label={t('form.discard')}
-                onPress={checklist.discard}
+                onPress={checklist.discardAnswers}
               />
             </View>
           }
@@ -128,7 +128,7 @@ export function Checklist({ draftKey, initialDraft }: Props) {
         {...submissionSheet.props}
         draft={draft}
         onSignatureChange={checklist.setSignature}
-        onSubmit={checklist.submit}
+        onSubmit={checklist.submitInspection}
       />
     </Screen>
   );

@@ -34,7 +34,7 @@ export function InspectionSetup({ params, onStart }: Props) {
         <FooterBar>
           <Button
             label={t(storedDraft ? 'setup.continue' : 'setup.start')}
-            onPress={setup.start}
+            onPress={setup.startInspection}
           />
         </FooterBar>
       }

@@ -55,7 +55,7 @@ export function useChecklist(draftKey: string, initialDraft: InspectionDraft) {
     return index;
   }
 
-  async function submit() {
+  async function submitInspection() {
     const params = { inspectionId: draft.id };
     const isSaved = await enqueueWrite({
       kind: 'inspection',
@@ -71,7 +71,7 @@ export function useChecklist(draftKey: string, initialDraft: InspectionDraft) {
     }
   }
 
-  async function discard() {
+  async function discardAnswers() {
     const isConfirmed = await confirm({
       title: t('form.discardTitle', { name: draft.templateName }),
       message: t('form.discardMessage'),
@@ -93,7 +93,7 @@ export function useChecklist(draftKey: string, initialDraft: InspectionDraft) {
     updateAnswer,
     setSignature,
     flagFirstIncompleteItem,
-    submit,
-    discard,
+    submitInspection,
+    discardAnswers,
   };
 }

@@ -26,11 +26,17 @@ export function useDefectActions(defect: Defect) {
     canFix: defect.state === 'open' && actions.includes('fix'),
     canDecide: defect.state === 'fixed' && actions.includes('verify'),
     fixForm,
-    verify: () =>
+    verifyFix: () =>
       write(['defect'], api =>
         api.POST('/defects/{defect_id}/verify', { params }),
       ).catch(showError),
-    reopen: ({ note, photoKeys }: { note: string; photoKeys: string[] }) =>
+    reopenDefect: ({
+      note,
+      photoKeys,
+    }: {
+      note: string;
+      photoKeys: string[];
+    }) =>
       write(['defect'], api =>
         api.POST('/defects/{defect_id}/reopen', {
           params,

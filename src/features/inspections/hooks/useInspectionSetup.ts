@@ -46,7 +46,7 @@ export function useInspectionSetup(
       : undefined;
   }
 
-  function start() {
+  function startInspection() {
     setAreErrorsVisible(true);
     if (storedDraft) {
       onStart(storedDraft);
@@ -57,7 +57,7 @@ export function useInspectionSetup(
   }
 
   return {
-    start,
+    startInspection,
     storedDraft: storedDraft as InspectionDraft | undefined,
     templatesQuery,
     templateId: template?.id,

@@ -60,7 +60,7 @@ export const zh = {
     progress: '{{completeCount}} / {{itemCount}}',
     scoreSoFar: '当前得分',
     scoreTitle: '得分 {{score}}',
-    nextUnanswered: '下一未填项',
+    nextUnanswered: '下一个未填项',
     finish: '完成',
     submit: '提交巡检',
     note: '问题说明',

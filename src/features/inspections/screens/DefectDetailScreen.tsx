@@ -51,7 +51,7 @@ function DefectDetail({
   const t = useInspectionText();
   const navigation = useNavigation();
   const reopeningSheet = useDisclosure();
-  const { canFix, canDecide, fixForm, verify, reopen } =
+  const { canFix, canDecide, fixForm, verifyFix, reopenDefect } =
     useDefectActions(defect);
   const { inspectionId, project, state } = defect;
 
@@ -72,7 +72,7 @@ function DefectDetail({
         />
       )}
       {canDecide && (
-        <Button icon={Check} label={t('defect.verify')} onPress={verify} />
+        <Button icon={Check} label={t('defect.verify')} onPress={verifyFix} />
       )}
     </FooterBar>
   );
@@ -125,7 +125,7 @@ function DefectDetail({
         photoLabel={t('defect.reopenPhoto')}
         maxPhotoCount={1}
         submitLabel={t('defect.reopenTitle')}
-        onSubmit={reopen}
+        onSubmit={reopenDefect}
       />
     </Screen>
   );

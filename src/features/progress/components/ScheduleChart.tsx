@@ -130,6 +130,7 @@ function ChartRow({
           color={
             forecastEnd > stage.plannedEnd ? 'warning' : 'muted-foreground'
           }
+          className="bg-card"
         >
           {`${formatDate(forecastStart)} – ${formatDate(forecastEnd)}`}
         </Text>

@@ -110,7 +110,7 @@ export const en = {
     title: 'Site log',
     listTitle: 'Site logs',
     text: 'What was done',
-    placeholder: 'Kitchen walls finished and grouted.',
+    placeholder: 'Such as “Kitchen walls finished and grouted”',
     photos: 'Photos',
     photosHint: 'Photograph pipes and wiring before they are covered.',
     room: 'Room',

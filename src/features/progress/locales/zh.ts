@@ -97,7 +97,7 @@ export const zh = {
     title: '施工日志',
     listTitle: '施工日志',
     text: '施工内容',
-    placeholder: '厨房墙砖铺贴完成，已勾缝。',
+    placeholder: '例如“厨房墙砖铺贴完成，已勾缝”',
     photos: '照片',
     photosHint: '封槽前请拍下水管和电线的走向。',
     room: '房间',

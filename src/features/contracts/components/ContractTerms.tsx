@@ -8,6 +8,7 @@ import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
 import { useCommonText } from '../../../shared/locales';
 import { Card } from '../../../shared/ui/Card';
 import { Figure } from '../../../shared/ui/Figure';
+import { FigureRow } from '../../../shared/ui/FigureRow';
 import { KeyValueRow } from '../../../shared/ui/KeyValueRow';
 import { RowGroup } from '../../../shared/ui/RowGroup';
 import { isZero } from '../domain/amounts';
@@ -53,6 +54,23 @@ export function ContractTerms({ contract, ledger }: Props) {
             />
           </>
         )}
+        <FigureRow
+          isInset
+          size="small"
+          figures={[
+            {
+              label: t('contract.signingDate'),
+              value: formatDate(contract.signingDate),
+            },
+            {
+              label: t('contract.completionDate'),
+              value: formatDate(
+                ledger?.completionDate ?? contract.originalCompletionDate,
+              ),
+              align: 'end',
+            },
+          ]}
+        />
       </Card>
       <RowGroup>
         <KeyValueRow
@@ -60,21 +78,11 @@ export function ContractTerms({ contract, ledger }: Props) {
           value={contract.customerName}
         />
         <KeyValueRow
-          label={t('contract.signingDate')}
-          value={formatDate(contract.signingDate)}
-        />
-        <KeyValueRow
           label={t('contract.duration')}
           value={joinDetails(
             tCommon('dayCount', { count: durationDays }),
             addedDays > 0 &&
               t('changeOrder.addedDayCount', { count: addedDays }),
-          )}
-        />
-        <KeyValueRow
-          label={t('contract.completionDate')}
-          value={formatDate(
-            ledger?.completionDate ?? contract.originalCompletionDate,
           )}
         />
         <KeyValueRow

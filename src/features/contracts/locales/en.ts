@@ -96,7 +96,7 @@ export const en = {
   },
   signing: {
     methods: {
-      signature: 'Sign on this phone',
+      signature: 'On this phone',
       photos: 'Signed on paper',
     },
     signature: 'Customer’s signature',

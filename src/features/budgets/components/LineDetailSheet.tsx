@@ -1,14 +1,14 @@
-import { View } from 'react-native';
 import { formatMoney } from '../../../shared/domain/decimals';
 import { joinDetails } from '../../../shared/domain/text';
 import { Figure } from '../../../shared/ui/Figure';
+import { FigureRow } from '../../../shared/ui/FigureRow';
 import { KeyValueRow } from '../../../shared/ui/KeyValueRow';
 import { RowGroup } from '../../../shared/ui/RowGroup';
 import { SectionLabel } from '../../../shared/ui/SectionLabel';
 import { Sheet } from '../../../shared/ui/Sheet';
 import { Text } from '../../../shared/ui/Text';
 import type { BudgetLine } from '../domain/budget';
-import { formatPricing } from '../domain/lineText';
+import { formatQuantity } from '../domain/lineText';
 import { useLineText } from '../hooks/useLineText';
 import { useBudgetText } from '../locales';
 
@@ -33,13 +33,23 @@ export function LineDetailSheet({
       )}
       onClose={onClose}
     >
-      <View className="rounded-control bg-muted px-4 py-3">
-        <Figure
-          labelPosition="above"
-          label={formatPricing(line)}
-          value={formatMoney(line.amount)}
-        />
-      </View>
+      <Figure
+        labelPosition="above"
+        label={t('line.amount')}
+        value={formatMoney(line.amount)}
+      />
+      <FigureRow
+        isInset
+        size="small"
+        figures={[
+          { label: t('line.qty'), value: formatQuantity(line.qty, line.unit) },
+          {
+            label: t('line.unitPrice'),
+            value: formatMoney(line.unitPrice),
+            align: 'end',
+          },
+        ]}
+      />
       <RowGroup>
         <KeyValueRow label={t('line.room')} value={formatLocation(line)} />
         {line.formula && (

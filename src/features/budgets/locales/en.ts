@@ -99,6 +99,7 @@ export const en = {
     coverage: 'One unit covers',
     none: 'None',
     unitPrice: 'Unit price',
+    amount: 'Amount',
     note: 'Workmanship note',
     ownerSupplied: 'Owner-supplied',
     ownerSuppliedHint: 'A label only. The amount stays the same.',

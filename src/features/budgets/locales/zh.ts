@@ -89,6 +89,7 @@ export const zh = {
     coverage: '每单位可覆盖',
     none: '无',
     unitPrice: '单价',
+    amount: '金额',
     note: '工艺说明',
     ownerSupplied: '甲供',
     ownerSuppliedHint: '仅作标注，不改变金额。',

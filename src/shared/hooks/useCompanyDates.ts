@@ -54,9 +54,13 @@ export function useCompanyDates() {
       if (start === end) {
         return formatDate(start);
       }
-      const isOneMonth =
-        getDate(start).slice(0, 7) === getDate(end).slice(0, 7);
-      return isOneMonth && isNearToday(start)
+      if (!isNearToday(start) || !isNearToday(end)) {
+        return `${formatWithPattern(start, 'withYear')} – ${formatWithPattern(
+          end,
+          'withYear',
+        )}`;
+      }
+      return getDate(start).slice(0, 7) === getDate(end).slice(0, 7)
         ? `${formatWithPattern(start, 'rangeStart')} – ${formatWithPattern(
             end,
             'rangeEnd',

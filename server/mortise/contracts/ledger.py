@@ -22,6 +22,8 @@ from mortise.models.projects import Project, ProjectStage
 from mortise.projects.receivables import list_instalments
 from mortise.reviews.queries import find_current_version
 
+_LOAD_CUSTOMER = joinedload(Project.customer)
+
 
 class InstalmentStatus(StrEnum):
     UPCOMING = auto()
@@ -86,7 +88,7 @@ class Ledger:
 
 
 def load_ledger(project_id: UUID) -> Ledger:
-    project = get_record(Project, project_id, joinedload(Project.customer))
+    project = get_record(Project, project_id, _LOAD_CUSTOMER)
     contracts = select(Contract).filter_by(project_id=project.id).order_by(Contract.created_at)
     change_orders = (
         select(ChangeOrder)

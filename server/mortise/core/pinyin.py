@@ -2,6 +2,7 @@
 
 import os
 import re
+from functools import lru_cache
 
 # pypinyin reads these when it is imported. Its phrase dictionary takes 45 MB in each process.
 os.environ["PYPINYIN_NO_PHRASES"] = "true"
@@ -11,6 +12,7 @@ from pypinyin import lazy_pinyin, load_phrases_dict, pinyin
 from pypinyin.constants import Style
 
 HAN_CHARACTER_PATTERN = re.compile("[\u3400-\u9fff]")
+MAX_CACHED_CHARACTERS = 2048
 
 # Words of the trade and of addresses in which a character lacks its most common reading.
 PHRASE_READINGS = {
@@ -62,9 +64,14 @@ def get_pinyin_terms(name: str) -> list[str]:
     syllables = lazy_pinyin(name)
     first_readings = syllables[:1]
     if HAN_CHARACTER_PATTERN.match(name):
-        first_readings = pinyin(name[0], style=Style.NORMAL, heteronym=True)[0]
+        first_readings = _list_readings(name[0])
     terms = []
     for first_reading in first_readings:
         reading = [first_reading, *syllables[1:]]
         terms += ["".join(reading), "".join(syllable[0] for syllable in reading)]
     return terms
+
+
+@lru_cache(MAX_CACHED_CHARACTERS)
+def _list_readings(character: str) -> list[str]:
+    return pinyin(character, style=Style.NORMAL, heteronym=True)[0]

@@ -7,9 +7,20 @@ from sqlalchemy.orm import joinedload, undefer
 from mortise.core.extensions import db
 from mortise.core.pagination import Page, PageQuery, fetch_page
 from mortise.core.records import get_record
+from mortise.core.statements import add_filters
 from mortise.models.handovers import Handover, WarrantyTicket, WarrantyTicketState
 from mortise.models.inspections import UNRESOLVED_DEFECT_STATES, Defect
 from mortise.models.projects import Project
+
+_HANDOVERS = select(Handover).options(
+    joinedload(Handover.author), undefer(Handover.customer_signature)
+)
+_TICKETS = select(WarrantyTicket).options(
+    joinedload(WarrantyTicket.project).joinedload(Project.customer),
+    joinedload(WarrantyTicket.handover),
+    joinedload(WarrantyTicket.author),
+    joinedload(WarrantyTicket.assignee),
+)
 
 
 class HandoverQuery(PageQuery):
@@ -25,12 +36,8 @@ def find_handover(project_id: UUID) -> Handover | None:
 
 
 def list_handovers(query: HandoverQuery) -> Page[Handover]:
-    statement = (
-        select(Handover)
-        .filter_by(project_id=get_record(Project, query["project_id"]).id)
-        .options(joinedload(Handover.author), undefer(Handover.customer_signature))
-    )
-    return fetch_page(statement, query, [Handover.id])
+    get_record(Project, query["project_id"])
+    return fetch_page(add_filters(_HANDOVERS, query, Handover.project_id), query, [Handover.id])
 
 
 def count_unresolved_defects(project_id: UUID) -> int:
@@ -41,16 +48,6 @@ def count_unresolved_defects(project_id: UUID) -> int:
 
 
 def list_warranty_tickets(query: WarrantyTicketQuery) -> Page[WarrantyTicket]:
-    statement = (
-        select(WarrantyTicket)
-        .filter_by(project_id=get_record(Project, query["project_id"]).id)
-        .options(
-            joinedload(WarrantyTicket.project).joinedload(Project.customer),
-            joinedload(WarrantyTicket.handover),
-            joinedload(WarrantyTicket.author),
-            joinedload(WarrantyTicket.assignee),
-        )
-    )
-    if "state" in query:
-        statement = statement.where(WarrantyTicket.state == query["state"])
+    get_record(Project, query["project_id"])
+    statement = add_filters(_TICKETS, query, WarrantyTicket.project_id, WarrantyTicket.state)
     return fetch_page(statement, query, [WarrantyTicket.created_at, WarrantyTicket.id])

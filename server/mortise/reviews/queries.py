@@ -1,7 +1,8 @@
-from typing import TypeVar
+from functools import cache
+from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.orm import joinedload
 from sqlalchemy.sql.base import ExecutableOption
 
@@ -23,17 +24,10 @@ def get_version(model: type[ReviewableT], record_id: UUID) -> ReviewableT:
     return get_record(model, record_id, *_create_load_options(model))
 
 
-def list_versions(
-    model: type[ReviewableT], query: VersionQuery, *options: ExecutableOption
-) -> Page[ReviewableT]:
+def list_versions(model: type[ReviewableT], query: VersionQuery) -> Page[ReviewableT]:
     """Return a project's versions, newest first."""
-    project = get_record(Project, query["project_id"])
-    statement = (
-        select(model)
-        .where(model.project_id == project.id)
-        .options(*_create_load_options(model), *options)
-    )
-    return fetch_page(statement, query, [model.version])
+    get_record(Project, query["project_id"])
+    return fetch_page(_select_versions(model), query, [model.version])
 
 
 def find_draft(model: type[ReviewableT], project_id: UUID) -> ReviewableT | None:
@@ -56,9 +50,16 @@ def _find_latest_version(
     )
 
 
-def _create_load_options(model: type[ReviewableRecord]) -> list[ExecutableOption]:
-    return [
+@cache
+def _select_versions(model: type[ReviewableRecord]) -> Select[Any]:
+    statement = select(model).where(model.project_id == bindparam("project_id"))
+    return statement.options(*_create_load_options(model))
+
+
+@cache
+def _create_load_options(model: type[ReviewableRecord]) -> tuple[ExecutableOption, ...]:
+    return (
         joinedload(model.author),
         joinedload(model.reviewer),
         joinedload(model.project).joinedload(Project.customer),
-    ]
+    )

@@ -4,17 +4,41 @@ from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import joinedload
 
 from mortise.core.extensions import db
 from mortise.core.pagination import Page, PageQuery, fetch_page
 from mortise.core.records import get_record
+from mortise.core.statements import add_filters
 from mortise.models.inspections import UNRESOLVED_DEFECT_STATES, Defect, Inspection
 from mortise.models.projects import Project
 from mortise.models.stages import SiteLog, Stage, StageState
 from mortise.projects.schedule import DateRange, forecast_stages
+
+_PROJECT_ID = bindparam("project_id")
+_STAGES = select(Stage).where(Stage.project_id == _PROJECT_ID).order_by(Stage.order)
+_SITE_LOGS = select(SiteLog).options(joinedload(SiteLog.author))
+_LATEST_SITE_LOGS = (
+    select(SiteLog, func.count().over(partition_by=SiteLog.stage_id))
+    .join(SiteLog.stage)
+    .where(Stage.project_id == _PROJECT_ID)
+    .ext(distinct_on(SiteLog.stage_id))
+    .order_by(SiteLog.stage_id, SiteLog.created_at.desc())
+    .options(joinedload(SiteLog.author))
+)
+_INSPECTIONS = (
+    select(Inspection.stage_id, Inspection.id, Inspection.score, Inspection.has_critical_failure)
+    .where(Inspection.project_id == _PROJECT_ID, Inspection.voided_at.is_(None))
+    .order_by(Inspection.at)
+)
+_UNRESOLVED_DEFECTS = (
+    select(Defect, Inspection.stage_id)
+    .join(Defect.inspection)
+    .where(Defect.project_id == _PROJECT_ID, Defect.state.in_(UNRESOLVED_DEFECT_STATES))
+    .order_by(Defect.due_date, Defect.id)
+)
 
 
 class SiteLogQuery(PageQuery):
@@ -39,13 +63,12 @@ class StageOverview:
 
 
 def list_stages(project_id: UUID) -> list[Stage]:
-    statement = select(Stage).where(Stage.project_id == project_id).order_by(Stage.order)
-    return list(db.session.scalars(statement))
+    return list(db.session.scalars(_STAGES, {"project_id": project_id}))
 
 
 def list_stage_overviews(project_id: UUID, today: date) -> list[StageOverview]:
     stages = list_stages(get_record(Project, project_id).id)
-    site_logs = _get_latest_site_logs([stage.id for stage in stages])
+    site_logs = _get_latest_site_logs(project_id)
     inspections = _get_latest_inspections(project_id)
     defects = list_unresolved_defects(project_id)
     return [
@@ -63,21 +86,13 @@ def list_stage_overviews(project_id: UUID, today: date) -> list[StageOverview]:
 
 def list_unresolved_defects(project_id: UUID) -> list[tuple[Defect, UUID | None]]:
     """Return each open or fixed defect with the id of the stage that it was found in."""
-    statement = (
-        select(Defect, Inspection.stage_id)
-        .join(Defect.inspection)
-        .where(Defect.project_id == project_id, Defect.state.in_(UNRESOLVED_DEFECT_STATES))
-        .order_by(Defect.due_date, Defect.id)
-    )
-    return [(defect, stage_id) for defect, stage_id in db.session.execute(statement)]
+    rows = db.session.execute(_UNRESOLVED_DEFECTS, {"project_id": project_id})
+    return [(defect, stage_id) for defect, stage_id in rows]
 
 
 def list_site_logs(query: SiteLogQuery) -> Page[SiteLog]:
-    statement = (
-        select(SiteLog)
-        .where(SiteLog.stage_id == get_record(Stage, query["stage_id"]).id)
-        .options(joinedload(SiteLog.author))
-    )
+    get_record(Stage, query["stage_id"])
+    statement = add_filters(_SITE_LOGS, query, SiteLog.stage_id)
     return fetch_page(statement, query, [SiteLog.created_at, SiteLog.id])
 
 
@@ -85,27 +100,15 @@ def get_pending_stages(stages: Sequence[Stage]) -> list[Stage]:
     return [stage for stage in stages if stage.state == StageState.PENDING]
 
 
-def _get_latest_site_logs(stage_ids: Sequence[UUID]) -> dict[UUID, tuple[SiteLog, int]]:
+def _get_latest_site_logs(project_id: UUID) -> dict[UUID, tuple[SiteLog, int]]:
     """Return each stage's latest site log and its number of site logs."""
-    statement = (
-        select(SiteLog, func.count().over(partition_by=SiteLog.stage_id))
-        .where(SiteLog.stage_id.in_(stage_ids))
-        .ext(distinct_on(SiteLog.stage_id))
-        .order_by(SiteLog.stage_id, SiteLog.created_at.desc())
-        .options(joinedload(SiteLog.author))
-    )
-    return {log.stage_id: (log, count) for log, count in db.session.execute(statement)}
+    rows = db.session.execute(_LATEST_SITE_LOGS, {"project_id": project_id})
+    return {log.stage_id: (log, count) for log, count in rows}
 
 
 def _get_latest_inspections(project_id: UUID) -> dict[UUID | None, StageInspection]:
-    statement = (
-        select(
-            Inspection.stage_id, Inspection.id, Inspection.score, Inspection.has_critical_failure
-        )
-        .where(Inspection.project_id == project_id, Inspection.voided_at.is_(None))
-        .order_by(Inspection.at)
-    )
+    rows = db.session.execute(_INSPECTIONS, {"project_id": project_id})
     return {
         stage_id: StageInspection(inspection_id, score, has_critical_failure)
-        for stage_id, inspection_id, score, has_critical_failure in db.session.execute(statement)
+        for stage_id, inspection_id, score, has_critical_failure in rows
     }

@@ -35,7 +35,7 @@ def count_projects(query: queries.ProjectCountQuery) -> dict[str, int]:
 def convert_customer(creation: service.ProjectCreation) -> Project:
     customer = lock_record(Customer, creation["customer_id"])
     require_customer_action(CustomerAction.CONVERT, customer)
-    return service.convert_customer(customer, creation)
+    return queries.get_project(service.convert_customer(customer, creation).id)
 
 
 @blueprint.get("/projects/<uuid:project_id>")
@@ -57,7 +57,7 @@ def update_project(update: service.ProjectUpdate, project_id: UUID) -> Project:
     project = lock_project_for(ProjectAction.EDIT, project_id)
     require_fresh_record(project, update["updated_at"], schemas.ProjectSchema)
     service.update_project(project, update)
-    return project
+    return queries.get_project(project.id)
 
 
 @blueprint.post("/projects/<uuid:project_id>/cancel")

@@ -66,9 +66,9 @@ def write_workbook(sheets: Iterable[Sheet]) -> bytes:
 
 def _write_sheet(workbook: Any, sheet: Sheet) -> None:
     @cache
-    def get_format(column: Column | None, value_type: type, is_bold: bool) -> Any:
+    def get_format(column: Column | None, date_format: str | None, is_bold: bool) -> Any:
         properties: dict[str, object] = {"bold": is_bold}
-        if number_format := (column and column.number_format) or DATE_FORMATS.get(value_type):
+        if number_format := (column and column.number_format) or date_format:
             properties["num_format"] = number_format
         if column and column.is_wrapped:
             properties |= {"text_wrap": True, "valign": "top"}
@@ -78,7 +78,9 @@ def _write_sheet(workbook: Any, sheet: Sheet) -> None:
         values = row.values if isinstance(row, BoldRow) else row
         for index, value in enumerate(values):
             column = columns[index] if index < len(columns) else None
-            cell_format = get_format(column, type(value), isinstance(row, BoldRow))
+            cell_format = get_format(
+                column, DATE_FORMATS.get(type(value)), isinstance(row, BoldRow)
+            )
             _write_cell(worksheet, row_index, index, value, cell_format)
 
     worksheet = workbook.add_worksheet(sheet.name)

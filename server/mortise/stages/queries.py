@@ -4,7 +4,7 @@ from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import Uuid, bindparam, func, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import joinedload
 
@@ -17,7 +17,7 @@ from mortise.models.projects import Project
 from mortise.models.stages import SiteLog, Stage, StageState
 from mortise.projects.schedule import DateRange, forecast_stages
 
-_PROJECT_ID = bindparam("project_id")
+_PROJECT_ID = bindparam("project_id", type_=Uuid)
 _STAGES = select(Stage).where(Stage.project_id == _PROJECT_ID).order_by(Stage.order)
 _SITE_LOGS = select(SiteLog).options(joinedload(SiteLog.author))
 _LATEST_SITE_LOGS = (

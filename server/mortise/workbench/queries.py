@@ -22,7 +22,7 @@ from mortise.core.extensions import db
 from mortise.core.statements import inline_member
 from mortise.models.companies import User
 from mortise.models.projects import Project, ProjectStage
-from mortise.workbench.task_select import TODAY, TaskKind, TaskSelect
+from mortise.workbench.task_select import TODAY, Expression, TaskKind, TaskSelect
 from mortise.workbench.task_sources import select_task_sources
 
 MAX_TASKS_PER_KIND = 20
@@ -72,8 +72,9 @@ def _build_statement(roles: frozenset[str]) -> CompoundSelect[*tuple[Any, ...]]:
 
 def _select_project_counts(column_names: Sequence[str]) -> TaskSelect:
     """Select a row for each stage, in the columns `kind` and `total_count` of a task."""
-    columns = {"kind": cast(Project.stage, Text), "total_count": func.count()}
-    return select(*(columns.get(name, null()) for name in column_names)).group_by(Project.stage)
+    values: dict[str, Expression] = {"kind": cast(Project.stage, Text), "total_count": func.count()}
+    columns = [values.get(name, null()) for name in column_names]
+    return select(*columns).group_by(Project.stage)
 
 
 def _limit_and_count(source: TaskSelect) -> TaskSelect:

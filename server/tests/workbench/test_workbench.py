@@ -242,6 +242,12 @@ def test_projects_are_counted_by_stage(team):
     assert counts == {"design": 1, "quoting": 0, "construction": 2, "completed": 0, "cancelled": 0}
 
 
+def test_projects_of_another_company_are_not_counted(team, other_team):
+    other_team.create_project()
+
+    assert sum(fetch_workbench(team.sales)["projectCounts"].values()) == 0
+
+
 def test_workbench_takes_three_queries(team):
     create_defect(team, team.create_project())
 

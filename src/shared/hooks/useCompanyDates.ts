@@ -1,8 +1,9 @@
+import { focusManager } from '@tanstack/react-query';
 import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { zhCN } from 'date-fns/locale/zh-CN';
 import { parseISO } from 'date-fns/parseISO';
-import { useMemo } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 import { countDaysBetween, getLocalDate, getLocalTime } from '../domain/dates';
 import { useLanguage } from '../infrastructure/i18n/i18n';
 import { useMembership } from '../infrastructure/session/useSession';
@@ -17,7 +18,10 @@ export function useCompanyDates() {
   const t = useCommonText();
   const locale = useLanguage() === 'zh' ? zhCN : enGB;
   const { timeZone } = useMembership().company;
-  const today = getLocalDate(new Date(), timeZone);
+  // A memoized row renders again when the app returns to the foreground on a later day.
+  const today = useSyncExternalStore(focusManager.subscribe, () =>
+    getLocalDate(new Date(), timeZone),
+  );
 
   return useMemo(() => {
     /** Accepts a date or an instant. */

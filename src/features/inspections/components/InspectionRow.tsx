@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { joinDetails } from '../../../shared/domain/text';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
 import type { SyncStatus } from '../../../shared/infrastructure/sync/localWrites';
@@ -21,7 +22,7 @@ interface Props {
   isInProject?: boolean;
 }
 
-export function InspectionRow({ inspection, isInProject }: Props) {
+export const InspectionRow = memo(({ inspection, isInProject }: Props) => {
   const navigation = useNavigation();
   const { formatRelativeDate } = useCompanyDates();
   const { id, project, projectId, syncStatus } = inspection;
@@ -51,4 +52,4 @@ export function InspectionRow({ inspection, isInProject }: Props) {
       }
     />
   );
-}
+});

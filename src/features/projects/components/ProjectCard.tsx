@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { ScheduleBadge } from '../../../shared/components/ScheduleBadge';
 import { ProjectStageBadge } from '../../../shared/components/statusBadges';
@@ -23,7 +24,7 @@ interface Props {
   project: ProjectSummary;
 }
 
-export function ProjectCard({ project }: Props) {
+export const ProjectCard = memo(({ project }: Props) => {
   const navigation = useNavigation();
   const { id: projectId, name, customer, stage, status, completedOn } = project;
   return (
@@ -56,7 +57,7 @@ export function ProjectCard({ project }: Props) {
       )}
     </Card>
   );
-}
+});
 
 type StatusProps = Pick<ProjectSummary, 'status'>;
 

@@ -96,7 +96,8 @@ def _flatten_messages(messages: Any, path: tuple[str, ...]) -> Iterator[FieldErr
         return
     for message in messages:
         # marshmallow's own messages are plain strings; `FieldMessage` adds a code and a limit.
-        code = getattr(message, "code", "invalid")
+        is_missing = message == fields.Field.default_error_messages["required"]
+        code = getattr(message, "code", "required" if is_missing else "invalid")
         yield FieldError(".".join(path), code, str(message), getattr(message, "limit", None))
 
 

@@ -59,3 +59,9 @@ def test_field_errors_are_limited_to_100(team):
 
 def test_unknown_route_has_the_error_format(team):
     assert read_error(team.sales.get("/unknown")) == (404, "not_found")
+
+
+def test_missing_key_is_reported_as_required(team):
+    response = team.sales.post("/customers", {"name": "Wang Lei", "phone": "13800138000"})
+
+    assert read_field_errors(response) == {"id": "required"}

@@ -98,9 +98,7 @@ def run_job(installation):
         project = create_record("/projects", customerId=customer["id"], name="滨江花园")
         [template] = server.request(token, "GET", "/budget-templates").json()["items"]
         budget = create_record("/budgets", projectId=project["id"], templateId=template["id"])
-        document = send_json(
-            server, token, f"/budgets/{budget['id']}/quotation", {"format": "pdf"}
-        )
+        document = send_json(server, token, f"/budgets/{budget['id']}/quotation", {"format": "pdf"})
         return token, document["key"], server.request(None, "GET", document["url"]).content
 
 

@@ -6,7 +6,10 @@ import { HandoverCard } from '../../features/handover';
 import { InspectionsSection } from '../../features/inspections';
 import { ProjectMeasurementCard } from '../../features/measurements';
 import { ProgressSection } from '../../features/progress';
-import { ProjectDetailScreen, ProjectOverview } from '../../features/projects';
+import {
+  ProjectSectionsScreen,
+  OverviewSection,
+} from '../../features/projects';
 import type { Project } from '../../shared/domain/projects';
 import type { ProjectSection } from '../../shared/navigation/routes/projects';
 import type { Feature, ScreenProps } from '../../shared/navigation/types';
@@ -18,7 +21,7 @@ function renderSection(section: ProjectSection, project: Project) {
   switch (section) {
     case 'overview':
       return (
-        <ProjectOverview
+        <OverviewSection
           project={project}
           leadingCards={
             <>
@@ -50,7 +53,7 @@ function ProjectDetailRoute({
   usePrefetchQuery(getLedgerQuery(projectId));
   usePrefetchQuery(getStagesQuery(projectId));
   return (
-    <ProjectDetailScreen
+    <ProjectSectionsScreen
       projectId={projectId}
       section={section}
       onSectionChange={nextSection =>

@@ -5,8 +5,8 @@ import { ProjectFormScreen } from './screens/ProjectFormScreen';
 import { ProjectListScreen } from './screens/ProjectListScreen';
 
 export { CustomerProjectsSection } from './components/CustomerProjectsSection';
-export { ProjectOverview } from './components/ProjectOverview';
-export { ProjectDetailScreen } from './screens/ProjectDetailScreen';
+export { OverviewSection } from './components/OverviewSection';
+export { ProjectSectionsScreen } from './screens/ProjectSectionsScreen';
 
 export const projectsFeature: Feature = {
   tab: { name: 'projects', component: ProjectListScreen },

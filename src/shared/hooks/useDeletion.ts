@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useErrorToast } from '../errors/useErrorToast';
 import { useCommonText } from '../locales';
-import { useConfirm } from '../ui/useConfirm';
+import { useConfirmation } from '../ui/useConfirmation';
 
 /** Returns a function that asks `question`, runs `deleteRecord` and leaves the screen. */
 export function useDeletion() {
   const t = useCommonText();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirm = useConfirmation();
   const showError = useErrorToast();
 
   return async function confirmDeletion(

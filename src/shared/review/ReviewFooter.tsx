@@ -6,7 +6,7 @@ import { useDisclosure } from '../hooks/useDisclosure';
 import { Button } from '../ui/Button';
 import { FooterBar } from '../ui/FooterBar';
 import { PromptSheet } from '../ui/PromptSheet';
-import { useConfirm } from '../ui/useConfirm';
+import { useConfirmation } from '../ui/useConfirmation';
 import { useReviewText } from './locales';
 import {
   isActionAllowed,
@@ -38,7 +38,7 @@ export function ReviewFooter({
   onCreateVersion,
 }: Props) {
   const t = useReviewText();
-  const confirm = useConfirm();
+  const confirm = useConfirmation();
   const showError = useErrorToast();
   const rejectionSheet = useDisclosure();
 

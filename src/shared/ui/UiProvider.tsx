@@ -8,7 +8,7 @@ import { OverlayOutlet } from './overlay/OverlayOutlet';
 import { useConfirmHost } from './overlay/useConfirmHost';
 import { useOverlayStack } from './overlay/useOverlayStack';
 import { useToastHost } from './overlay/useToastHost';
-import { ConfirmContext } from './useConfirm';
+import { ConfirmContext } from './useConfirmation';
 import { ToastContext } from './useToast';
 
 /** Mount it once around the app. It provides gestures, safe areas, the keyboard and overlays. */

@@ -1,10 +1,10 @@
 import { useUiText } from './locales';
-import { useConfirm } from './useConfirm';
+import { useConfirmation } from './useConfirmation';
 
 /** Returns a function that resolves with whether unsaved input may be dropped. It asks only if `isDirty`. */
 export function useConfirmDiscard(isDirty: boolean): () => Promise<boolean> {
   const t = useUiText();
-  const confirm = useConfirm();
+  const confirm = useConfirmation();
   return async () =>
     !isDirty ||
     confirm({

@@ -3,13 +3,13 @@ import {
   unwrapResult,
 } from '../../../shared/infrastructure/api/ApiError';
 import { useSession } from '../../../shared/infrastructure/session/useSession';
-import { useConfirm } from '../../../shared/ui/useConfirm';
+import { useConfirmation } from '../../../shared/ui/useConfirmation';
 import { useCustomerText } from '../locales';
 
 /** Returns a function that resolves with false if `phone` is on file and the user backs out. */
 export function useDuplicatePhoneCheck(customerId: string) {
   const t = useCustomerText();
-  const confirm = useConfirm();
+  const confirm = useConfirmation();
   const { api } = useSession().connection;
 
   return async function confirmPhone(phone: string): Promise<boolean> {

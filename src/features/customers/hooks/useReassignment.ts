@@ -5,14 +5,14 @@ import { useSearchText } from '../../../shared/hooks/useSearchText';
 import { useApiWrite } from '../../../shared/infrastructure/query/useApiWrite';
 import { getCustomersQuery } from '../../../shared/queries/customers';
 import { getActiveUsersQuery } from '../../../shared/queries/staff';
-import { useConfirm } from '../../../shared/ui/useConfirm';
+import { useConfirmation } from '../../../shared/ui/useConfirmation';
 import { useToast } from '../../../shared/ui/useToast';
 import { useCustomerText } from '../locales';
 
 export function useReassignment(initialOwnerId: string | null) {
   const t = useCustomerText();
   const write = useApiWrite();
-  const confirm = useConfirm();
+  const confirm = useConfirmation();
   const showToast = useToast();
   const showError = useErrorToast();
   const [currentOwnerId, setCurrentOwnerId] = useState(initialOwnerId);

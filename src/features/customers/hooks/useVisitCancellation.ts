@@ -1,13 +1,13 @@
 import { useErrorToast } from '../../../shared/errors/useErrorToast';
 import { useApiWrite } from '../../../shared/infrastructure/query/useApiWrite';
-import { useConfirm } from '../../../shared/ui/useConfirm';
+import { useConfirmation } from '../../../shared/ui/useConfirmation';
 import type { Visit } from '../domain/visits';
 import { useCustomerText } from '../locales';
 
 export function useVisitCancellation(visit: Visit) {
   const t = useCustomerText();
   const write = useApiWrite();
-  const confirm = useConfirm();
+  const confirm = useConfirmation();
   const showError = useErrorToast();
 
   return async function cancelVisit() {

@@ -3,7 +3,7 @@ import { useCallback, useState } from 'react';
 import { useDraft } from '../../../shared/infrastructure/sync/useDraft';
 import { useEnqueueWrite } from '../../../shared/infrastructure/sync/useEnqueueWrite';
 import type { Stroke } from '../../../shared/ui/SignatureView';
-import { useConfirm } from '../../../shared/ui/useConfirm';
+import { useConfirmation } from '../../../shared/ui/useConfirmation';
 import {
   convertDraftToBody,
   isAnswerComplete,
@@ -19,7 +19,7 @@ export type UpdateAnswer = (itemId: string, changes: Partial<Answer>) => void;
 export function useChecklist(draftKey: string, initialDraft: InspectionDraft) {
   const t = useInspectionText();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirm = useConfirmation();
   const enqueueWrite = useEnqueueWrite();
   const {
     value: draft,

@@ -1,12 +1,12 @@
 import { useErrorToast } from '../../../shared/errors/useErrorToast';
 import { useApiWrite } from '../../../shared/infrastructure/query/useApiWrite';
-import { useConfirm } from '../../../shared/ui/useConfirm';
+import { useConfirmation } from '../../../shared/ui/useConfirmation';
 import type { InspectionRequest } from '../domain/inspections';
 import { useInspectionText } from '../locales';
 
 export function useRequestCancellation(request: InspectionRequest) {
   const t = useInspectionText();
-  const confirm = useConfirm();
+  const confirm = useConfirmation();
   const write = useApiWrite();
   const showError = useErrorToast();
 

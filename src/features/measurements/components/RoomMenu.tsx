@@ -4,7 +4,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { useCommonText } from '../../../shared/locales';
 import { ActionSheet } from '../../../shared/ui/ActionSheet';
-import { useConfirm } from '../../../shared/ui/useConfirm';
+import { useConfirmation } from '../../../shared/ui/useConfirmation';
 import { MAX_ROOM_COUNT } from '../domain/measurement';
 import type { RoomDraft } from '../domain/roomDraft';
 import type { MeasurementEditor } from '../hooks/useMeasurementEditor';
@@ -21,7 +21,7 @@ interface Props {
 export function RoomMenu({ editor, room, ...menuProps }: Props) {
   const t = useMeasurementText();
   const tCommon = useCommonText();
-  const confirm = useConfirm();
+  const confirm = useConfirmation();
   const renameSheet = useDisclosure();
   const { rooms } = editor.draft;
 

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useConfirm } from '../../../shared/ui/useConfirm';
+import { useConfirmation } from '../../../shared/ui/useConfirmation';
 import type { Measurement } from '../domain/measurement';
 import { findIncompleteRoom } from '../domain/roomEvaluation';
 import { useMeasurementText } from '../locales';
@@ -30,7 +30,7 @@ export function useEditorExit({
 }: Options): () => void {
   const t = useMeasurementText();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirm = useConfirmation();
   const isLeaveAllowedRef = useRef(false);
 
   /** Complete changes are queued, and incomplete ones stay on the phone. Resolves with whether to leave. */

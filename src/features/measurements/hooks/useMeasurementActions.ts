@@ -3,7 +3,7 @@ import { useErrorToast } from '../../../shared/errors/useErrorToast';
 import { useApiWrite } from '../../../shared/infrastructure/query/useApiWrite';
 import { useQueuedWrite } from '../../../shared/infrastructure/sync/useLocalWrites';
 import { useCommonText } from '../../../shared/locales';
-import { useConfirm } from '../../../shared/ui/useConfirm';
+import { useConfirmation } from '../../../shared/ui/useConfirmation';
 import { useToast } from '../../../shared/ui/useToast';
 import { useMeasurementText } from '../locales';
 import type { MeasurementEditor } from './useMeasurementEditor';
@@ -14,7 +14,7 @@ export function useMeasurementActions(editor: MeasurementEditor) {
   const tCommon = useCommonText();
   const navigation = useNavigation();
   const write = useApiWrite();
-  const confirm = useConfirm();
+  const confirm = useConfirmation();
   const showToast = useToast();
   const showError = useErrorToast();
   const { measurement, isDirty } = editor;

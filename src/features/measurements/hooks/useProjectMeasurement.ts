@@ -2,14 +2,14 @@ import { useErrorToast } from '../../../shared/errors/useErrorToast';
 import type { Schemas } from '../../../shared/infrastructure/api/types';
 import { useApiWrite } from '../../../shared/infrastructure/query/useApiWrite';
 import { getProjectMeasurementsQuery } from '../../../shared/queries/measurements';
-import { useConfirm } from '../../../shared/ui/useConfirm';
+import { useConfirmation } from '../../../shared/ui/useConfirmation';
 import { useMeasurementText } from '../locales';
 import { useCustomerMeasurements } from './useCustomerMeasurements';
 
 export function useProjectMeasurement(project: Schemas['Project']) {
   const t = useMeasurementText();
   const write = useApiWrite();
-  const confirm = useConfirm();
+  const confirm = useConfirmation();
   const showError = useErrorToast();
   const { query, measurements, openMeasurement } = useCustomerMeasurements(
     project.customer.id,

@@ -7,14 +7,14 @@ import {
   useMembership,
   useSession,
 } from '../../../shared/infrastructure/session/useSession';
-import { useConfirm } from '../../../shared/ui/useConfirm';
+import { useConfirmation } from '../../../shared/ui/useConfirmation';
 import { useSettingsText } from '../locales';
 
 const DELETABILITY_QUERY = createQuery('/company/deletability', {});
 
 export function useCompanyDeletion() {
   const t = useSettingsText();
-  const confirm = useConfirm();
+  const confirm = useConfirmation();
   const showError = useErrorToast();
   const { connection, queryClient } = useSession();
   const { name } = useMembership().company;

@@ -6,7 +6,7 @@ import {
   useMembership,
   useSession,
 } from '../../../shared/infrastructure/session/useSession';
-import { useConfirm } from '../../../shared/ui/useConfirm';
+import { useConfirmation } from '../../../shared/ui/useConfirmation';
 import type { Invite } from '../domain/staff';
 import { useSettingsText } from '../locales';
 
@@ -16,7 +16,7 @@ export function useInviteActions(
 ) {
   const t = useSettingsText();
   const write = useApiWrite();
-  const confirm = useConfirm();
+  const confirm = useConfirmation();
   const showError = useErrorToast();
   const { serverUrl } = useSession();
   const { company } = useMembership();

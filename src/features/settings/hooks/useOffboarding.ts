@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { z } from 'zod';
 import { useSchemaForm } from '../../../shared/forms/useSchemaForm';
 import { useApiWrite } from '../../../shared/infrastructure/query/useApiWrite';
-import { useConfirm } from '../../../shared/ui/useConfirm';
+import { useConfirmation } from '../../../shared/ui/useConfirmation';
 import { useToast } from '../../../shared/ui/useToast';
 import type { User } from '../domain/staff';
 import { useSettingsText } from '../locales';
@@ -18,7 +18,7 @@ export function useOffboarding({ id, active, displayName: name }: User) {
   const t = useSettingsText();
   const navigation = useNavigation();
   const write = useApiWrite();
-  const confirm = useConfirm();
+  const confirm = useConfirmation();
   const showToast = useToast();
   const { form, control, createSubmitHandler } = useSchemaForm(
     replacementsSchema,

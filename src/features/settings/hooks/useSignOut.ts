@@ -1,13 +1,13 @@
 import { useErrorToast } from '../../../shared/errors/useErrorToast';
 import { useSession } from '../../../shared/infrastructure/session/useSession';
 import { usePendingCount } from '../../../shared/infrastructure/sync/usePendingCount';
-import { useConfirm } from '../../../shared/ui/useConfirm';
+import { useConfirmation } from '../../../shared/ui/useConfirmation';
 import { useSettingsText } from '../locales';
 
 /** Returns a function that asks first, and warns of records that have not synced. */
 export function useSignOut(): () => Promise<void> {
   const t = useSettingsText();
-  const confirm = useConfirm();
+  const confirm = useConfirmation();
   const showError = useErrorToast();
   const session = useSession();
   const pendingCount = usePendingCount();

@@ -3,7 +3,10 @@ import type { Entry } from '../../../shared/infrastructure/sync/queue/records';
 import { useSyncQueue } from '../../../shared/infrastructure/sync/SyncContext';
 import type { Route } from '../../../shared/navigation/getRecordRoute';
 import { useOpenRoute } from '../../../shared/navigation/useOpenRoute';
-import { useConfirm, type ConfirmOptions } from '../../../shared/ui/useConfirm';
+import {
+  useConfirmation,
+  type ConfirmationRequest,
+} from '../../../shared/ui/useConfirmation';
 import { moveToParent, type Parent } from '../domain/moveToParent';
 import { useSyncScreenText } from '../locales';
 
@@ -11,13 +14,13 @@ import { useSyncScreenText } from '../locales';
 export function useSyncActions() {
   const t = useSyncScreenText();
   const queue = useSyncQueue();
-  const confirm = useConfirm();
+  const confirm = useConfirmation();
   const showError = useErrorToast();
   const openRoute = useOpenRoute();
 
   async function runAction(
     action: () => Promise<void>,
-    confirmation?: ConfirmOptions,
+    confirmation?: ConfirmationRequest,
   ) {
     if (confirmation && !(await confirm(confirmation))) {
       return false;

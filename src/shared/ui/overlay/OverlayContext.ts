@@ -12,7 +12,7 @@ export function useUiContext<Value>(context: Context<Value | null>): Value {
   const value = useContext(context);
   if (value === null) {
     throw new Error(
-      'Sheets, useConfirm and useToast require a UiProvider ancestor.',
+      'Sheets, useConfirmation and useToast require a UiProvider ancestor.',
     );
   }
   return value;

@@ -2,7 +2,7 @@ import { useCallback, useRef, useState } from 'react';
 import { Button } from '../Button';
 import { useUiText } from '../locales';
 import { Text } from '../Text';
-import type { ConfirmOptions } from '../useConfirm';
+import type { ConfirmationRequest } from '../useConfirmation';
 import { Overlay } from './Overlay';
 import { SheetPanel } from './SheetPanel';
 import { DISMISSAL_DURATION_MS } from './useOverlayStack';
@@ -10,10 +10,10 @@ import { DISMISSAL_DURATION_MS } from './useOverlayStack';
 /** Returns `confirm`, and the sheet element of the unanswered confirmation. */
 export function useConfirmHost() {
   const t = useUiText();
-  const [options, setOptions] = useState<ConfirmOptions | null>(null);
+  const [options, setOptions] = useState<ConfirmationRequest | null>(null);
   const resolveRef = useRef<((isConfirmed: boolean) => void) | null>(null);
 
-  const confirm = useCallback((nextOptions: ConfirmOptions) => {
+  const confirm = useCallback((nextOptions: ConfirmationRequest) => {
     resolveRef.current?.(false);
     setOptions(nextOptions);
     return new Promise<boolean>(resolve => {

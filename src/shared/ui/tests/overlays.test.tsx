@@ -3,7 +3,7 @@ import { Modal } from 'react-native';
 import { Button } from '../Button';
 import { DISMISSAL_DURATION_MS } from '../overlay/useOverlayStack';
 import { Sheet } from '../Sheet';
-import { useConfirm } from '../useConfirm';
+import { useConfirmation } from '../useConfirmation';
 import { useToast } from '../useToast';
 import { advanceTime, renderUi } from './renderUi';
 
@@ -21,7 +21,7 @@ function getModalPath(text: string) {
 }
 
 function DeleteButton({ onAnswer = jest.fn() }) {
-  const confirm = useConfirm();
+  const confirm = useConfirmation();
   return (
     <Button
       label="Remove"
@@ -113,7 +113,7 @@ describe('Sheet', () => {
   });
 });
 
-describe('useConfirm', () => {
+describe('useConfirmation', () => {
   test.each([
     ['Delete', true],
     ['Cancel', false],

@@ -19,7 +19,7 @@ interface Props {
   trailingCards?: ReactNode;
 }
 
-export function ProjectOverview({
+export function OverviewSection({
   project,
   leadingCards,
   trailingCards,

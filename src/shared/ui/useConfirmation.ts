@@ -1,7 +1,7 @@
 import { createContext } from 'react';
 import { useUiContext } from './overlay/OverlayContext';
 
-export interface ConfirmOptions {
+export interface ConfirmationRequest {
   title: string;
   message?: string;
   confirmLabel: string;
@@ -9,11 +9,11 @@ export interface ConfirmOptions {
   isDestructive?: boolean;
 }
 
-type Confirm = (options: ConfirmOptions) => Promise<boolean>;
+type Confirm = (options: ConfirmationRequest) => Promise<boolean>;
 
 export const ConfirmContext = createContext<Confirm | null>(null);
 
 /** Returns a function that asks in a sheet and resolves with whether the user confirmed. */
-export function useConfirm(): Confirm {
+export function useConfirmation(): Confirm {
   return useUiContext(ConfirmContext);
 }

@@ -27,7 +27,7 @@ interface Props {
   renderSection: (project: Project) => ReactNode;
 }
 
-export function ProjectDetailScreen({
+export function ProjectSectionsScreen({
   projectId,
   section,
   onSectionChange,

@@ -10,7 +10,6 @@ from mortise.core.fields import (
     DateField,
     DecimalField,
     EnumField,
-    FieldMessage,
     InstantField,
     NameField,
     NoteField,
@@ -156,7 +155,6 @@ class DefectCountsSchema(ResponseSchema):
 class DefectFixSchema(CamelCaseSchema):
     fix_photo = MediaKeyField(
         required=True,
-        error_messages={"required": [FieldMessage("required", "A fix requires fixPhoto.")]},
     )
     comment = TextField(MAX_LINE_NOTE_LENGTH, load_default="")
 

@@ -2,7 +2,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { getCustomerProjectsQuery } from '../../../shared/queries/projects';
 import { SectionLabel } from '../../../shared/ui/SectionLabel';
 import { useProjectText } from '../locales';
-import { ProjectStatusCard } from './ProjectStatusCard';
+import { ProjectListCard } from './ProjectListCard';
 
 /** Renders nothing for a customer without projects. */
 export function CustomerProjectsSection({
@@ -21,7 +21,7 @@ export function CustomerProjectsSection({
     <>
       <SectionLabel title={t('list.title')} />
       {projects.map(project => (
-        <ProjectStatusCard key={project.id} project={project} />
+        <ProjectListCard key={project.id} project={project} />
       ))}
     </>
   );

@@ -9,7 +9,7 @@ import { IconButton } from '../../../shared/ui/IconButton';
 import { Screen } from '../../../shared/ui/Screen';
 import { SearchField } from '../../../shared/ui/SearchField';
 import { TabHeader } from '../../../shared/ui/TabHeader';
-import { ProjectStatusCard } from '../components/ProjectStatusCard';
+import { ProjectListCard } from '../components/ProjectListCard';
 import { ProjectFilterChips } from '../components/ProjectFilterChips';
 import { useProjectList } from '../hooks/useProjectList';
 import { useProjectText } from '../locales';
@@ -70,7 +70,7 @@ export function ProjectListScreen() {
         isFiltered={list.isFiltered}
         onRefresh={list.refresh}
         getItemType={project => project.stage}
-        renderItem={project => <ProjectStatusCard project={project} />}
+        renderItem={project => <ProjectListCard project={project} />}
         empty={
           list.filter.isMine ? (
             <NoOwnProjects

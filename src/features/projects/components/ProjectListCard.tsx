@@ -24,7 +24,7 @@ interface Props {
   project: ProjectSummary;
 }
 
-export const ProjectStatusCard = memo(({ project }: Props) => {
+export const ProjectListCard = memo(({ project }: Props) => {
   const navigation = useNavigation();
   const { id: projectId, name, customer, stage, status, completedOn } = project;
   return (

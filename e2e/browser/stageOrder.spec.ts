@@ -12,6 +12,11 @@ test('dragging a pending stage changes the order', async ({ page }) => {
       response.url().endsWith('/stages/reorder') &&
       response.request().method() === 'POST',
   );
+  // react-native-sortables ignores touches until it positions the rows, 100 ms after their layout.
+  await page
+    .locator('[style*="position: absolute"]')
+    .getByRole('button', { name: 'Reorder Painting' })
+    .waitFor();
   const target = await page
     .getByRole('button', { name: 'Reorder Painting' })
     .boundingBox();

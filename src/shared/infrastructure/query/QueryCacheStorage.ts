@@ -42,6 +42,8 @@ export class QueryCacheStorage {
       this.queryClient.setQueryData(queryKey, data, { updatedAt });
       this.lengths.set(hash, length);
     }
+    // However recent a stored result is, its record may have changed while the app was closed.
+    await this.queryClient.invalidateQueries({ refetchType: 'none' });
     this.unsubscribe = this.queryClient.getQueryCache().subscribe(event => {
       if (event.type === 'updated' && event.action.type === 'success') {
         // The cache is a convenience: full storage must not fail a request that succeeded.

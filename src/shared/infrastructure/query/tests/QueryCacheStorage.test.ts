@@ -29,6 +29,19 @@ test('a result survives a restart', async () => {
   expect((await openCache()).queryClient.getQueryData(ME_KEY)).toBe('cached');
 });
 
+test('a restored result is refetched on its first use', async () => {
+  await (await openCache()).cacheResult(ME_KEY, 'cached');
+  const { queryClient } = await openCache();
+
+  const data = await queryClient.fetchQuery({
+    queryKey: ME_KEY,
+    queryFn: () => 'current',
+    staleTime: 60_000,
+  });
+
+  expect(data).toBe('current');
+});
+
 test('another account gets no result', async () => {
   await (await openCache()).cacheResult(ME_KEY, 'cached');
 

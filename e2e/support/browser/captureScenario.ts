@@ -6,13 +6,14 @@ import { BUILD_DIRECTORY } from '../../../dev/runner/paths';
 import { openApp } from './openApp';
 import { getSignInPhone, type Scenario } from './scenarios';
 import { applyVariant, VIEWPORTS, type Variant } from './variants';
+import { writeContactSheet } from './writeContactSheet';
 
 export const SCREENSHOT_DIRECTORY = path.join(BUILD_DIRECTORY, 'screenshots');
 const STEP_TIMEOUT_MS = 20_000;
 const IDLE_INTERVAL_MS = 400;
 const MAX_IDLE_WAIT_MS = 4_000;
 
-export function getScreenshotPath(scenarioName: string, variantName: string) {
+function getScreenshotPath(scenarioName: string, variantName: string) {
   return path.join(SCREENSHOT_DIRECTORY, `${scenarioName}.${variantName}.png`);
 }
 
@@ -42,6 +43,18 @@ function createIdleWaiter(page: Page) {
   };
 }
 
+const lastSignIns = new Map<string | undefined, Promise<unknown>>();
+
+/** Signs in one page at a time for each `phone`, because a new code invalidates the previous one. */
+function openAppExclusively(page: Page, phone: string | undefined) {
+  const signIn = Promise.allSettled([lastSignIns.get(phone)]).then(async () => {
+    await openApp(page, phone);
+    await page.locator('#root *').first().waitFor({ state: 'attached' });
+  });
+  lastSignIns.set(phone, signIn);
+  return signIn;
+}
+
 async function findSeriousViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ['violations'], iframes: false })
@@ -57,7 +70,7 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
     );
 }
 
-/** Writes one screenshot a variant, and returns the page errors and accessibility violations. */
+/** Writes one screenshot a variant and their contact sheet, and returns the page errors and accessibility violations. */
 export async function captureScenario(
   browser: Browser,
   scenario: Scenario,
@@ -77,8 +90,7 @@ export async function captureScenario(
   const waitUntilIdle = createIdleWaiter(page);
 
   try {
-    await openApp(page, await getSignInPhone(scenario));
-    await page.locator('#root *').first().waitFor({ state: 'attached' });
+    await openAppExclusively(page, await getSignInPhone(scenario));
     await scenario.steps?.(page);
     await page.mouse.move(0, 0);
 
@@ -95,6 +107,11 @@ export async function captureScenario(
         errors.push(...(await findSeriousViolations(page)));
       }
     }
+    await writeContactSheet(
+      browser,
+      variants.map(({ name }) => getScreenshotPath(scenario.name, name)),
+      path.join(SCREENSHOT_DIRECTORY, 'sheets', `${scenario.name}.png`),
+    );
   } catch (error) {
     const failurePath = getScreenshotPath(scenario.name, 'failure');
     await page.screenshot({ path: failurePath });

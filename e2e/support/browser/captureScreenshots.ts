@@ -1,53 +1,48 @@
-import { chromium, type Browser } from '@playwright/test';
-import { existsSync, rmSync } from 'node:fs';
-import path from 'node:path';
+import { chromium } from '@playwright/test';
+import { rmSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
 import { runScript } from '../../../dev/runner/runScript';
-import {
-  captureScenario,
-  getScreenshotPath,
-  SCREENSHOT_DIRECTORY,
-} from './captureScenario';
+import { captureScenario, SCREENSHOT_DIRECTORY } from './captureScenario';
 import { launchOptions } from './launchOptions';
 import { loadScenarios, type Scenario } from './scenarios';
 import startPreview from './startPreview';
 import { parseVariants, type Variant } from './variants';
-import { writeContactSheets } from './writeContactSheets';
 
-async function captureScenarios(
-  browser: Browser,
-  scenarios: Scenario[],
-  variants: Variant[],
-) {
-  for (const scenario of scenarios) {
-    const errors = await captureScenario(browser, scenario, variants);
-    console.log(`${errors.length > 0 ? 'FAIL' : 'ok  '} ${scenario.name}`);
-    for (const error of errors) {
-      console.log(`  ${error}`);
-      process.exitCode = 1;
+/** Captures scenarios until `pendingScenarios`, which all workers share, is empty. */
+async function runWorker(pendingScenarios: Scenario[], variants: Variant[]) {
+  const browser = await chromium.launch(launchOptions);
+  try {
+    let scenario: Scenario | undefined;
+    while ((scenario = pendingScenarios.shift())) {
+      const errors = await captureScenario(browser, scenario, variants);
+      console.log(`${errors.length > 0 ? 'FAIL' : 'ok  '} ${scenario.name}`);
+      for (const error of errors) {
+        console.log(`  ${error}`);
+        process.exitCode = 1;
+      }
     }
+  } finally {
+    await browser.close();
   }
-
-  const imagePaths = variants
-    .flatMap(variant =>
-      scenarios.map(({ name }) => getScreenshotPath(name, variant.name)),
-    )
-    .filter(imagePath => existsSync(imagePath));
-  const sheetPaths = await writeContactSheets(
-    browser,
-    imagePaths,
-    path.join(SCREENSHOT_DIRECTORY, 'sheet'),
-  );
-  console.log(['Contact sheets:', ...sheetPaths].join('\n  '));
 }
 
-// Usage: npm run screenshots -- [NAME_PATTERN] [--variants light-en-390,dark-zh-320]
+// Usage: npm run screenshots -- [NAME_PATTERN] [--variants light-en-390,dark-zh-320] [--workers 2]
 void runScript(async () => {
   const { values, positionals } = parseArgs({
-    options: { variants: { type: 'string' } },
+    options: {
+      variants: { type: 'string' },
+      workers: { type: 'string', default: String(availableParallelism()) },
+    },
     allowPositionals: true,
   });
   const variants = parseVariants(values.variants);
+  const workerCount = Number(values.workers);
+  if (!Number.isInteger(workerCount) || workerCount < 1) {
+    throw new Error(
+      `--workers must be a positive integer, not "${values.workers}".`,
+    );
+  }
   const filter = new RegExp(positionals.join('|'));
   const scenarios = await loadScenarios(filter);
   if (scenarios.length === 0) {
@@ -57,10 +52,10 @@ void runScript(async () => {
   rmSync(SCREENSHOT_DIRECTORY, { recursive: true, force: true });
   const stopPreview = await startPreview();
   try {
-    const browser = await chromium.launch(launchOptions);
-    await captureScenarios(browser, scenarios, variants).finally(() =>
-      browser.close(),
+    await Promise.all(
+      Array.from({ length: workerCount }, () => runWorker(scenarios, variants)),
     );
+    console.log(`Screenshots and contact sheets: ${SCREENSHOT_DIRECTORY}`);
   } finally {
     await stopPreview();
   }

@@ -12,8 +12,8 @@ export const VIEWPORTS = {
   320: { width: 320, height: 640 },
 };
 
-const VARIANTS = (['en', 'zh'] as const).flatMap(language =>
-  [VIEWPORTS[390], VIEWPORTS[320]].flatMap(viewport =>
+const VARIANTS = [VIEWPORTS[390], VIEWPORTS[320]].flatMap(viewport =>
+  (['en', 'zh'] as const).flatMap(language =>
     (['light', 'dark'] as const).map(colorScheme => ({
       name: `${colorScheme}-${language}-${viewport.width}`,
       colorScheme,

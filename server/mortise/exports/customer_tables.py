@@ -1,4 +1,4 @@
-from sqlalchemy import Numeric, Text, func, select, true
+from sqlalchemy import Numeric, Text, select, true
 
 from mortise.exports.tables import (
     ExportTable,
@@ -89,7 +89,7 @@ STAFF_TABLE = ExportTable(
     [
         define_column("Name", "姓名", User.display_name),
         define_column("Phone", "电话", User.phone),
-        define_wide_column("Roles", "角色", func.array_to_string(User.roles, ", ")),
+        define_wide_column("Roles", "角色", User.roles),
         define_column("Active", "在职", User.active),
     ],
 )

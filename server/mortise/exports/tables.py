@@ -12,8 +12,8 @@ from sqlalchemy import column as sql_column
 from sqlalchemy.types import TypeEngine
 
 from mortise.core.extensions import db
-from mortise.exports.value_labels import VALUE_LABELS
-from mortise.models.companies import Company
+from mortise.exports.value_labels import BOOLEAN_LABELS, ROLE_LABELS, VALUE_LABELS
+from mortise.models.companies import Company, Role
 from mortise.pdf import Label
 from mortise.spreadsheets.writer import MONEY_FORMAT, CellValue, Column, Sheet
 
@@ -64,6 +64,11 @@ def _stream_rows(table: ExportTable, company: Company) -> Iterator[list[CellValu
     def convert_value(value: Any) -> Any:
         if isinstance(value, StrEnum):
             return VALUE_LABELS[value].translate(company.language)
+        if isinstance(value, bool):
+            return BOOLEAN_LABELS[value].translate(company.language)
+        # `User.roles` is the only exported array.
+        if isinstance(value, list):
+            return ", ".join(ROLE_LABELS[Role(role)].translate(company.language) for role in value)
         return value.astimezone(time_zone) if isinstance(value, datetime) else value
 
     statement = table.statement.with_only_columns(

@@ -1,7 +1,18 @@
-"""The exported text of each enum value. Enums that share a value share its label."""
+"""The exported text of enum values, roles and booleans."""
 
+from mortise.models.companies import Role
 from mortise.pdf import Label
 
+BOOLEAN_LABELS = {True: Label("Yes", "是"), False: Label("No", "否")}
+ROLE_LABELS = {
+    Role.ADMIN: Label("Admin", "管理员"),
+    Role.SALES: Label("Sales consultant", "销售顾问"),
+    Role.DESIGNER: Label("Designer", "设计师"),
+    Role.REVIEWER: Label("Reviewer", "审核人"),
+    Role.PM: Label("Project manager", "项目经理"),
+    Role.INSPECTOR: Label("Inspector", "监理"),
+}
+# Enums that share a value share its label.
 VALUE_LABELS = {
     "active": Label("In progress", "进行中"),
     "alipay": Label("Alipay", "支付宝"),

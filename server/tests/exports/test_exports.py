@@ -9,6 +9,7 @@ from sqlalchemy import Enum
 from mortise.core.localization import Language
 from mortise.exports.service import COMPANY_TABLES
 from mortise.exports.value_labels import VALUE_LABELS
+from mortise.models.companies import Role
 from tests.budgets.factories import create_approved_budget, create_room, link_measurement
 from tests.catalog.factories import PriceItemFactory
 from tests.imports.flow import import_file, read_sample
@@ -58,6 +59,20 @@ def test_times_are_in_the_companys_time_zone(team):
     [customer] = list_rows(export_company(team)["客户"])
 
     assert customer["创建时间"].isoformat() == "2027-01-02T04:00:00"
+
+
+def test_roles_are_exported_in_the_companys_language(team):
+    team.add_member(*Role, display_name="Li Na")
+
+    staff = {row["姓名"]: row for row in list_rows(export_company(team)["员工"])}
+
+    assert staff["Li Na"]["角色"] == "管理员, 销售顾问, 设计师, 审核人, 项目经理, 监理"
+
+
+def test_booleans_are_exported_in_the_companys_language(team):
+    team.add_member("sales", active=False)
+
+    assert {row["在职"] for row in list_rows(export_company(team)["员工"])} == {"是", "否"}
 
 
 def test_lines_of_an_approved_budget_are_exported(team):

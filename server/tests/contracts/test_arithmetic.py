@@ -14,29 +14,29 @@ CHANGE_VECTORS = json.loads(
 )
 
 
-def to_decimals(values):
+def parse_decimals(values):
     return [Decimal(value) for value in values]
 
 
 @pytest.mark.parametrize("vector", VECTORS["instalments"], ids=lambda vector: vector["amount"])
 def test_last_instalment_absorbs_rounding(vector):
-    parts = split_amount(Decimal(vector["amount"]), to_decimals(vector["percentages"]))
+    parts = split_amount(Decimal(vector["amount"]), parse_decimals(vector["percentages"]))
 
     assert [str(part) for part in parts] == vector["expected"]
 
 
 def test_tiny_amount_gives_no_negative_instalment():
-    parts = split_amount(Decimal("0.02"), to_decimals([30, 35, 30, 5]))
+    parts = split_amount(Decimal("0.02"), parse_decimals([30, 35, 30, 5]))
 
-    assert parts == to_decimals(["0.01", "0.01", "0", "0"])
+    assert parts == parse_decimals(["0.01", "0.01", "0", "0"])
 
 
 def test_later_addition_takes_the_reduction_that_earlier_instalments_cannot():
     amounts = apply_changes_to_instalments(
-        to_decimals([60, 40, 0]), [(Decimal(-140), None), (Decimal(100), 2)]
+        parse_decimals([60, 40, 0]), [(Decimal(-140), None), (Decimal(100), 2)]
     )
 
-    assert amounts == to_decimals([0, 0, 60])
+    assert amounts == parse_decimals([0, 0, 60])
 
 
 @pytest.mark.parametrize("vector", CHANGE_VECTORS["changeOrders"], ids=lambda each: each["name"])

@@ -74,14 +74,20 @@ def test_instalment_falls_due_when_its_stage_starts(job, contract):
     assert list_due_names(job) == ["Finishing work", "Start payment"]
 
 
-def test_instalment_falls_due_only_when_its_stage_completes(job, contract):
+def test_completion_trigger_ignores_the_start_of_its_stage(job, contract):
+    (stage,) = plan_stages(job, "waterproofing")
+
+    apply_transition(job, stage, "start")
+
+    assert list_due_names(job) == ["Start payment"]
+
+
+def test_instalment_falls_due_when_its_stage_completes(job, contract):
     (stage,) = plan_stages(job, "waterproofing")
     apply_transition(job, stage, "start")
-    names_after_start = list_due_names(job)
 
     apply_transition(job, stage, "complete")
 
-    assert names_after_start == ["Start payment"]
     assert list_due_names(job) == ["Concealed work", "Start payment"]
 
 
@@ -102,12 +108,13 @@ def test_signing_binds_stages_that_are_already_planned(job):
     assert job.list_instalment_values("stageId") == [None, None, stage["id"], None]
 
 
-def test_trigger_with_no_stage_is_unbound_only_once_stages_are_planned(job, contract):
-    names_before_planning = list_names(job, select_unbound_instalments())
+def test_no_trigger_is_unbound_before_stages_are_planned(job, contract):
+    assert list_names(job, select_unbound_instalments()) == []
 
+
+def test_trigger_that_matches_no_planned_stage_is_unbound(job, contract):
     plan_stages(job, "Waterproofing", "Painting")
 
-    assert names_before_planning == []
     assert list_names(job, select_unbound_instalments()) == ["Final payment"]
 
 

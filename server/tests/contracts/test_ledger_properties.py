@@ -30,15 +30,16 @@ SETTINGS = settings(
 )
 
 
-def to_yuan(cents):
+def convert_to_yuan(cents):
     return Decimal(cents).scaleb(-2)
 
 
-def to_cents(amount):
+def convert_to_cents(amount):
     return int(Decimal(amount) * 100)
 
 
-def is_accepted(response, *, expected):
+def check_acceptance(response, *, expected):
+    """Assert that `response` succeeded exactly if `expected`, and return `expected`."""
     assert response.status_code in ((200, 201) if expected else (409, 422)), response.text
     return expected
 
@@ -50,7 +51,7 @@ class LedgerMachine(RuleBasedStateMachine):
 
     @initialize(price=st.integers(1000, 50_000), discount=st.integers(0, 50_000))
     def approve_budget(self, price, discount):
-        self.job.approve_budget(to_yuan(price), "0.08", "0.0341", to_yuan(discount))
+        self.job.approve_budget(convert_to_yuan(price), "0.08", "0.0341", convert_to_yuan(discount))
         self.model = LedgerModel(subtotal=100 * price, discount=discount)
 
     @precondition(lambda self: not self.model.is_signed)
@@ -69,8 +70,10 @@ class LedgerMachine(RuleBasedStateMachine):
 
     @rule(cents=SIGNED_CENTS, kind=st.sampled_from(["deposit", "payment"]))
     def record_payment_or_refund(self, cents, kind):
-        response = self.job.send_payment(to_yuan(abs(cents)), kind=kind if cents > 0 else "refund")
-        if is_accepted(response, expected=self.model.received_amount + cents >= 0):
+        response = self.job.send_payment(
+            convert_to_yuan(abs(cents)), kind=kind if cents > 0 else "refund"
+        )
+        if check_acceptance(response, expected=self.model.received_amount + cents >= 0):
             self.model.payments[response.json["id"]] = cents
 
     @precondition(lambda self: self.model.payments)
@@ -81,10 +84,13 @@ class LedgerMachine(RuleBasedStateMachine):
     @precondition(lambda self: self.model.is_signed)
     @rule(line_amounts=st.lists(SIGNED_CENTS, min_size=1, max_size=3))
     def confirm_change_order(self, line_amounts):
-        lines = [create_line(1 if cents > 0 else -1, to_yuan(abs(cents))) for cents in line_amounts]
+        lines = [
+            create_line(1 if cents > 0 else -1, convert_to_yuan(abs(cents)))
+            for cents in line_amounts
+        ]
         response = self.job.send_confirmation(self.job.approve_change(*lines))
         change = self.model.price_change(line_amounts)
-        if is_accepted(response, expected=self.model.contract_amount + change >= 0):
+        if check_acceptance(response, expected=self.model.contract_amount + change >= 0):
             self.model.changes[response.json["id"]] = change
 
     @precondition(lambda self: self.model.changes)
@@ -95,22 +101,22 @@ class LedgerMachine(RuleBasedStateMachine):
     def void_entry(self, collection, entries, index, total):
         entry_id = [*entries][index % len(entries)]
         response = self.job.send_void(collection, {"id": entry_id})
-        if is_accepted(response, expected=total - entries[entry_id] >= 0):
+        if check_acceptance(response, expected=total - entries[entry_id] >= 0):
             del entries[entry_id]
 
     @invariant()
-    def ledger_matches_the_model(self):
+    def compare_ledger(self):
         ledger, model = self.job.get_ledger(), self.model
         instalments = [
-            (to_cents(each["amount"]), to_cents(each["paidAmount"]))
+            (convert_to_cents(each["amount"]), convert_to_cents(each["paidAmount"]))
             for each in ledger["instalments"]
         ]
-        assert to_cents(ledger["receivedAmount"]) == model.received_amount
+        assert convert_to_cents(ledger["receivedAmount"]) == model.received_amount
         if not model.is_signed:
             assert (ledger["contractAmount"], ledger["balance"], instalments) == (None, None, [])
             return
-        assert to_cents(ledger["contractAmount"]) == model.contract_amount
-        assert to_cents(ledger["balance"]) == model.contract_amount - model.received_amount
+        assert convert_to_cents(ledger["contractAmount"]) == model.contract_amount
+        assert convert_to_cents(ledger["balance"]) == model.contract_amount - model.received_amount
         assert instalments == model.list_instalments()
         assert sum(amount for amount, _ in instalments) == model.contract_amount
 
@@ -118,8 +124,8 @@ class LedgerMachine(RuleBasedStateMachine):
     @rule()
     def compare_other_outputs(self):
         admin, path = self.job.team.admin, f"/projects/{self.job.project.id}"
-        contract_amount = to_yuan(self.model.contract_amount)
-        received_amount = to_yuan(self.model.received_amount)
+        contract_amount = convert_to_yuan(self.model.contract_amount)
+        received_amount = convert_to_yuan(self.model.received_amount)
         balance = contract_amount - received_amount
         for each_path in (path, f"{path}/cost-summary"):
             assert read_body(admin.get(each_path))["contractAmount"] == str(contract_amount)

@@ -38,7 +38,7 @@ def test_change_order_number_is_not_reused(job, contract):
     assert [each["version"] for each in job.get_ledger()["changeOrders"]] == [1, 2]
 
 
-def test_double_tap_records_one_payment(job, contract):
+def test_simultaneous_requests_with_one_id_record_one_payment(job, contract):
     assert list_statuses(partial(job.send_payment, 100, id=uuid4())) == [201] * REQUEST_COUNT
     assert job.get_ledger()["receivedAmount"] == "100.00"
 

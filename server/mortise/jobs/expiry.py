@@ -8,7 +8,7 @@ from mortise.core.clock import get_current_time
 from mortise.core.extensions import db
 from mortise.core.idempotency import IdempotencyKey
 from mortise.core.rate_limits import RateLimitCounter
-from mortise.media.service import delete_unattached_media
+from mortise.media.service import delete_expired_media
 from mortise.models.accounts import AuthSession, SignInCode
 from mortise.models.companies import Invite
 from mortise.models.customers import FollowUp
@@ -39,7 +39,7 @@ def delete_expired_records() -> None:
             statement, execution_options={"all_companies": True, "synchronize_session": False}
         )
         db.session.commit()
-    delete_unattached_media()
+    delete_expired_media()
 
 
 def _match_expired_idempotency_keys(now: datetime) -> ColumnElement[bool]:

@@ -1,10 +1,8 @@
 """Converts an image to upright JPEG without metadata.
 
-As a script, it converts stdin and writes `reduced_image, thumbnail` to stdout as MessagePack. It
-imports nothing from `mortise`, which would load the whole server.
+As a script, it converts stdin and writes `reduced_image, thumbnail` to stdout as MessagePack.
 """
 
-import resource
 import sys
 from contextlib import suppress
 from io import BytesIO
@@ -14,11 +12,13 @@ import pillow_heif
 from PIL import Image, ImageOps
 
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")
+# MPO is a JPEG with further frames, which many phone cameras write.
+JPEG_FORMATS = ("JPEG", "MPO")
 MAX_STORED_SIDE_PIXELS = 4096
+# A JPEG is decoded at 1/2, 1/4 or 1/8 scale if its longer side keeps this many pixels.
+MIN_DECODED_SIDE_PIXELS = 3000
 THUMBNAIL_SIDE_PIXELS = 480
 DECODING_ERRORS = (OSError, ValueError, SyntaxError, EOFError)
-# A progressive JPEG of 120 megapixels holds 720 MB of coefficients at any scale.
-MEMORY_LIMIT_BYTES = 1536 * 2**20
 
 pillow_heif.register_heif_opener()
 # `images` applies a limit per format before any pixel is decoded.
@@ -34,12 +34,12 @@ def convert_image(content: bytes) -> tuple[bytes, bytes]:
     """Return the image at no more than MAX_STORED_SIDE_PIXELS a side, and its thumbnail."""
     image = _decode_image(content)
     image.thumbnail((MAX_STORED_SIDE_PIXELS, MAX_STORED_SIDE_PIXELS))
-    reduced_image = encode_jpeg(image)
+    reduced_image = _encode_jpeg(image)
     image.thumbnail((THUMBNAIL_SIDE_PIXELS, THUMBNAIL_SIDE_PIXELS))
-    return reduced_image, encode_jpeg(image)
+    return reduced_image, _encode_jpeg(image)
 
 
-def encode_jpeg(image: Image.Image) -> bytes:
+def _encode_jpeg(image: Image.Image) -> bytes:
     output = BytesIO()
     image.save(output, "JPEG", quality=85, icc_profile=image.info.get("icc_profile"))
     return output.getvalue()
@@ -47,8 +47,7 @@ def encode_jpeg(image: Image.Image) -> bytes:
 
 def _decode_image(content: bytes) -> Image.Image:
     image = open_image(content)
-    # A JPEG is decoded at the smallest scale that still covers this size.
-    scale = min(1, MAX_STORED_SIDE_PIXELS / max(image.size))
+    scale = min(1, MIN_DECODED_SIDE_PIXELS / max(image.size))
     image.draft(None, (max(1, int(image.width * scale)), max(1, int(image.height * scale))))
     ImageOps.exif_transpose(image, in_place=True)
     return _convert_to_rgb(image)
@@ -64,6 +63,9 @@ def _convert_to_rgb(image: Image.Image) -> Image.Image:
         foreground = image.convert("RGBA")
         rgb_image = Image.new("RGB", image.size, "white")
         rgb_image.paste(foreground, mask=foreground)
+    elif image.format in JPEG_FORMATS and image.mode == "RGB":
+        # `convert` would copy every pixel.
+        rgb_image = image
     else:
         rgb_image = image.convert("RGB")
     rgb_image.info = {"icc_profile": profile}
@@ -72,9 +74,6 @@ def _convert_to_rgb(image: Image.Image) -> Image.Image:
 
 def main() -> None:
     """Write nothing for a corrupt image."""
-    # macOS rejects this limit.
-    if sys.platform == "linux":
-        resource.setrlimit(resource.RLIMIT_AS, (MEMORY_LIMIT_BYTES, MEMORY_LIMIT_BYTES))
     with suppress(*DECODING_ERRORS):
         sys.stdout.buffer.write(msgspec.msgpack.encode(convert_image(sys.stdin.buffer.read())))
 

@@ -1,26 +1,22 @@
-"""Checks uploaded images. A large one is converted in a child process.
+"""Checks uploaded images. A large one is converted in a child process."""
 
-Decoding takes several times the image's raw size in memory, and blocks a gevent worker.
-"""
-
-import subprocess
-import sys
+from pathlib import Path
+from subprocess import SubprocessError
 
 import msgspec
-from gevent.lock import Semaphore
 from PIL import Image, UnidentifiedImageError
 
+from mortise.core.child_processes import run_script
 from mortise.core.errors import InvalidFieldError
 from mortise.media import image_conversion
-from mortise.media.image_conversion import DECODING_ERRORS, convert_image, open_image
+from mortise.media.image_conversion import DECODING_ERRORS, JPEG_FORMATS, convert_image, open_image
 
 MAX_JPEG_MEGAPIXELS = 120
 MAX_OTHER_MEGAPIXELS = 25
 MAX_IN_PROCESS_MEGAPIXELS = 8
 CONVERSION_TIMEOUT_SECONDS = 60
-
-# One child at a time bounds the memory of each server process.
-_child_process_lock = Semaphore()
+# A progressive JPEG of 120 megapixels holds 720 MB of coefficients at any scale.
+CONVERSION_MEMORY_LIMIT_MB = 1536
 
 
 class CorruptImageError(InvalidFieldError):
@@ -44,8 +40,7 @@ def convert_upload(content: bytes) -> tuple[bytes, bytes]:
 def _count_megapixels(image: Image.Image) -> float:
     """Raise 422 if the count exceeds the limit of the image's format."""
     megapixel_count = image.width * image.height / 10**6
-    # MPO is a JPEG with further frames, which many phone cameras write.
-    limit = MAX_JPEG_MEGAPIXELS if image.format in ("JPEG", "MPO") else MAX_OTHER_MEGAPIXELS
+    limit = MAX_JPEG_MEGAPIXELS if image.format in JPEG_FORMATS else MAX_OTHER_MEGAPIXELS
     if megapixel_count > limit:
         message = f"file has {image.width}x{image.height} pixels; the limit is {limit} megapixels."
         raise InvalidFieldError("file", "too_many_pixels", message, limit)
@@ -54,20 +49,17 @@ def _count_megapixels(image: Image.Image) -> float:
 
 def _convert_in_child_process(content: bytes) -> tuple[bytes, bytes]:
     try:
-        with _child_process_lock:
-            # -P keeps the script's directory out of `sys.path`.
-            process = subprocess.run(
-                [sys.executable, "-P", image_conversion.__file__],
-                input=content,
-                capture_output=True,
-                timeout=CONVERSION_TIMEOUT_SECONDS,
-                check=True,
-            )
-    except subprocess.SubprocessError as error:
+        output = run_script(
+            Path(image_conversion.__file__),
+            content,
+            memory_limit_mb=CONVERSION_MEMORY_LIMIT_MB,
+            timeout_seconds=CONVERSION_TIMEOUT_SECONDS,
+        )
+    except SubprocessError as error:
         message = f"Converting file exceeded the memory limit or {CONVERSION_TIMEOUT_SECONDS} s."
         raise InvalidFieldError(
             "file", "too_many_pixels", message, MAX_IN_PROCESS_MEGAPIXELS
         ) from error
-    if not process.stdout:
+    if not output:
         raise CorruptImageError
-    return msgspec.msgpack.decode(process.stdout, type=tuple[bytes, bytes])
+    return msgspec.msgpack.decode(output, type=tuple[bytes, bytes])

@@ -60,5 +60,4 @@ def download_file(variant: str, signed_key: str) -> Response:
         download_name=key if is_original else f"{variant}.jpg",
     )
     response.headers["Cache-Control"] = f"private, max-age={CACHE_LIFETIME_SECONDS}, immutable"
-    response.headers["X-Content-Type-Options"] = "nosniff"
     return response

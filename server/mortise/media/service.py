@@ -1,5 +1,4 @@
 import re
-from datetime import timedelta
 from http import HTTPStatus
 from pathlib import Path, PurePath
 from uuid import UUID, uuid4
@@ -12,7 +11,7 @@ from mortise.core.errors import ApiError, InvalidFieldError, NotFoundError
 from mortise.core.extensions import db
 from mortise.core.records import add_record
 from mortise.media import images, pdf_pages, storage
-from mortise.media.image_conversion import THUMBNAIL_SIDE_PIXELS, encode_jpeg
+from mortise.media.image_conversion import THUMBNAIL_SIDE_PIXELS
 from mortise.media.policy import can_view_media
 from mortise.media.storage import ORIGINAL, PAGE_VARIANT_PREFIX, THUMBNAIL
 from mortise.models.media import Media
@@ -20,7 +19,6 @@ from mortise.models.media import Media
 MAX_IMAGE_MB = 25
 MAX_PDF_MB = 50
 MAX_PDF_PAGE_COUNT = 200
-UNATTACHED_LIFETIME = timedelta(days=30)
 # 255 bytes is the usual limit of a file name, and a character takes up to 4.
 MAX_FILE_STEM_LENGTH = 60
 FILE_EXTENSION_PATTERN = re.compile(r"\.[A-Za-z]{3,4}\Z")
@@ -51,7 +49,7 @@ def store_upload(content: bytes, file_name: str, media_id: UUID | None = None) -
     if len(content) > limit_mb * 2**20:
         raise FileTooLargeError(limit_mb)
     if is_pdf:
-        page_count = pdf_pages.count_pages(content)
+        page_count = pdf_pages.count_uploaded_pages(content)
         if page_count > MAX_PDF_PAGE_COUNT:
             message = f"file has {page_count} pages; the limit is {MAX_PDF_PAGE_COUNT}."
             raise InvalidFieldError("file", "too_many_pages", message, MAX_PDF_PAGE_COUNT)
@@ -66,7 +64,7 @@ def store_generated_file(content: bytes, file_name: str) -> Media:
     `file_name` ends in `.pdf`, `.xlsx`, `.csv` or `.zip`. Respond with `MediaFileSchema`.
     """
     extension = "." + file_name.rpartition(".")[2]
-    page_count = pdf_pages.count_pages(content) if extension == ".pdf" else 0
+    page_count = pdf_pages.count_generated_pages(content) if extension == ".pdf" else 0
     return _create_media(uuid4(), file_name, extension, {ORIGINAL: content}, page_count)
 
 
@@ -89,16 +87,15 @@ def prepare_file(key: str, variant: str) -> Path:
         image = pdf_pages.render_page(original_path, 0, THUMBNAIL_SIDE_PIXELS)
     else:
         image = pdf_pages.render_page(original_path, int(variant.removeprefix(PAGE_VARIANT_PREFIX)))
-    storage.write_file(key, variant, encode_jpeg(image))
+    storage.write_file(key, variant, image)
     return path
 
 
-def delete_unattached_media() -> int:
-    """Delete every company's media that stayed unattached too long, and commit."""
-    cutoff = get_current_time() - UNATTACHED_LIFETIME
+def delete_expired_media() -> None:
+    """Delete every company's expired media, and commit."""
     keys = db.session.scalars(
         delete(Media)
-        .where(Media.attached_at.is_(None), Media.created_at < cutoff)
+        .where(Media.expires_at <= get_current_time())
         .returning(Media.key)
         .execution_options(all_companies=True)
     ).all()
@@ -106,7 +103,6 @@ def delete_unattached_media() -> int:
     db.session.commit()
     for key in keys:
         storage.delete_files(key)
-    return len(keys)
 
 
 def _create_media(

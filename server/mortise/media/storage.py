@@ -56,6 +56,7 @@ def write_file(key: str, variant: str, content: bytes) -> None:
             file.flush()
             os.fsync(file.fileno())
         temporary_path.replace(path)
+        _sync_directory(path.parent)
     except OSError as error:
         temporary_path.unlink(missing_ok=True)
         if error.errno in (errno.ENOSPC, errno.EDQUOT):
@@ -66,6 +67,15 @@ def write_file(key: str, variant: str, content: bytes) -> None:
 
 def delete_files(key: str) -> None:
     shutil.rmtree(_get_directory(key), ignore_errors=True)
+
+
+def _sync_directory(directory: Path) -> None:
+    """Without this, a power failure can undo a rename within `directory`."""
+    descriptor = os.open(directory, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)
 
 
 def _get_directory(key: str) -> Path:

@@ -1,11 +1,14 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
+from mortise.core.clock import get_current_time
 from mortise.core.database import CompanyRecord
+
+UNATTACHED_LIFETIME = timedelta(days=30)
 
 
 class MediaVisibility(StrEnum):
@@ -20,7 +23,10 @@ class MediaVisibility(StrEnum):
 
 class Media(CompanyRecord):
     __tablename__ = "media"
-    __table_args__ = (Index(None, "created_at", postgresql_where=text("attached_at IS NULL")),)
+    __table_args__ = (
+        Index(None, "expires_at", postgresql_where=text("expires_at IS NOT NULL")),
+        Index(None, "record_id", postgresql_where=text("record_id IS NOT NULL")),
+    )
 
     key: Mapped[str] = mapped_column(unique=True)
     """A UUID and the extension of the stored format. Every image is stored as `.jpg`."""
@@ -29,7 +35,12 @@ class Media(CompanyRecord):
     """0 unless the file is a PDF."""
     uploader_id: Mapped[UUID] = mapped_column(ForeignKey("user.id"))
     visibility: Mapped[MediaVisibility] = mapped_column(default=MediaVisibility.UPLOADER)
-    attached_at: Mapped[datetime | None] = mapped_column(default=None)
+    expires_at: Mapped[datetime | None] = mapped_column(
+        default_factory=lambda: get_current_time() + UNATTACHED_LIFETIME
+    )
+    """None while the file is attached."""
+    record_id: Mapped[UUID | None] = mapped_column(default=None)
+    """The record that may release the file. None once a second record has attached it."""
     customer_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("customer.id", ondelete="SET NULL"), index=True, default=None
     )

@@ -2,6 +2,7 @@ from datetime import UTC, datetime, timedelta
 from uuid import uuid4
 
 import pytest
+import time_machine
 from sqlalchemy import inspect
 
 from mortise.core.idempotency import IdempotencyKey
@@ -73,10 +74,11 @@ def test_only_expired_rows_are_deleted(team, name):
 
 
 def test_unattached_upload_lasts_thirty_days(team):
-    uploads = [
-        team.create(MediaFactory, uploader_id=team.sales.id, created_at=get_past_time(days=days))
-        for days in (31, 29)
-    ]
+    def create_upload(days_ago):
+        with time_machine.travel(get_past_time(days=days_ago)):
+            return team.create(MediaFactory, uploader_id=team.sales.id)
+
+    uploads = [create_upload(31), create_upload(29)]
 
     assert list_remaining_rows(team, uploads) == uploads[1:]
 

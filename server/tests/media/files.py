@@ -1,3 +1,4 @@
+import zlib
 from io import BytesIO
 
 from PIL import Image
@@ -20,6 +21,24 @@ def create_pdf(page_count=1, **canvas_options):
         canvas.showPage()
     canvas.save()
     return output.getvalue()
+
+
+def create_inflating_pdf(megabyte_count):
+    """Return a small PDF whose page has `megabyte_count` of content once it is decompressed."""
+    compressor = zlib.compressobj(level=1)
+    chunks = [compressor.compress(b" " * 2**20) for _ in range(megabyte_count)]
+    stream = b"".join(chunks) + compressor.flush()
+    lines = [
+        b"%PDF-1.4",
+        b"1 0 obj <</Type /Catalog /Pages 2 0 R>> endobj",
+        b"2 0 obj <</Type /Pages /Kids [3 0 R] /Count 1>> endobj",
+        b"3 0 obj <</Type /Page /Parent 2 0 R /MediaBox [0 0 595 842] /Contents 4 0 R>> endobj",
+        b"4 0 obj <</Filter /FlateDecode /Length %d>> stream" % len(stream),
+        stream,
+        b"endstream endobj trailer <</Root 1 0 R>>",
+        b"%%EOF",
+    ]
+    return b"\n".join(lines)
 
 
 def upload_file(member, content, name="photo.jpg", **fields):

@@ -6,7 +6,7 @@ from uuid import uuid4
 import time_machine
 
 from mortise.core.clock import get_current_time
-from mortise.media.service import delete_unattached_media
+from mortise.media.service import delete_expired_media
 from tests.inspections.bodies import create_failure, post_inspection
 from tests.measurements.factories import create_room_body, post_measurement
 from tests.media.files import create_image, download_file, upload_file
@@ -90,7 +90,7 @@ def test_file_of_a_deleted_project_expires(app, team):
     delete_project(team, project)
 
     with time_machine.travel(get_current_time() + timedelta(days=31)), app.app_context():
-        delete_unattached_media()
+        delete_expired_media()
 
     assert download_file(app, photo["url"]).status_code == 404
 

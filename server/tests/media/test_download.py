@@ -1,31 +1,31 @@
+import sys
 from datetime import timedelta
 
 import pytest
 import time_machine
 
-from mortise.accounts.authentication import set_current_user
 from mortise.core.clock import get_current_time
 from mortise.core.errors import InvalidFieldError
-from mortise.core.extensions import db
+from mortise.media import pdf_pages
 from mortise.media.attachments import attach_media
-from mortise.media.service import delete_unattached_media, store_generated_file
+from mortise.media.service import delete_expired_media, store_generated_file
 from mortise.models.media import MediaVisibility
 from tests.access.table import EVERYONE
-from tests.media.files import create_image, create_pdf, download_file, download_image, upload_file
+from tests.media.files import (
+    create_image,
+    create_inflating_pdf,
+    create_pdf,
+    download_file,
+    download_image,
+    upload_file,
+)
 from tests.support.api import read_body, read_error
+from tests.support.team import run_as_member
 
 
 @pytest.fixture
 def photo(team):
     return read_body(upload_file(team.pm, create_image()))
-
-
-def run_as_member(member, function, *arguments, **options):
-    with member.app.app_context():
-        set_current_user(member.user)
-        result = function(*arguments, **options)
-        db.session.commit()
-        return result
 
 
 def test_url_expires_after_an_hour(app, photo):
@@ -68,6 +68,17 @@ def test_pdf_has_a_thumbnail(app, team):
     media = read_body(upload_file(team.designer, create_pdf()))
 
     assert download_image(app, media["thumbnailUrl"]).height == 480
+
+
+@pytest.mark.skipif(sys.platform != "linux", reason="Only Linux enforces the memory limit.")
+@pytest.mark.parametrize(("content_mb", "expected_status"), [(1, 200), (256, 422)])
+def test_page_is_rendered_within_the_memory_limit(
+    app, team, monkeypatch, content_mb, expected_status
+):
+    monkeypatch.setattr(pdf_pages, "MEMORY_LIMIT_MB", 256)
+    media = read_body(upload_file(team.designer, create_inflating_pdf(content_mb)))
+
+    assert download_file(app, media["pageUrls"][0]).status_code == expected_status
 
 
 @pytest.mark.parametrize(
@@ -119,8 +130,7 @@ def test_cleanup_deletes_only_old_unattached_media(
         run_as_member(team.pm, attach_media, [photo["key"]], "photos")
 
     with time_machine.travel(get_current_time() + timedelta(days=age_days)), app.app_context():
-        delete_unattached_media()
-        db.session.commit()
+        delete_expired_media()
 
     assert team.pm.get(f"/media/{photo['key']}").status_code == expected_status
     assert download_file(app, photo["url"]).status_code == expected_status

@@ -27,6 +27,14 @@ def test_image_is_stored_as_jpeg(app, team, image_format):
     assert (image.format, image.size) == ("JPEG", (64, 48))
 
 
+def test_jpeg_with_further_frames_is_stored_as_one(app, team):
+    content = create_image("MPO", save_all=True, append_images=[Image.new("RGB", (8, 6))])
+
+    image = store_image(app, team, content)
+
+    assert (image.format, image.size) == ("JPEG", (64, 48))
+
+
 def test_key_of_an_image_is_its_id_with_jpg(team):
     media_id = uuid4()
 
@@ -75,10 +83,20 @@ def test_sixteen_bit_grey_keeps_its_brightness(app, team):
     assert store_image(app, team, content).getpixel((0, 0)) == (128, 128, 128)
 
 
-def test_jpeg_of_108_megapixels_is_reduced(app, team):
-    content = create_image(size=(12000, 9000), mode="L", color=0)
+@pytest.mark.parametrize(
+    ("size", "expected_size"),
+    [
+        ((4032, 3024), (4032, 3024)),
+        ((5712, 4284), (4096, 3072)),
+        ((8000, 6000), (4000, 3000)),
+        ((12000, 9000), (3000, 2250)),
+    ],
+    ids=str,
+)
+def test_large_jpeg_is_stored_with_3000_to_4096_pixels_a_side(app, team, size, expected_size):
+    content = create_image(size=size, mode="L", color=0)
 
-    assert store_image(app, team, content).size == (4096, 3072)
+    assert store_image(app, team, content).size == expected_size
 
 
 def test_thumbnail_is_small(app, team):

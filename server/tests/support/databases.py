@@ -19,3 +19,12 @@ def create_throwaway_database():
         finally:
             connection.execute(text(f"DROP DATABASE {name} WITH (FORCE)"))
     engine.dispose()
+
+
+def is_any_statement_blocked(session):
+    """Return whether another connection waits for a lock that `session` holds."""
+    statement = text(
+        "SELECT EXISTS (SELECT FROM pg_locks WHERE NOT granted "
+        "AND pg_backend_pid() = ANY(pg_blocking_pids(pid)))"
+    )
+    return session.scalar(statement)

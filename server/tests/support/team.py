@@ -1,5 +1,6 @@
 from functools import cached_property
 
+from mortise.accounts.authentication import set_current_user
 from mortise.accounts.sessions import start_session
 from mortise.core.extensions import db
 from tests.support.api import ApiClient
@@ -29,6 +30,15 @@ class Member(ApiClient):
 
     def create_media_key(self):
         return MediaFactory(company_id=self.user.company_id, uploader_id=self.id).key
+
+
+def run_as_member(member, function, *arguments, **options):
+    """Call a service function outside a request, and commit."""
+    with member.app.app_context():
+        set_current_user(member.user)
+        result = function(*arguments, **options)
+        db.session.commit()
+        return result
 
 
 def _define_member(*roles):

@@ -1010,7 +1010,8 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
-        sa.Column("attached_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("record_id", sa.Uuid(), nullable=True),
         sa.Column("customer_id", sa.Uuid(), nullable=True),
         sa.Column("project_id", sa.Uuid(), nullable=True),
         sa.Column("is_shared", sa.Boolean(), nullable=False),
@@ -1030,11 +1031,18 @@ def upgrade() -> None:
         sa.UniqueConstraint("key", name=op.f("uq_media_key")),
     )
     op.create_index(
-        op.f("ix_media_created_at"),
+        op.f("ix_media_expires_at"),
         "media",
-        ["created_at"],
+        ["expires_at"],
         unique=False,
-        postgresql_where=sa.text("attached_at IS NULL"),
+        postgresql_where=sa.text("expires_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_media_record_id"),
+        "media",
+        ["record_id"],
+        unique=False,
+        postgresql_where=sa.text("record_id IS NOT NULL"),
     )
     op.create_index(op.f("ix_media_customer_id"), "media", ["customer_id"], unique=False)
     op.create_index(op.f("ix_media_project_id"), "media", ["project_id"], unique=False)
@@ -1783,9 +1791,14 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_media_project_id"), table_name="media")
     op.drop_index(op.f("ix_media_customer_id"), table_name="media")
     op.drop_index(
-        op.f("ix_media_created_at"),
+        op.f("ix_media_record_id"),
         table_name="media",
-        postgresql_where=sa.text("attached_at IS NULL"),
+        postgresql_where=sa.text("record_id IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_media_expires_at"),
+        table_name="media",
+        postgresql_where=sa.text("expires_at IS NOT NULL"),
     )
     op.drop_table("media")
     op.drop_index(op.f("ix_measurement_customer_id"), table_name="measurement")

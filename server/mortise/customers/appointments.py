@@ -69,7 +69,7 @@ def cancel_appointment(appointment: Appointment) -> None:
 
 
 def cancel_booked_appointments(customer: Customer) -> None:
-    """Cancel the visits of the locked `customer`, so that no designer travels to one in vain."""
+    """Cancel the booked visits of the locked `customer`, and notify their designers."""
     statement = select(Appointment).filter_by(
         customer_id=customer.id, state=AppointmentState.BOOKED
     )

@@ -5,13 +5,11 @@ from flask_smorest import Blueprint
 
 from mortise.accounts.authentication import get_current_user
 from mortise.accounts.policy import CompanyAction, require_company_action
-from mortise.core.errors import InvalidFieldError
 from mortise.core.pagination import Page, create_page_schema
 from mortise.core.rate_limits import RateLimit
 from mortise.core.records import lock_record, require_fresh_record
 from mortise.customers import queries, schemas, service
 from mortise.customers.policy import CustomerAction, require_customer_action
-from mortise.customers.status import set_status
 from mortise.models.customers import Customer, CustomerStatus
 
 # Guessing the four hidden digits of one masked phone takes up to 10,000 checks.
@@ -82,9 +80,7 @@ def update_customer(update: service.CustomerUpdate, customer_id: UUID) -> Custom
 def change_status(customer_id: UUID, status: CustomerStatus, reason: str) -> Customer:
     customer = lock_record(Customer, customer_id)
     require_customer_action(CustomerAction.CHANGE_STATUS, customer)
-    if status == CustomerStatus.LOST and not reason:
-        raise InvalidFieldError("reason", "required", "status=lost requires a reason.")
-    set_status(customer, status, reason)
+    service.change_status(customer, status, reason)
     return customer
 
 

@@ -9,14 +9,15 @@ from sqlalchemy import select
 from mortise.accounts.queries import get_assignable_user
 from mortise.activity.service import record_activity
 from mortise.core.clock import get_current_time
-from mortise.core.errors import NotFoundError
+from mortise.core.errors import InvalidFieldError, NotFoundError
 from mortise.core.extensions import db
 from mortise.core.records import add_record, apply_changes, delete_record
 from mortise.customers.appointments import cancel_booked_appointments
+from mortise.customers.status import set_status
 from mortise.media.attachments import detach_media
 from mortise.models.activity import ActivityVerb
 from mortise.models.companies import Role, User
-from mortise.models.customers import Customer, CustomerSource
+from mortise.models.customers import Customer, CustomerSource, CustomerStatus
 from mortise.models.media import Media
 from mortise.models.notifications import NotificationKind
 from mortise.models.projects import Project
@@ -57,6 +58,15 @@ def update_customer(customer: Customer, update: CustomerUpdate) -> None:
         db.session.flush()
 
 
+def change_status(customer: Customer, status: CustomerStatus, reason: str) -> None:
+    """Set the status that a user chose. `lost` also cancels the booked visits."""
+    if status == CustomerStatus.LOST:
+        if not reason:
+            raise InvalidFieldError("reason", "required", "status=lost requires a reason.")
+        cancel_booked_appointments(customer)
+    set_status(customer, status, reason)
+
+
 def delete_or_archive_customer(customer: Customer) -> None:
     """Delete `customer`, or archive it if it has a project."""
     cancel_booked_appointments(customer)
@@ -85,12 +95,12 @@ def reassign_customers(customer_ids: Sequence[UUID], owner_id: UUID) -> None:
     if missing_ids := set(customer_ids) - {customer.id for customer in customers}:
         raise NotFoundError("Customer", missing_ids.pop())
 
-    moved_customers = [customer for customer in customers if customer.owner_id != owner.id]
-    for customer in moved_customers:
+    reassigned_customers = [customer for customer in customers if customer.owner_id != owner.id]
+    for customer in reassigned_customers:
         customer.owner_id = owner.id
         record_activity(ActivityVerb.ASSIGNED, customer, customer, subject=owner.display_name)
-    if moved_customers:
-        first_customer, *other_customers = moved_customers
+    if reassigned_customers:
+        first_customer, *other_customers = reassigned_customers
         detail = f"+{len(other_customers)}" if other_customers else ""
         notify_users(
             [owner.id],

@@ -1,11 +1,10 @@
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import select
 
-from mortise.models.notifications import Notification
-from tests.support import factories
 from tests.support.api import read_body, read_error, read_field_errors, read_items
+from tests.support.factories import reload_record
+from tests.support.notifications import list_notification_kinds
 
 
 @pytest.fixture
@@ -24,15 +23,10 @@ def update_visit(team, visit, **changes):
     )
 
 
-def list_notification_kinds(member):
-    statement = select(Notification.kind).filter_by(user_id=member.id)
-    return factories.session.scalars(statement.order_by(Notification.created_at)).all()
-
-
 def test_booking_moves_a_new_customer_to_contacted(team, customer):
     read_body(book_visit(team, customer))
 
-    assert factories.reload_record(customer).status == "contacted"
+    assert reload_record(customer).status == "contacted"
 
 
 def test_visit_requires_a_designer(team, customer):
@@ -41,7 +35,13 @@ def test_visit_requires_a_designer(team, customer):
     assert read_field_errors(response) == {"designerId": "user_not_assignable"}
 
 
-def test_designer_is_notified_of_booking_and_change(team, customer):
+def test_designer_is_notified_of_a_booking(team, customer):
+    read_body(book_visit(team, customer))
+
+    assert list_notification_kinds(team.designer) == ["visit_booked"]
+
+
+def test_designer_is_notified_of_a_change(team, customer):
     visit = read_body(book_visit(team, customer))
 
     read_body(update_visit(team, visit, at="2030-03-02T02:00:00Z"))
@@ -71,7 +71,7 @@ def test_cancellation_clears_the_next_visit(team, customer):
 
     read_body(team.owner.post(f"/appointments/{visit['id']}/cancel"))
 
-    assert factories.reload_record(customer).next_visit_at is None
+    assert reload_record(customer).next_visit_at is None
 
 
 def test_cancelled_visit_cannot_change(team, customer):

@@ -1,10 +1,8 @@
-"""What deleting or archiving a customer does to the records under it."""
-
-from uuid import uuid4
+"""Deleting, archiving and restoring a customer."""
 
 import pytest
 
-from tests.customers.factories import AppointmentFactory
+from tests.customers.factories import create_visit, post_follow_up
 from tests.measurements.factories import patch_measurement, post_measurement
 from tests.support.api import read_body, read_items, send_concurrently
 from tests.support.notifications import list_notification_kinds
@@ -16,27 +14,45 @@ def delete_customer(team, customer_id):
     return team.admin.delete(f"/customers/{customer_id}")
 
 
-def create_visit(team, customer_id):
-    return team.create(AppointmentFactory, customer_id=customer_id, designer_id=team.designer.id)
+def test_customer_without_projects_is_deleted(team):
+    path = f"/customers/{team.create_customer().id}"
+
+    read_body(team.admin.delete(path))
+
+    assert team.admin.get(path).status_code == 404
 
 
-def test_deletion_removes_visits_and_measurements(team):
+def test_customer_with_a_project_is_archived(team):
+    customer_id = team.create_project().customer_id
+
+    read_body(delete_customer(team, customer_id))
+
+    assert read_items(team.admin.get("/customers")) == []
+    assert read_items(team.admin.get("/customers", isArchived=True))[0]["id"] == str(customer_id)
+
+
+def test_restored_customer_is_listed_again(team):
+    customer_id = team.create_project().customer_id
+    read_body(delete_customer(team, customer_id))
+
+    read_body(team.admin.post(f"/customers/{customer_id}/restore"))
+
+    assert len(read_items(team.admin.get("/customers"))) == 1
+
+
+@pytest.mark.parametrize("path", ["/appointments", "/measurements"])
+def test_deletion_removes_dependent_records(team, path):
     customer = team.create_customer()
     visit = create_visit(team, customer.id)
     read_body(post_measurement(team.designer, customer.id, appointmentId=visit.id))
-    read_body(
-        team.owner.post("/follow-ups", {"id": uuid4(), "customerId": customer.id, "text": "Hi"})
-    )
+    read_body(post_follow_up(team.owner, customer))
 
     read_body(delete_customer(team, customer.id))
 
-    assert [read_items(team.admin.get(path)) for path in ("/appointments", "/measurements")] == [
-        [],
-        [],
-    ]
+    assert read_items(team.admin.get(path)) == []
 
 
-def test_deletion_tells_the_designer_of_a_booked_visit(team):
+def test_deletion_notifies_the_designer_of_a_booked_visit(team):
     customer = team.create_customer()
     create_visit(team, customer.id)
 

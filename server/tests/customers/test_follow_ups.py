@@ -1,18 +1,11 @@
 from datetime import UTC, datetime
-from uuid import uuid4
 
 import pytest
 
 from mortise.models.customers import CustomerStatus
-from tests.customers.factories import AppointmentFactory
+from tests.customers.factories import create_visit, post_follow_up
 from tests.support.api import read_body, read_items
 from tests.support.factories import reload_record
-
-
-def post_follow_up(member, customer, **values):
-    return member.post(
-        "/follow-ups", {"id": uuid4(), "customerId": customer.id, "text": "Called"} | values
-    )
 
 
 @pytest.mark.parametrize(
@@ -28,7 +21,7 @@ def test_follow_up_moves_only_a_new_customer_to_contacted(team, status, expected
 
 def test_designer_with_a_visit_can_add_a_follow_up(team):
     customer = team.create_customer()
-    team.create(AppointmentFactory, customer_id=customer.id, designer_id=team.designer.id)
+    create_visit(team, customer.id)
 
     assert post_follow_up(team.designer, customer).status_code == 201
 

@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 
 from mortise.core.clock import get_current_time
-from tests.customers.factories import AppointmentFactory
+from tests.customers.factories import create_visit
 from tests.measurements.factories import patch_measurement, post_measurement
 from tests.support.api import read_body, read_error, read_items
 
@@ -27,7 +27,7 @@ def test_unrelated_member_sees_a_masked_phone(team, customer):
 
 
 def test_booked_designer_sees_a_masked_phone(team, customer):
-    visit = team.create(AppointmentFactory, customer_id=customer.id, designer_id=team.designer.id)
+    visit = create_visit(team, customer.id)
 
     body = read_body(team.designer.get(f"/appointments/{visit.id}"))
 

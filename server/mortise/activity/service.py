@@ -31,16 +31,19 @@ def record_activity(
     A project's entries are also in its customer's history. `parent=None` is the company's.
     `changed_fields` are attribute names, as `apply_changes` returns them.
     """
-    project = parent if isinstance(parent, Project) else None
-    customer = parent if isinstance(parent, Customer) else None
+    customer_id = project_id = None
+    if isinstance(parent, Project):
+        customer_id, project_id = parent.customer_id, parent.id
+    elif parent is not None:
+        customer_id = parent.id
     db.session.add(
         ActivityEntry(
             actor_id=get_current_user().id,
             verb=verb,
             ref_kind=RecordKind(record.__tablename__),
             ref_id=record.id,
-            customer_id=project.customer_id if project else customer.id if customer else None,
-            project_id=project.id if project else None,
+            customer_id=customer_id,
+            project_id=project_id,
             subject=subject,
             note=note,
             amount=amount,

@@ -69,7 +69,7 @@ class Period:
 
 
 def select_leads(period: Period) -> Source:
-    """Customers added in `period`. `step` is the furthest that each has come by now."""
+    """Customers added in `period`. `step` is the highest funnel step that each has reached."""
     measured_ids = select(Measurement.customer_id).where(Measurement.submitted_at.is_not(None))
     quoted_ids = (
         select(Project.customer_id).join(Budget).where(Budget.state == ReviewState.APPROVED)

@@ -12,6 +12,7 @@ from sqlalchemy import func, select
 from mortise.core.decimals import ZERO, round_to_hundredths
 from mortise.core.extensions import db
 from mortise.models.companies import User
+from mortise.models.customers import CustomerSource
 from mortise.reports import sources
 from mortise.reports.sources import Period, Source
 
@@ -45,20 +46,21 @@ def _build_funnel(period: Period, users: dict[UUID, User]) -> Figures:
         step_counts = dict.fromkeys(range(step + 1), count)
         for counts in (total_counts, counts_by_source[source], counts_by_owner[owner_id]):
             counts.update(step_counts)
+    # The sort is stable, so ties keep these orders between requests.
+    source_rows = [
+        {"source": source, **_name_steps(counts_by_source[source])}
+        for source in CustomerSource
+        if source in counts_by_source
+    ]
+    consultant_rows = [
+        {"user": user, **_name_steps(counts_by_owner[user.id])}
+        for user in users.values()
+        if user.id in counts_by_owner
+    ]
     return {
         "total": _name_steps(total_counts),
-        "sources": _sort_by_leads(
-            [
-                {"source": source, **_name_steps(counts)}
-                for source, counts in counts_by_source.items()
-            ]
-        ),
-        "consultants": _sort_by_leads(
-            [
-                {"user": users[owner_id], **_name_steps(counts)}
-                for owner_id, counts in counts_by_owner.items()
-            ]
-        ),
+        "sources": _sort_by_leads(source_rows),
+        "consultants": _sort_by_leads(consultant_rows),
     }
 
 
@@ -113,21 +115,20 @@ def _build_margin(period: Period) -> Figures:
             "id": row.id,
             "name": row.title,
             "amount": row.value,
-            "percent": _get_percent(row.value, row.contract_amount),
+            "percent": _calculate_percent(row.value, row.contract_amount),
         }
         for row in rows
     ]
+    projects.sort(key=lambda project: project["percent"] or ZERO)
     return {
         "amount": amount,
         "count": len(rows),
-        "percent": _get_percent(amount, sum(row.contract_amount for row in rows)),
-        "lowest_projects": sorted(projects, key=lambda project: project["percent"] or ZERO)[
-            :MARGIN_PROJECT_COUNT
-        ],
+        "percent": _calculate_percent(amount, sum(row.contract_amount for row in rows)),
+        "lowest_projects": projects[:MARGIN_PROJECT_COUNT],
     }
 
 
-def _get_percent(part: Decimal, whole: Decimal | int) -> Decimal | None:
+def _calculate_percent(part: Decimal, whole: Decimal | int) -> Decimal | None:
     return round_to_hundredths(100 * part / whole) if whole else None
 
 

@@ -2,22 +2,14 @@
 
 from collections.abc import Iterator
 
-from sqlalchemy import (
-    ColumnElement,
-    and_,
-    or_,
-    select,
-    true,
-)
+from sqlalchemy import ColumnElement, and_, or_, select, true
 from sqlalchemy.orm import aliased
 
 from mortise.core.statements import inline_member
 from mortise.models.budgets import Budget
 from mortise.models.companies import Role, User
 from mortise.models.contracts import ChangeOrder
-from mortise.models.customers import (
-    Customer,
-)
+from mortise.models.customers import Customer
 from mortise.models.designs import Design
 from mortise.models.handovers import WarrantyTicket, WarrantyTicketState
 from mortise.models.inspections import (
@@ -98,53 +90,48 @@ def select_stages(is_manager: ColumnElement[bool]) -> Iterator[TaskSelect]:
         )
 
 
-def select_site_tasks(
-    is_manager: ColumnElement[bool], *, is_inspector: bool
-) -> Iterator[TaskSelect]:
-    def select_defects(kind: TaskKind, state: DefectState) -> TaskSelect:
-        statement = select_tasks(
-            kind, Defect, Defect.item_text, Project.name, due_on=Defect.due_date
-        )
-        return join_project(statement, Defect.project_id).where(
-            Defect.state == inline_member(state)
-        )
+def select_defects_to_fix(is_manager: ColumnElement[bool]) -> TaskSelect:
+    return _select_defects(TaskKind.DEFECT_FIX, DefectState.OPEN).where(is_manager)
 
-    yield select_defects(TaskKind.DEFECT_FIX, DefectState.OPEN).where(is_manager)
-    fixed_defects = select_defects(TaskKind.DEFECT_VERIFICATION, DefectState.FIXED)
-    if not is_inspector:
-        fixed_defects = fixed_defects.join(Defect.inspection).where(
-            Inspection.inspector_id == USER_ID
-        )
-    yield fixed_defects
 
-    is_asked: ColumnElement[bool] = InspectionRequest.inspector_id == USER_ID
+def select_defects_to_verify(*, is_inspector: bool) -> TaskSelect:
+    statement = _select_defects(TaskKind.DEFECT_VERIFICATION, DefectState.FIXED)
     if is_inspector:
-        is_asked |= InspectionRequest.inspector_id.is_(None)
-    requests = select_tasks(
+        return statement
+    return statement.join(Defect.inspection).where(Inspection.inspector_id == USER_ID)
+
+
+def select_inspection_requests(*, is_inspector: bool) -> TaskSelect:
+    is_assignee: ColumnElement[bool] = InspectionRequest.inspector_id == USER_ID
+    if is_inspector:
+        is_assignee |= InspectionRequest.inspector_id.is_(None)
+    statement = select_tasks(
         TaskKind.INSPECTION_REQUEST,
         InspectionRequest,
         Project.name,
         InspectionRequest.note,
         due_on=InspectionRequest.due_date,
     )
-    yield join_project(requests, InspectionRequest.project_id).where(
-        InspectionRequest.state == inline_member(InspectionRequestState.OPEN), is_asked
+    return join_project(statement, InspectionRequest.project_id).where(
+        InspectionRequest.state == inline_member(InspectionRequestState.OPEN), is_assignee
     )
 
-    tickets = select_tasks(
+
+def select_warranty_tickets() -> TaskSelect:
+    statement = select_tasks(
         TaskKind.WARRANTY_TICKET,
         WarrantyTicket,
         WarrantyTicket.title,
         Project.name,
         due_on=WarrantyTicket.due_date,
     )
-    yield join_project(tickets, WarrantyTicket.project_id).where(
+    return join_project(statement, WarrantyTicket.project_id).where(
         WarrantyTicket.state == inline_member(WarrantyTicketState.OPEN),
         WarrantyTicket.assignee_id == USER_ID,
     )
 
 
-def select_instalments(is_admin: bool) -> Iterator[TaskSelect]:
+def select_instalments(*, is_admin: bool) -> Iterator[TaskSelect]:
     unpaid_amount = Instalment.amount - Instalment.paid_amount
     for kind, is_pending in [
         (TaskKind.INSTALMENT_DUE, Instalment.due_on <= TODAY),
@@ -166,3 +153,8 @@ def select_instalments(is_admin: bool) -> Iterator[TaskSelect]:
                 or_(Project.pm_id == USER_ID, Customer.owner_id == USER_ID)
             )
         yield statement
+
+
+def _select_defects(kind: TaskKind, state: DefectState) -> TaskSelect:
+    statement = select_tasks(kind, Defect, Defect.item_text, Project.name, due_on=Defect.due_date)
+    return join_project(statement, Defect.project_id).where(Defect.state == inline_member(state))

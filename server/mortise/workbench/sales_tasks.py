@@ -1,11 +1,6 @@
 """Due follow-ups, and visits up to a week ahead."""
 
-from sqlalchemy import (
-    DateTime,
-    cast,
-    func,
-    select,
-)
+from sqlalchemy import DateTime, cast, func, select
 
 from mortise.core.statements import inline_member
 from mortise.models.customers import (
@@ -26,11 +21,12 @@ from mortise.workbench.task_select import (
 )
 
 UPCOMING_VISIT_DAYS = 7
+MAX_EXCERPT_LENGTH = 80
 
 
 def select_follow_ups() -> TaskSelect:
     latest_text = (
-        select(func.left(FollowUp.text, 80))
+        select(func.left(FollowUp.text, MAX_EXCERPT_LENGTH))
         .where(FollowUp.customer_id == Customer.id)
         .order_by(FollowUp.created_at.desc())
         .limit(1)

@@ -1,8 +1,8 @@
 from datetime import UTC, datetime
-from decimal import Decimal
 from uuid import uuid4
 
-from mortise.models.measurements import Measurement, Room, RoomType
+from mortise.measurements.room_schemas import RoomInputSchema
+from mortise.models.measurements import Measurement
 from tests.support.factories import RecordFactory
 
 DOOR = {"kind": "door", "widthM": "0.9", "heightM": "2.1"}
@@ -14,6 +14,7 @@ class MeasurementFactory(RecordFactory):
 
 
 def create_room_body(**values):
+    """Return the room of acceptance check 3: floor 14.00, perimeter 15.00, wall 40.11."""
     dimensions = {"lengthM": "4", "widthM": "3.5", "heightM": "2.8", "openings": [DOOR]}
     return {"id": str(uuid4()), "name": "Living room", "type": "living"} | dimensions | values
 
@@ -28,14 +29,13 @@ def patch_measurement(member, measurement, **changes):
     return member.patch(f"/measurements/{measurement['id']}", body)
 
 
+def create_room(**values):
+    """Return the model of `create_room_body(**values)`."""
+    return RoomInputSchema().load(create_room_body(**values))
+
+
 def create_submitted_measurement(team, customer_id, **values):
-    room = Room(
-        id=uuid4(),
-        name="Living room",
-        type=RoomType.LIVING,
-        length_m=Decimal(4),
-        width_m=Decimal(3),
-        height_m=Decimal(3),
-    )
+    """Create a measurement of one room of 12 m²."""
+    room = create_room(widthM="3", heightM="3", openings=[])
     defaults = {"author_id": team.designer.id, "rooms": [room], "submitted_at": datetime.now(UTC)}
     return team.create(MeasurementFactory, customer_id=customer_id, **defaults | values)

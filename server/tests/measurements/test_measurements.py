@@ -1,17 +1,26 @@
 from uuid import uuid4
 
-from tests.customers.factories import AppointmentFactory
+from tests.customers.factories import create_visit
 from tests.measurements.factories import create_room_body, patch_measurement, post_measurement
 from tests.support.api import count_queries, read_body, read_error, read_items, send_concurrently
 from tests.support.factories import reload_record, update_record
 
 
-def test_saved_measurement_keeps_its_rooms_and_photos(team, customer):
-    key = team.designer.create_media_key()
-    rooms = [create_room_body(photos=[key], measuredPerimeterM="15.2")]
+def save_and_fetch_room(team, customer, **values):
+    rooms = [create_room_body(**values)]
     saved = read_body(post_measurement(team.designer, customer.id, rooms=rooms))
     [room] = read_body(team.sales.get(f"/measurements/{saved['id']}"))["rooms"]
+    return room
+
+
+def test_saved_room_keeps_its_lengths(team, customer):
+    room = save_and_fetch_room(team, customer, measuredPerimeterM="15.2")
     assert (room["lengthM"], room["measuredPerimeterM"]) == ("4.000", "15.200")
+
+
+def test_saved_room_keeps_its_photos(team, customer):
+    key = team.designer.create_media_key()
+    room = save_and_fetch_room(team, customer, photos=[key])
     assert [photo["key"] for photo in room["photos"]] == [key]
 
 
@@ -34,7 +43,7 @@ def test_submission_leaves_a_customer_under_construction_signed(team, customer, 
 
 
 def test_submission_marks_the_visit_as_done(team, customer):
-    visit = team.create(AppointmentFactory, customer_id=customer.id, designer_id=team.designer.id)
+    visit = create_visit(team, customer.id)
     read_body(
         post_measurement(team.designer, customer.id, appointmentId=visit.id, isSubmitted=True)
     )
@@ -48,11 +57,17 @@ def test_submission_time_is_the_capture_time(team, customer):
     assert read_body(response)["submittedAt"].startswith("2024-03-01T02:00:00")
 
 
-def test_submitted_measurement_stays_editable_and_submitted(team, customer):
+def test_submitted_measurement_stays_editable(team, customer):
     submitted = read_body(post_measurement(team.designer, customer.id, isSubmitted=True))
     rooms = [create_room_body(name="Study")]
-    edited = read_body(patch_measurement(team.designer, submitted, rooms=rooms, isSubmitted=False))
+    edited = read_body(patch_measurement(team.designer, submitted, rooms=rooms))
     assert edited["rooms"][0]["name"] == "Study"
+
+
+def test_edit_does_not_withdraw_a_submission(team, customer):
+    submitted = read_body(post_measurement(team.designer, customer.id, isSubmitted=True))
+    rooms = [create_room_body()]
+    edited = read_body(patch_measurement(team.designer, submitted, rooms=rooms, isSubmitted=False))
     assert edited["submittedAt"] == submitted["submittedAt"]
 
 

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.customers.factories import AppointmentFactory
+from tests.customers.factories import create_visit
 from tests.measurements.factories import create_room_body, patch_measurement, post_measurement
 from tests.support.api import read_body, read_field_errors
 from tests.support.vectors import VECTORS
@@ -60,9 +60,7 @@ def test_room_photo_of_another_company_is_refused(team, other_team, customer):
 
 
 def test_visit_of_another_customer_is_refused(team, customer):
-    visit = team.create(
-        AppointmentFactory, customer_id=team.create_customer().id, designer_id=team.designer.id
-    )
+    visit = create_visit(team, team.create_customer().id)
     response = post_measurement(team.designer, customer.id, appointmentId=visit.id)
     assert read_field_errors(response) == {"appointmentId": "invalid"}
 

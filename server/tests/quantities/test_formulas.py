@@ -3,16 +3,11 @@ from decimal import Decimal
 import pytest
 from hypothesis import given, settings, strategies
 
-from mortise.measurements.room_schemas import RoomInputSchema
 from mortise.models.measurements import FormulaKind
 from mortise.quantities.formulas import calculate_base_quantity, calculate_order_quantity
 from mortise.quantities.rooms import calculate_room_figures
-from tests.measurements.factories import create_room_body
+from tests.measurements.factories import create_room
 from tests.support.vectors import VECTORS
-
-
-def load_room(**values):
-    return RoomInputSchema().load(create_room_body(**values))
 
 
 def parse_decimal(text):
@@ -21,7 +16,7 @@ def parse_decimal(text):
 
 @pytest.mark.parametrize("vector", VECTORS["rooms"], ids=lambda vector: vector["name"])
 def test_room_vectors(vector):
-    figures = calculate_room_figures(load_room(**vector["room"]))
+    figures = calculate_room_figures(create_room(**vector["room"]))
     assert {name: str(value) for name, value in vars(figures).items()} == vector["expected"]
 
 
@@ -29,7 +24,7 @@ def test_room_vectors(vector):
 def test_room_formula_vectors(vector):
     quantity = calculate_base_quantity(
         FormulaKind(vector["kind"]),
-        [load_room(**vector["room"])],
+        [create_room(**vector["room"])],
         height_m=parse_decimal(vector["heightM"]),
     )
     assert str(quantity) == vector["expected"]
@@ -42,14 +37,14 @@ def test_quantity_vectors(vector):
 
 
 def test_whole_home_quantity_sums_the_rounded_room_figures():
-    room = load_room(lengthM="2.01", widthM="2.5")
+    room = create_room(lengthM="2.01", widthM="2.5")
     assert calculate_base_quantity(FormulaKind.FLOOR, [room, room]) == Decimal("10.06")
 
 
 @pytest.mark.parametrize(("area", "expected"), [("89", "89.00"), (None, "14.00")])
 def test_property_area_is_the_customers_area_or_else_the_floor_area(area, expected):
     quantity = calculate_base_quantity(
-        FormulaKind.PROPERTY_AREA, [load_room()], property_area_m2=parse_decimal(area)
+        FormulaKind.PROPERTY_AREA, [create_room()], property_area_m2=parse_decimal(area)
     )
     assert str(quantity) == expected
 

@@ -95,6 +95,16 @@ def test_funnel_splits_by_consultant(team):
     ]
 
 
+def test_consultants_with_equal_counts_are_in_name_order(team):
+    for name in ("Zhao Yi", "Li Na", "Wang Lei"):
+        owner = team.add_member("sales", display_name=name)
+        team.create_customer(created_at=FIRST_INSTANT, owner_id=owner.id)
+
+    rows = fetch_summary(team)["funnel"]["consultants"]
+
+    assert [row["user"]["displayName"] for row in rows] == ["Li Na", "Wang Lei", "Zhao Yi"]
+
+
 @pytest.mark.usefixtures("_leads")
 @pytest.mark.parametrize(
     ("metric", "filters", "expected_count"),
@@ -193,7 +203,8 @@ def test_overdue_is_what_is_unpaid_from_before_today(team):
     assert fetch_summary(team)["overdue"] == {"amount": "170.00", "count": 2}
 
 
-def test_margin_is_the_current_contract_amount_less_costs(team):
+@pytest.fixture
+def _costs(team):
     sign_contract(team.create_project(name="No costs"), "800")
     project = sign_contract(team.create_project(name="Changed"), "1000")
     update_record(project, contract_amount=Decimal(1200))
@@ -208,9 +219,18 @@ def test_margin_is_the_current_contract_amount_less_costs(team):
             Cost, project, author_id=team.admin.id, amount=Decimal(amount), **details
         )
 
+
+@pytest.mark.usefixtures("_costs")
+def test_margin_is_the_current_contract_amount_less_costs(team):
     margin = fetch_summary(team)["margin"]
 
     assert (margin["amount"], margin["percent"]) == ("1099.50", "54.98")
+
+
+@pytest.mark.usefixtures("_costs")
+def test_projects_are_listed_from_the_lowest_margin(team):
+    margin = fetch_summary(team)["margin"]
+
     assert [(row["name"], row["amount"], row["percent"]) for row in margin["lowestProjects"]] == [
         ("Changed", "299.50", "24.96"),
         ("No costs", "800.00", "100.00"),

@@ -10,7 +10,7 @@ from mortise.models.instalments import Instalment, InstalmentTrigger
 from mortise.models.projects import ProjectStage
 from mortise.models.reviews import ReviewState
 from tests.budgets.factories import create_submitted_budget
-from tests.customers.factories import AppointmentFactory
+from tests.customers.factories import create_visit
 from tests.designs.factories import create_design
 from tests.stages.factories import create_defect, create_stages
 from tests.support.api import count_queries, read_body
@@ -70,12 +70,7 @@ def test_counts_include_the_tasks_past_the_limit(team):
 
 def test_later_visit_is_listed_but_not_counted(team):
     for at in (START_OF_TOMORROW - timedelta(hours=1), START_OF_TOMORROW):
-        team.create(
-            AppointmentFactory,
-            customer_id=team.create_customer().id,
-            designer_id=team.designer.id,
-            at=at,
-        )
+        create_visit(team, team.create_customer().id, at=at)
 
     workbench = fetch_workbench(team.designer)
 

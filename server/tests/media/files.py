@@ -1,9 +1,13 @@
 import zlib
+from datetime import timedelta
 from io import BytesIO
 
+import time_machine
 from PIL import Image
 from reportlab.pdfgen.canvas import Canvas
 
+from mortise.core.clock import get_current_time
+from mortise.media.service import delete_expired_media
 from tests.support.api import ApiClient
 
 
@@ -51,3 +55,10 @@ def download_file(app, url):
 
 def download_image(app, url):
     return Image.open(BytesIO(download_file(app, url).data))
+
+
+def is_stored_after(member, key, days):
+    """Run the expiry job `days` from now, and return whether `member` still finds the file."""
+    with time_machine.travel(get_current_time() + timedelta(days=days)), member.app.app_context():
+        delete_expired_media()
+    return member.get(f"/media/{key}").status_code == 200

@@ -1,17 +1,14 @@
 """What becomes of a file that its record no longer uses."""
 
 from concurrent.futures import ThreadPoolExecutor
-from datetime import timedelta
 from uuid import uuid4
 
 import pytest
-import time_machine
 
 from mortise.accounts.authentication import set_current_user
-from mortise.core.clock import get_current_time
 from mortise.core.extensions import db
 from mortise.media.attachments import attach_media, release_media
-from mortise.media.service import delete_expired_media
+from tests.media.files import is_stored_after
 from tests.support.databases import is_any_statement_blocked
 from tests.support.processes import wait_until
 from tests.support.team import run_as_member
@@ -30,23 +27,17 @@ def key(team, record_id):
     return key
 
 
-def is_stored_after(team, key, days):
-    with time_machine.travel(get_current_time() + timedelta(days=days)), team.app.app_context():
-        delete_expired_media()
-    return team.admin.get(f"/media/{key}").status_code == 200
-
-
 @pytest.mark.parametrize(("days", "expected"), [(29, True), (31, False)])
 def test_released_file_lasts_thirty_days(team, record_id, key, days, expected):
     run_as_member(team.admin, release_media, record_id, [None])
 
-    assert is_stored_after(team, key, days) == expected
+    assert is_stored_after(team.admin, key, days) == expected
 
 
 def test_kept_file_stays(team, record_id, key):
     run_as_member(team.admin, release_media, record_id, [key])
 
-    assert is_stored_after(team, key, 31)
+    assert is_stored_after(team.admin, key, days=31)
 
 
 def test_released_file_stays_once_a_colleague_attaches_it_again(team, record_id, key):
@@ -54,7 +45,7 @@ def test_released_file_stays_once_a_colleague_attaches_it_again(team, record_id,
 
     run_as_member(team.designer, attach_media, [key], "files", record_id=record_id)
 
-    assert is_stored_after(team, key, 31)
+    assert is_stored_after(team.admin, key, days=31)
 
 
 @pytest.mark.parametrize("second_record_id", [uuid4(), None], ids=["releasing", "not releasing"])
@@ -63,7 +54,7 @@ def test_file_that_a_second_record_attached_stays(team, record_id, key, second_r
 
     run_as_member(team.admin, release_media, record_id)
 
-    assert is_stored_after(team, key, 31)
+    assert is_stored_after(team.admin, key, days=31)
 
 
 def test_file_that_is_attached_during_its_release_stays(app, team, record_id, key):
@@ -75,4 +66,4 @@ def test_file_that_is_attached_during_its_release_stays(app, team, record_id, ke
         db.session.commit()
     attachment.result()
 
-    assert is_stored_after(team, key, 31)
+    assert is_stored_after(team.admin, key, days=31)

@@ -17,6 +17,7 @@ from mortise.models.customers import Customer, CustomerStatus
 from mortise.models.measurements import Measurement
 from mortise.models.media import Media
 from mortise.models.projects import Project, ProjectStage
+from mortise.notifications.cleanup import delete_orphaned_notifications
 from mortise.projects.lifecycle import complete_project_if_finished
 from mortise.projects.receivables import has_signed_contract_or_payment
 from mortise.projects.team import TeamChanges, assign_team
@@ -112,6 +113,7 @@ def delete_project(project: Project, confirmation_name: str) -> None:
     record_activity(ActivityVerb.DELETED, project, project.customer, subject=project.name)
     detach_media(Media.project_id == project.id)
     delete_record(project)
+    delete_orphaned_notifications()
 
 
 def _link_latest_measurement(project: Project) -> None:

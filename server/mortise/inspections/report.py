@@ -9,6 +9,7 @@ from mortise.documents.service import store_company_pdf
 from mortise.inspections.annotations import draw_annotation
 from mortise.media.storage import ORIGINAL, get_file_path
 from mortise.models.inspections import (
+    UNRESOLVED_DEFECT_STATES,
     Defect,
     DefectEvent,
     DefectEventKind,
@@ -123,7 +124,11 @@ def _create_row(number: int, result: InspectionResult) -> Row:
 
 def _create_defect_blocks(number: int, defect: Defect) -> list[Block]:
     state_label, tone = STATE_STYLES[defect.state]
-    status = DEFECT_STATUS.format(state=state_label, due_date=format_date(defect.due_date))
+    status = (
+        DEFECT_STATUS.format(state=state_label, due_date=format_date(defect.due_date))
+        if defect.state in UNRESOLVED_DEFECT_STATES
+        else state_label
+    )
     events = [event for event in defect.events if event.kind in EVENT_LABELS]
     comments = [
         EVENT_COMMENT.format(kind=EVENT_LABELS[event.kind], comment=event.comment)

@@ -60,8 +60,8 @@ def test_report_shows_the_fix_photo_beside_the_defect_photo(team, project):
     assert len(list_images(download_report(team, inspection))) == 2
 
 
-@pytest.mark.parametrize(("kind", "is_centre_red"), [("circle", False), ("arrow", True)])
-def test_report_draws_the_annotation(team, project, kind, is_centre_red):
+@pytest.mark.parametrize(("kind", "is_center_red"), [("circle", False), ("arrow", True)])
+def test_report_draws_the_annotation(team, project, kind, is_center_red):
     annotation = {"aspectRatio": 4 / 3, "shapes": [CIRCLE | {"kind": kind}]}
 
     (image,) = list_images(
@@ -69,7 +69,7 @@ def test_report_draws_the_annotation(team, project, kind, is_centre_red):
     )
 
     assert is_red(image.getpixel((300, 150)))
-    assert is_red(image.getpixel((205, 150))) == is_centre_red
+    assert is_red(image.getpixel((205, 150))) == is_center_red
 
 
 def test_report_of_a_void_inspection_gives_the_reason(team, project):
@@ -77,3 +77,13 @@ def test_report_of_a_void_inspection_gives_the_reason(team, project):
     read_body(team.admin.post(f"/inspections/{inspection['id']}/void", {"reason": "Wrong site"}))
 
     assert "Wrong site" in read_pdf_pages(download_report(team, inspection))[0]
+
+
+def test_report_gives_no_due_date_for_a_verified_defect(team, project):
+    update_record(team.company, language=Language.ENGLISH)
+    inspection = submit_failure(team, project)
+    defect_id, manager = inspection["defects"][0]["id"], team.project_manager
+    read_body(post_fix(manager, defect_id, fixPhoto=upload_photo(manager)))
+    read_body(team.inspector.post(f"/defects/{defect_id}/verify"))
+
+    assert "Fix verified" in read_pdf_pages(download_report(team, inspection))[0].splitlines()

@@ -1,7 +1,7 @@
 from typing import NotRequired
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.orm import joinedload, undefer
 
 from mortise.core.extensions import db
@@ -9,7 +9,6 @@ from mortise.core.pagination import Page, PageQuery, fetch_page
 from mortise.core.records import get_record
 from mortise.core.statements import add_filters
 from mortise.models.handovers import Handover, WarrantyTicket, WarrantyTicketState
-from mortise.models.inspections import UNRESOLVED_DEFECT_STATES, Defect
 from mortise.models.projects import Project
 
 _HANDOVERS = select(Handover).options(
@@ -38,13 +37,6 @@ def find_handover(project_id: UUID) -> Handover | None:
 def list_handovers(query: HandoverQuery) -> Page[Handover]:
     get_record(Project, query["project_id"])
     return fetch_page(add_filters(_HANDOVERS, query, Handover.project_id), query, [Handover.id])
-
-
-def count_unresolved_defects(project_id: UUID) -> int:
-    statement = select(func.count(Defect.id)).where(
-        Defect.project_id == project_id, Defect.state.in_(UNRESOLVED_DEFECT_STATES)
-    )
-    return db.session.scalars(statement).one()
 
 
 def list_warranty_tickets(query: WarrantyTicketQuery) -> Page[WarrantyTicket]:

@@ -7,11 +7,12 @@ from mortise.accounts.authentication import get_current_user
 from mortise.activity.service import record_activity
 from mortise.core.errors import ConflictError
 from mortise.core.records import add_record
-from mortise.handovers.queries import count_unresolved_defects, find_handover
+from mortise.handovers.queries import find_handover
 from mortise.models.activity import ActivityVerb
 from mortise.models.companies import Company
 from mortise.models.handovers import Handover
 from mortise.models.projects import Project, ProjectStage
+from mortise.projects.lifecycle import count_unresolved_defects
 
 
 class HandoverCreation(TypedDict):

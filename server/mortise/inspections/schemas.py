@@ -153,9 +153,7 @@ class DefectCountsSchema(ResponseSchema):
 
 
 class DefectFixSchema(CamelCaseSchema):
-    fix_photo = MediaKeyField(
-        required=True,
-    )
+    fix_photo = MediaKeyField(required=True)
     comment = TextField(MAX_LINE_NOTE_LENGTH, load_default="")
 
 

@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from mortise.accounts.authentication import get_current_user
 from mortise.activity.service import record_activity
@@ -54,6 +54,13 @@ def set_project_stage(project: Project, stage: ProjectStage) -> None:
     db.session.flush()
 
 
+def count_unresolved_defects(project_id: UUID) -> int:
+    statement = select(func.count(Defect.id)).where(
+        Defect.project_id == project_id, Defect.state.in_(UNRESOLVED_DEFECT_STATES)
+    )
+    return db.session.scalars(statement).one()
+
+
 def complete_project_if_finished(project_id: UUID) -> None:
     """Complete the project if it has stages, all are done, and no defect is unresolved."""
     project = lock_record(Project, project_id)
@@ -62,10 +69,5 @@ def complete_project_if_finished(project_id: UUID) -> None:
     stage_states = set(
         db.session.scalars(select(Stage.state).where(Stage.project_id == project.id))
     )
-    unresolved_defect_id = db.session.scalar(
-        select(Defect.id)
-        .where(Defect.project_id == project.id, Defect.state.in_(UNRESOLVED_DEFECT_STATES))
-        .limit(1)
-    )
-    if stage_states == {StageState.DONE} and unresolved_defect_id is None:
+    if stage_states == {StageState.DONE} and count_unresolved_defects(project.id) == 0:
         set_project_stage(project, ProjectStage.COMPLETED)

@@ -25,7 +25,8 @@ from mortise.stages.queries import list_stages, list_unresolved_defects
 def start_stage(stage: Stage, actual_start: date | None = None) -> None:
     require_state(stage, StageState.PENDING)
     earlier_stages = list_stages(stage.project_id)[: stage.order]
-    if unfinished_stages := [each for each in earlier_stages if each.state != StageState.DONE]:
+    unfinished_stages = [other for other in earlier_stages if other.state != StageState.DONE]
+    if unfinished_stages:
         blocking_stage = unfinished_stages[0]
         message = f"Stage id={blocking_stage.id} must be done before stage id={stage.id} starts."
         raise ConflictError("previous_stage_not_done", message, {"name": blocking_stage.name})
@@ -76,7 +77,7 @@ def complete_stage(
 def undo_transition(stage: Stage, state: StageState, reason: str) -> None:
     """Undo the project's latest transition, which must be the one that put `stage` in `state`."""
     started_stages = [
-        each for each in list_stages(stage.project_id) if each.state != StageState.PENDING
+        other for other in list_stages(stage.project_id) if other.state != StageState.PENDING
     ]
     if started_stages[-1:] != [stage] or stage.state != state:
         message = f"state={state} of stage id={stage.id} is not the project's latest transition."

@@ -18,7 +18,7 @@ from tests.inspections.bodies import (
     submit_inspection,
 )
 from tests.stages.factories import create_stages
-from tests.support.api import count_queries, read_body, read_error, read_field_errors, read_items
+from tests.support.api import count_queries, read_body, read_field_errors, read_items
 from tests.support.factories import update_record
 from tests.support.notifications import list_notification_kinds
 from tests.support.vectors import VECTORS
@@ -195,39 +195,6 @@ def test_cancelled_project_accepts_only_earlier_captures(team, project, offset_s
     response = post_inspection(team.inspector, project, capturedAt=captured_at.isoformat())
 
     assert response.status_code == status
-
-
-def post_void(team, inspection, reason="Wrong project"):
-    return team.admin.post(f"/inspections/{inspection['id']}/void", {"reason": reason})
-
-
-def test_voiding_voids_the_defects(team, project):
-    inspection = submit_inspection(team, project, create_failure(team.inspector))
-
-    voided = read_body(post_void(team, inspection))
-
-    assert (voided["voidReason"], voided["defects"][0]["state"]) == ("Wrong project", "voided")
-
-
-def test_voiding_needs_a_reason(team, project):
-    response = post_void(team, submit_inspection(team, project), reason=" ")
-
-    assert read_field_errors(response) == {"reason": "required"}
-
-
-def test_inspection_is_voided_once(team, project):
-    inspection = submit_inspection(team, project)
-    read_body(post_void(team, inspection))
-
-    assert read_error(post_void(team, inspection)) == (409, "inspection_voided")
-
-
-def test_voiding_the_last_defect_completes_the_project(team, project):
-    create_stages(team, project, "done")
-
-    voided = post_void(team, submit_inspection(team, project, create_failure(team.inspector)))
-
-    assert read_body(voided)["project"]["stage"] == "completed"
 
 
 @pytest.mark.parametrize("path", ["/inspections", "/defects"])

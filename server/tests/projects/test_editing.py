@@ -1,25 +1,20 @@
 from decimal import Decimal
 
 import pytest
-from sqlalchemy import select
 
 from mortise.accounts.authentication import set_current_user
 from mortise.core.extensions import db
 from mortise.models.companies import User
-from mortise.models.notifications import Notification
 from mortise.models.projects import ProjectStage
 from mortise.projects.team import reassign_projects
 from tests.support.api import read_body, read_error, read_field_errors, read_items
-from tests.support.factories import reload_record, session
+from tests.support.factories import reload_record
+from tests.support.notifications import list_notification_kinds
 
 
 def patch_project(member, project, **changes):
     body = {"updatedAt": project.updated_at.isoformat()} | changes
     return member.patch(f"/projects/{project.id}", body)
-
-
-def list_notification_kinds(member):
-    return session.scalars(select(Notification.kind).filter_by(user_id=member.id)).all()
 
 
 def test_contract_amount_is_typed_without_a_contract(team):
@@ -99,7 +94,7 @@ def test_reassignment_replaces_the_member_on_active_projects_only(app, team):
         reassign_projects(team.project_manager.id, {"pm_id": successor_id, "designer_id": None})
         db.session.commit()
 
-    assert [(reload_record(each).pm_id, each.designer_id) for each in projects] == [
+    assert [(reload_record(project).pm_id, project.designer_id) for project in projects] == [
         (successor_id, team.project_designer.id),
         (team.project_manager.id, team.project_designer.id),
     ]

@@ -67,8 +67,8 @@ def test_stage_carries_its_latest_site_log_and_their_count(project, manager, sta
 
 def test_query_count_does_not_grow_with_the_stages(team, project, manager, stage):
     longer_project = team.create_project()
-    for each in [stage, *create_stages(team, longer_project, "done", "done", "active")]:
-        team.create(SiteLogFactory, stage_id=each.id, author_id=team.add_member("pm").id)
+    for logged_stage in [stage, *create_stages(team, longer_project, "done", "done", "active")]:
+        team.create(SiteLogFactory, stage_id=logged_stage.id, author_id=team.add_member("pm").id)
 
     assert count_queries(manager, "/stages", projectId=longer_project.id) == count_queries(
         manager, "/stages", projectId=project.id

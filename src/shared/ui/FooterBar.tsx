@@ -8,7 +8,7 @@ const VERTICAL_PADDING = 12;
 interface Props {
   /** Rows above the buttons, such as subtotals. */
   summary?: ReactNode;
-  /** Left of the buttons, such as a Figure with the total. */
+  /** Left of the buttons, such as a Figure with the total. Above them when both do not fit. */
   leading?: ReactNode;
   /** Buttons, which share the width. Put the primary one last. */
   children?: ReactNode;
@@ -22,9 +22,11 @@ export function FooterBar({ summary, leading, children }: Props) {
       style={{ paddingBottom }}
     >
       {summary}
-      <View className="flex-row items-center gap-3">
-        {leading ? <View className="min-w-[40%] shrink">{leading}</View> : null}
-        <View className="min-w-28 flex-1">
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
+        {leading ? (
+          <View className="min-w-[40%] max-w-full">{leading}</View>
+        ) : null}
+        <View className="grow basis-32">
           <ButtonRow>{children}</ButtonRow>
         </View>
       </View>

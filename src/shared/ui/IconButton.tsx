@@ -52,7 +52,12 @@ export function IconButton({
       <Icon icon={icon} size={variant === 'plain' ? 22 : 20} color={color} />
       {badgeCount > 0 && (
         <View className="absolute -right-1 -top-1 min-w-5 items-center rounded-full border-2 border-background bg-primary px-1 py-px">
-          <Text variant="caption" weight="semibold" color="primary-foreground">
+          <Text
+            variant="caption"
+            weight="semibold"
+            color="primary-foreground"
+            allowFontScaling={false}
+          >
             {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
           </Text>
         </View>

@@ -12,6 +12,7 @@ interface Props {
   variant?: 'row' | 'plain' | 'compact';
 }
 
+/** A value that does not fit beside the label moves under it. */
 export function KeyValueRow({
   label,
   value,
@@ -23,14 +24,14 @@ export function KeyValueRow({
   return (
     <View
       className={clsx(
-        'flex-row justify-between gap-4',
+        'flex-row flex-wrap justify-between gap-x-4 gap-y-0.5',
         variant === 'row' && 'px-4 py-3.5',
       )}
     >
       <Text
         variant={textVariant}
         color="muted-foreground"
-        className="max-w-[55%]"
+        className="max-w-full"
       >
         {label}
       </Text>
@@ -39,7 +40,7 @@ export function KeyValueRow({
           variant={textVariant}
           weight={isCompact ? 'regular' : 'medium'}
           color={valueColor}
-          className="flex-1 text-right"
+          className="max-w-full grow text-right"
         >
           {value}
         </Text>

@@ -12,7 +12,7 @@ interface Props {
   subtitle?: string;
   /** An Avatar, IconTile or Icon. */
   leading?: ReactNode;
-  /** Badges or text, stacked at the right. A string is shown as metadata. */
+  /** Badges or text, stacked at the right, or under the text when that would be too narrow. A string is shown as metadata. */
   trailing?: ReactNode;
   /** A control with its own press handler, outside the pressable area of the row. */
   action?: ReactNode;
@@ -47,32 +47,38 @@ export function ListRow({
         )}
       >
         {leading}
-        <View className="flex-1 gap-0.5">
-          <Text weight="semibold" color={titleColor} numberOfLines={2}>
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text variant="metadata" color="muted-foreground" numberOfLines={2}>
-              {subtitle}
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+          <View className="grow basis-24 gap-0.5">
+            <Text weight="semibold" color={titleColor} numberOfLines={3}>
+              {title}
             </Text>
-          ) : null}
-          {children}
-        </View>
-        {trailing ? (
-          <View className="max-w-[45%] items-end gap-1">
-            {typeof trailing === 'string' ? (
+            {subtitle ? (
               <Text
                 variant="metadata"
                 color="muted-foreground"
-                className="text-right"
+                numberOfLines={3}
               >
-                {trailing}
+                {subtitle}
               </Text>
-            ) : (
-              trailing
-            )}
+            ) : null}
+            {children}
           </View>
-        ) : null}
+          {trailing ? (
+            <View className="ml-auto max-w-full items-end gap-1">
+              {typeof trailing === 'string' ? (
+                <Text
+                  variant="metadata"
+                  color="muted-foreground"
+                  className="max-w-36 text-right"
+                >
+                  {trailing}
+                </Text>
+              ) : (
+                trailing
+              )}
+            </View>
+          ) : null}
+        </View>
         {hasChevron && (
           <Icon icon={ChevronRight} size={18} color="muted-foreground" />
         )}

@@ -34,7 +34,7 @@ export function StackHeader({
         onPress={onBack ?? (() => navigation.goBack())}
       />
       <View className="flex-1">
-        <Text role="heading" variant="heading" numberOfLines={1}>
+        <Text role="heading" variant="heading" numberOfLines={2}>
           {title}
         </Text>
         {subtitle ? (

@@ -17,7 +17,7 @@ export function StatusBadge({ label, tone = 'neutral', icon }: Props) {
     <View className="max-w-full shrink flex-row items-start">
       <View
         className={clsx(
-          'shrink flex-row items-center gap-1 rounded-full px-2.5 py-[3px]',
+          'shrink flex-row items-center gap-1 rounded-[14px] px-2.5 py-[3px]',
           surfaceClass,
         )}
       >
@@ -25,7 +25,7 @@ export function StatusBadge({ label, tone = 'neutral', icon }: Props) {
         <Text
           variant="label"
           color={color}
-          numberOfLines={1}
+          numberOfLines={2}
           className="shrink"
         >
           {label}

@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 import { Text } from './Text';
 import { useThemeColors } from './theme/useThemeColors';
 
-/** Reads the `title` and `tabBarIcon` options of each tab. */
+/** Reads the `title` and `tabBarIcon` options of each tab. As in iOS's own bar, labels keep their size and a long press enlarges one. */
 export function TabBar({
   state,
   descriptors,
@@ -40,6 +40,8 @@ export function TabBar({
             role="tab"
             aria-label={title}
             aria-selected={isSelected}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={title}
             onPress={selectTab}
             className="min-h-14 min-w-14 shrink grow items-center justify-center gap-1 active:opacity-60"
           >
@@ -54,7 +56,7 @@ export function TabBar({
               variant="caption"
               color={color}
               numberOfLines={1}
-              adjustsFontSizeToFit
+              allowFontScaling={false}
             >
               {title}
             </Text>

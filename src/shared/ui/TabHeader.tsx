@@ -12,7 +12,12 @@ export function TabHeader({ title, subtitle, trailing }: Props) {
   return (
     <View className="flex-row items-center gap-2 px-5 pb-2 pt-3">
       <View className="flex-1">
-        <Text role="heading" variant="title" className="tracking-[-0.4px]">
+        <Text
+          role="heading"
+          variant="title"
+          allowFontScaling={false}
+          className="tracking-[-0.4px]"
+        >
           {title}
         </Text>
         {subtitle !== undefined && (

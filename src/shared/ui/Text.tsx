@@ -63,6 +63,9 @@ export function Text({
       )}
       style={[isTabular && styles.tabular, style]}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      testID={
+        textProps.allowFontScaling === false ? 'unscaled-text' : undefined
+      }
       {...textProps}
     />
   );

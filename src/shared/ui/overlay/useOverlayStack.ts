@@ -58,14 +58,13 @@ export function useOverlayStack() {
     return () => clearTimeout(timer);
   }, [isDismissing]);
 
+  const sheetRequests = requests.filter(request => !request.isAlert);
   return {
     requestOverlay,
     presentedIds,
     closedSheetTop: isDismissing ? closedSheetTop : undefined,
     setClosedSheetTop,
-    alertHostId: getNewestPath(requests.filter(request => !request.isAlert))
-      .slice(-1)
-      .pop(),
-    topmostId: presentedIds.slice(-1).pop(),
+    alertHostId: getNewestPath(sheetRequests).at(-1),
+    topmostId: presentedIds.at(-1),
   };
 }

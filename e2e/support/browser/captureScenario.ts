@@ -1,8 +1,8 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Browser, Page, Request } from '@playwright/test';
 import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import { BUILD_DIRECTORY } from '../../../dev/runner/paths';
+import { findSeriousViolations, findTextDefects } from './audits';
 import { openApp } from './openApp';
 import { getSignInPhone, type Scenario } from './scenarios';
 import { applyVariant, VIEWPORTS, type Variant } from './variants';
@@ -55,22 +55,7 @@ function openAppExclusively(page: Page, phone: string | undefined) {
   return signIn;
 }
 
-async function findSeriousViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page })
-    .options({ resultTypes: ['violations'], iframes: false })
-    // A sheet under another: react-native-web removes its role but keeps aria-modal.
-    .exclude('[aria-modal="true"]:not([role])')
-    .setLegacyMode()
-    .analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(
-      ({ id, help, nodes }) =>
-        `axe ${id} (${nodes.length} elements): ${help}\n    ${nodes[0].html}`,
-    );
-}
-
-/** Writes one screenshot a variant and their contact sheet, and returns the page errors and accessibility violations. */
+/** Writes one screenshot a variant and their contact sheet, and returns the page errors and audit findings. */
 export async function captureScenario(
   browser: Browser,
   scenario: Scenario,
@@ -101,6 +86,8 @@ export async function captureScenario(
       await page.screenshot({
         path: getScreenshotPath(scenario.name, variant.name),
       });
+      const textDefects = await findTextDefects(page);
+      errors.push(...textDefects.map(defect => `${variant.name}: ${defect}`));
       // Contrast depends on the colour scheme; no audited rule depends on language or width.
       if (!auditedSchemes.has(variant.colorScheme)) {
         auditedSchemes.add(variant.colorScheme);

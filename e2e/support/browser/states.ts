@@ -2,9 +2,16 @@ import type { Page } from '@playwright/test';
 
 const LARGE_TEXT_SCALE = 1.3;
 
-/** Scales every font size and line height, as a phone's text size setting does. */
+/** Scales every font size and line height, as a phone's text size setting does. A second call changes nothing. */
 export async function enlargeText(page: Page) {
   await page.evaluate(scale => {
+    // react-native-web ignores `allowFontScaling`, so those texts are pinned to their size.
+    document
+      .querySelectorAll<HTMLElement>('[data-testid="unscaled-text"]')
+      .forEach(element => {
+        const { fontSize, lineHeight } = getComputedStyle(element);
+        Object.assign(element.style, { fontSize, lineHeight });
+      });
     const rules = [...document.styleSheets].flatMap(sheet => [
       ...sheet.cssRules,
     ]);

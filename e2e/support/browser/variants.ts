@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { enlargeText } from './states';
 
 declare global {
   interface Window {
@@ -12,16 +13,29 @@ export const VIEWPORTS = {
   320: { width: 320, height: 640 },
 };
 
-const VARIANTS = [VIEWPORTS[390], VIEWPORTS[320]].flatMap(viewport =>
+const STANDARD_VARIANTS = [VIEWPORTS[390], VIEWPORTS[320]].flatMap(viewport =>
   (['en', 'zh'] as const).flatMap(language =>
     (['light', 'dark'] as const).map(colorScheme => ({
       name: `${colorScheme}-${language}-${viewport.width}`,
       colorScheme,
       language,
       viewport,
+      hasLargeText: false,
     })),
   ),
 );
+
+// Large text is last, because it cannot be undone.
+const VARIANTS = [
+  ...STANDARD_VARIANTS,
+  {
+    name: 'large-en-320',
+    colorScheme: 'light',
+    language: 'en',
+    viewport: VIEWPORTS[320],
+    hasLargeText: true,
+  } as const,
+];
 
 export type Variant = (typeof VARIANTS)[number];
 
@@ -46,4 +60,7 @@ export async function applyVariant(page: Page, variant: Variant) {
   await page.evaluate(async language => {
     await window.i18n.changeLanguage(language);
   }, variant.language);
+  if (variant.hasLargeText) {
+    await enlargeText(page);
+  }
 }

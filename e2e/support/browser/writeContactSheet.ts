@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 const SHEET_STYLE = `
-  body { display: inline-grid; grid-template-columns: repeat(4, auto); gap: 8px; margin: 0; padding: 8px; background: #52525b; }
+  body { display: inline-flex; flex-wrap: wrap; max-width: 1640px; gap: 8px; margin: 0; padding: 8px; background: #52525b; }
   figure { margin: 0; color: white; font: 12px sans-serif; }
   img { display: block; margin-top: 4px; }`;
 
@@ -13,7 +13,7 @@ function createFigureHtml(imagePath: string): string {
   return `<figure>${caption}<img srcset="${source} 2x"></figure>`;
 }
 
-/** Joins `imagePaths`, four to a row, into one image at `outputPath`. */
+/** Joins `imagePaths` into one image at `outputPath`. */
 export async function writeContactSheet(
   browser: Browser,
   imagePaths: string[],

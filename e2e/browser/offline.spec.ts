@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
-import { createPngBytes } from '../../dev/fakes/createPngBytes';
 import { addMember, createCompany, unwrap } from '../support/api';
+import { attachPicture } from '../support/browser/attachPicture';
 import { openApp } from '../support/browser/openApp';
 import { pressButtons } from '../support/browser/projects';
 import { createSite } from '../support/sync/createSite';
@@ -20,15 +20,7 @@ test('acceptance check 9: a site log with a photo is pending in airplane mode, a
 
   await context.setOffline(true);
   await pressButtons(page, 'Add photo');
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    pressButtons(page, 'Take photo'),
-  ]);
-  await fileChooser.setFiles({
-    name: 'wall.png',
-    mimeType: 'image/png',
-    buffer: Buffer.from(createPngBytes(0x8fa3ad)),
-  });
+  await attachPicture(page, 'Take photo');
   await page.getByRole('button', { name: 'Photo 1 of 1' }).waitFor();
   await pressButtons(page, 'Save log');
   await expect(page.getByText('Offline · 1 pending')).toBeVisible();

@@ -1,6 +1,6 @@
 import { expect, test, type Browser, type Page } from '@playwright/test';
-import { createPngBytes } from '../../dev/fakes/createPngBytes';
 import { createRandomPhone, fetchSignInCode } from '../support/api';
+import { attachPicture } from '../support/browser/attachPicture';
 import { openApp } from '../support/browser/openApp';
 import { openProject, pressButtons } from '../support/browser/projects';
 
@@ -30,18 +30,6 @@ function openTab(page: Page, name: string) {
 async function chooseOption(page: Page, fieldName: string, name: string) {
   await pressButtons(page, fieldName);
   await page.getByRole('radio', { name }).click();
-}
-
-async function attachPicture(page: Page, buttonName: string) {
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    pressButtons(page, buttonName),
-  ]);
-  await fileChooser.setFiles({
-    name: 'picture.png',
-    mimeType: 'image/png',
-    buffer: Buffer.from(createPngBytes(0x8fa3ad)),
-  });
 }
 
 function expectText(page: Page, text: string | RegExp) {

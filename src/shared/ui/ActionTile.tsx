@@ -15,7 +15,7 @@ export function ActionTile({ icon, label, onPress }: Props) {
       onPress={onPress}
       accessibilityLabel={label}
       hasPadding={false}
-      className="min-h-16 flex-1 items-center justify-center gap-1 px-0.5 py-2"
+      className="min-h-16 flex-1 items-center gap-1 px-0.5 py-3"
     >
       <Icon icon={icon} color="info" />
       <Text variant="label" weight="medium" className="text-center">

@@ -25,7 +25,7 @@ export function EmptyState({
   return (
     <View
       className={clsx(
-        'items-center justify-center gap-2 px-5',
+        'items-center justify-center gap-2',
         isCompact ? 'py-4' : 'grow py-8',
       )}
     >
@@ -33,17 +33,17 @@ export function EmptyState({
       <Text
         role="heading"
         variant={isCompact ? 'heading' : 'figure'}
-        className="mt-1 text-center"
+        className="mt-1 px-3 text-center"
       >
         {title}
       </Text>
       {message ? (
-        <Text color="muted-foreground" className="text-center">
+        <Text color="muted-foreground" className="px-5 text-center">
           {message}
         </Text>
       ) : null}
       {buttons.length > 0 && (
-        <View className="mt-3 gap-3 self-stretch">
+        <View className="mt-3 w-full max-w-80 gap-3">
           {buttons.map((button, index) => (
             <Button
               key={button.label}

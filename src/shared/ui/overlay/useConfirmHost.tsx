@@ -21,7 +21,7 @@ export function useConfirmHost() {
     });
   }, []);
 
-  function answer(isConfirmed: boolean) {
+  function resolveConfirmation(isConfirmed: boolean) {
     const resolve = resolveRef.current;
     resolveRef.current = null;
     setOptions(null);
@@ -29,7 +29,7 @@ export function useConfirmHost() {
     setTimeout(() => resolve?.(isConfirmed), DISMISSAL_DURATION_MS);
   }
 
-  const cancel = () => answer(false);
+  const cancel = () => resolveConfirmation(false);
   const alert = options && (
     <Overlay isOpen isAlert label={options.title} onClose={cancel}>
       <SheetPanel
@@ -45,7 +45,7 @@ export function useConfirmHost() {
             <Button
               variant={options.isDestructive ? 'destructive' : 'primary'}
               label={options.confirmLabel}
-              onPress={() => answer(true)}
+              onPress={() => resolveConfirmation(true)}
             />
           </>
         }

@@ -20,10 +20,15 @@ const PHOTOS = [
 ];
 
 describe('PhotoStrip', () => {
-  test('the viewer opens on the pressed photo and pages', () => {
+  test('the viewer opens on the pressed photo', () => {
     renderUi(<PhotoStrip items={PHOTOS} />);
     fireEvent.press(screen.getByLabelText('Photo 2 of 2, Waiting to upload'));
     expect(screen.getByText('Photo 2 of 2')).toBeOnTheScreen();
+  });
+
+  test('the viewer pages to the previous photo', () => {
+    renderUi(<PhotoStrip items={PHOTOS} />);
+    fireEvent.press(screen.getByLabelText('Photo 2 of 2, Waiting to upload'));
     fireEvent.press(screen.getByLabelText('Previous photo'));
     expect(screen.getByText('Photo 1 of 2')).toBeOnTheScreen();
   });

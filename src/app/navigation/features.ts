@@ -1,6 +1,8 @@
 import { budgetsFeature } from '../../features/budgets';
 import { catalogFeature } from '../../features/catalog';
+import { changeOrdersFeature } from '../../features/changeOrders';
 import { contractsFeature } from '../../features/contracts';
+import { costsFeature } from '../../features/costs';
 import { customersFeature } from '../../features/customers';
 import { designsFeature } from '../../features/designs';
 import { handoverFeature } from '../../features/handover';
@@ -22,7 +24,9 @@ import { projectDetailFeature } from './ProjectDetailRoute';
 export const FEATURES: readonly Feature[] = [
   budgetsFeature,
   catalogFeature,
+  changeOrdersFeature,
   contractsFeature,
+  costsFeature,
   customersFeature,
   designsFeature,
   handoverFeature,

@@ -4,7 +4,9 @@ import type { ComponentType } from 'react';
 import type { Membership } from '../infrastructure/session/useSession';
 import type { BudgetsRoutes } from './routes/budgets';
 import type { CatalogRoutes } from './routes/catalog';
+import type { ChangeOrdersRoutes } from './routes/changeOrders';
 import type { ContractsRoutes } from './routes/contracts';
+import type { CostsRoutes } from './routes/costs';
 import type { CustomersRoutes } from './routes/customers';
 import type { DesignsRoutes } from './routes/designs';
 import type { HandoverRoutes } from './routes/handover';
@@ -26,7 +28,9 @@ export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 } & BudgetsRoutes &
   CatalogRoutes &
+  ChangeOrdersRoutes &
   ContractsRoutes &
+  CostsRoutes &
   CustomersRoutes &
   DesignsRoutes &
   HandoverRoutes &

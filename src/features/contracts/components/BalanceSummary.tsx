@@ -1,17 +1,17 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 import { formatMoney } from '../../../shared/domain/decimals';
-import { Figure } from '../../../shared/ui/Figure';
-import { Icon } from '../../../shared/ui/Icon';
-import { ProgressBar } from '../../../shared/ui/ProgressBar';
-import { Text } from '../../../shared/ui/Text';
 import {
   calculatePercent,
   formatUnsignedMoney,
   isNegative,
   isZero,
-} from '../domain/amounts';
-import type { Ledger } from '../domain/types';
+} from '../../../shared/money/amounts';
+import type { Ledger } from '../../../shared/money/types';
+import { Figure } from '../../../shared/ui/Figure';
+import { Icon } from '../../../shared/ui/Icon';
+import { ProgressBar } from '../../../shared/ui/ProgressBar';
+import { Text } from '../../../shared/ui/Text';
 import { useContractText } from '../locales';
 
 interface Props {

@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { formatMoneyChange } from '../../../shared/domain/decimals';
+import { AmountText } from '../../../shared/money/AmountText';
+import { ChangeOrderBadge } from '../../../shared/money/ChangeOrderBadge';
+import type { Ledger } from '../../../shared/money/types';
 import { Card } from '../../../shared/ui/Card';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { Text } from '../../../shared/ui/Text';
-import type { ChangeOrderSummary, Ledger } from '../domain/types';
+import type { ChangeOrderSummary } from '../domain/types';
 import { useContractText } from '../locales';
-import { AmountText } from './AmountText';
-import { ChangeOrderBadge } from './badges';
 
 export function ChangeOrdersSection({
   ledger: { changeOrders, contract },

@@ -4,11 +4,12 @@ import Clock from 'lucide-react-native/icons/clock';
 import { View } from 'react-native';
 import { QueryContent } from '../../../shared/components/QueryContent';
 import { formatMoney } from '../../../shared/domain/decimals';
+import { isPositive } from '../../../shared/money/amounts';
+import type { Ledger } from '../../../shared/money/types';
 import { getLedgerQuery } from '../../../shared/queries/contracts';
 import { Card } from '../../../shared/ui/Card';
 import { StatusBadge } from '../../../shared/ui/StatusBadge';
-import { calculateDueAmount, isPositive } from '../domain/amounts';
-import type { Ledger } from '../domain/types';
+import { calculateDueAmount } from '../domain/payments';
 import { useContractText } from '../locales';
 import { BalanceSummary } from './BalanceSummary';
 

@@ -6,13 +6,14 @@ import {
 import { joinDetails } from '../../../shared/domain/text';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
 import { useCommonText } from '../../../shared/locales';
+import { isZero } from '../../../shared/money/amounts';
+import type { Ledger } from '../../../shared/money/types';
 import { Card } from '../../../shared/ui/Card';
 import { Figure } from '../../../shared/ui/Figure';
 import { FigureRow } from '../../../shared/ui/FigureRow';
 import { KeyValueRow } from '../../../shared/ui/KeyValueRow';
 import { RowGroup } from '../../../shared/ui/RowGroup';
-import { isZero } from '../domain/amounts';
-import type { Contract, Ledger } from '../domain/types';
+import type { Contract } from '../domain/types';
 import { useContractText } from '../locales';
 
 interface Props {

@@ -7,15 +7,15 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { View } from 'react-native';
 import { formatMoney } from '../../../shared/domain/decimals';
+import { calculatePercent, isPositive } from '../../../shared/money/amounts';
+import { AmountText } from '../../../shared/money/AmountText';
 import { Card } from '../../../shared/ui/Card';
 import { ProgressBar } from '../../../shared/ui/ProgressBar';
 import { Text } from '../../../shared/ui/Text';
 import { TimelineItem } from '../../../shared/ui/TimelineItem';
-import { calculatePercent, isPositive } from '../domain/amounts';
 import type { InstalmentSummary } from '../domain/types';
 import { useTriggerText } from '../hooks/useTriggerText';
 import { useContractText } from '../locales';
-import { AmountText } from './AmountText';
 import { INSTALMENT_TONES, InstalmentBadge } from './badges';
 
 const STATUS_ICONS = {

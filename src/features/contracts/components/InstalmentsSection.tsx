@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatMoney } from '../../../shared/domain/decimals';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
+import { canChangeTerms } from '../../../shared/money/permissions';
+import type { Ledger } from '../../../shared/money/types';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { ListRow } from '../../../shared/ui/ListRow';
 import { RowGroup } from '../../../shared/ui/RowGroup';
 import { SectionLabel } from '../../../shared/ui/SectionLabel';
-import { canChangeTerms } from '../domain/permissions';
-import type { Ledger } from '../domain/types';
 import { useContractText } from '../locales';
 import { InstalmentTimeline } from './InstalmentTimeline';
 

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
+import { canChangeTerms } from '../../../shared/money/permissions';
+import type { Ledger } from '../../../shared/money/types';
 import type { LedgerSection } from '../../../shared/navigation/routes/contracts';
 import { Button } from '../../../shared/ui/Button';
 import { FooterBar } from '../../../shared/ui/FooterBar';
 import { getDefaultPaymentKind } from '../domain/payments';
-import { canChangeTerms } from '../domain/permissions';
-import type { Ledger } from '../domain/types';
 import { useContractText } from '../locales';
 
 /** The main action of the open section, if the user may do it. */

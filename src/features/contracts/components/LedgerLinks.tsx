@@ -4,11 +4,11 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { View } from 'react-native';
 import { useOpenDocument } from '../../../shared/hooks/useOpenDocument';
+import type { Ledger } from '../../../shared/money/types';
 import { ActionTile } from '../../../shared/ui/ActionTile';
 import { Icon } from '../../../shared/ui/Icon';
 import { ListRow } from '../../../shared/ui/ListRow';
 import { RowGroup } from '../../../shared/ui/RowGroup';
-import type { Ledger } from '../domain/types';
 import { useContractText } from '../locales';
 
 /** Links to the contract, the statement and the costs. Before signing there are only costs. */
@@ -37,7 +37,7 @@ export function LedgerLinks({
         <RowGroup>
           <ListRow
             leading={<Icon icon={Wallet} color="info" />}
-            title={t('cost.listTitle')}
+            title={t('ledger.costs')}
             onPress={openCosts}
           />
         </RowGroup>
@@ -64,7 +64,7 @@ export function LedgerLinks({
       {canManageCosts && (
         <ActionTile
           icon={Wallet}
-          label={t('cost.listTitle')}
+          label={t('ledger.costs')}
           onPress={openCosts}
         />
       )}

@@ -3,15 +3,17 @@ import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import { formatMoney } from '../../../shared/domain/decimals';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
+import { AmountText } from '../../../shared/money/AmountText';
+import { useMoneyText } from '../../../shared/money/locales';
+import type { Ledger } from '../../../shared/money/types';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { IconTile } from '../../../shared/ui/IconTile';
 import { ListRow } from '../../../shared/ui/ListRow';
 import { RowGroup } from '../../../shared/ui/RowGroup';
 import { StatusBadge } from '../../../shared/ui/StatusBadge';
 import { Text } from '../../../shared/ui/Text';
-import type { Ledger, PaymentSummary } from '../domain/types';
+import type { PaymentSummary } from '../domain/types';
 import { useContractText } from '../locales';
-import { AmountText } from './AmountText';
 
 export function PaymentsSection({ ledger: { payments } }: { ledger: Ledger }) {
   const t = useContractText();
@@ -36,6 +38,7 @@ export function PaymentsSection({ ledger: { payments } }: { ledger: Ledger }) {
 
 function PaymentRow({ payment }: { payment: PaymentSummary }) {
   const t = useContractText();
+  const tMoney = useMoneyText();
   const navigation = useNavigation();
   const { formatRelativeDate } = useCompanyDates();
   const isVoided = payment.voidedAt !== null;
@@ -57,7 +60,7 @@ function PaymentRow({ payment }: { payment: PaymentSummary }) {
             {formatMoney(payment.signedAmount)}
           </AmountText>
           {isVoided ? (
-            <StatusBadge label={t('voiding.voided')} />
+            <StatusBadge label={tMoney('voiding.voided')} />
           ) : (
             <Text variant="metadata" color="muted-foreground">
               {formatRelativeDate(payment.paidOn)}

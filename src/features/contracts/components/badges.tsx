@@ -1,24 +1,11 @@
+import { isZero } from '../../../shared/money/amounts';
 import { StatusBadge } from '../../../shared/ui/StatusBadge';
-import { isZero } from '../domain/amounts';
-import type {
-  ChangeOrderSummary,
-  ContractSummary,
-  InstalmentSummary,
-} from '../domain/types';
+import type { ContractSummary, InstalmentSummary } from '../domain/types';
 import { useContractText } from '../locales';
 
 const CONTRACT_TONES = {
   draft: 'warning',
   signed: 'success',
-  voided: 'neutral',
-} as const;
-
-const CHANGE_ORDER_TONES = {
-  draft: 'neutral',
-  submitted: 'warning',
-  approved: 'info',
-  rejected: 'destructive',
-  confirmed: 'success',
   voided: 'neutral',
 } as const;
 
@@ -37,18 +24,6 @@ export function ContractBadge({ state }: Pick<ContractSummary, 'state'>) {
     <StatusBadge
       label={t(`contract.states.${state}`)}
       tone={CONTRACT_TONES[state]}
-    />
-  );
-}
-
-export function ChangeOrderBadge({
-  status,
-}: Pick<ChangeOrderSummary, 'status'>) {
-  const t = useContractText();
-  return (
-    <StatusBadge
-      label={t(`changeOrder.statuses.${status}`)}
-      tone={CHANGE_ORDER_TONES[status]}
     />
   );
 }

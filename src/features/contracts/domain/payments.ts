@@ -1,10 +1,28 @@
 import Big from 'big.js';
-import { calculateDueAmount, isNegative, isPositive } from './amounts';
-import type { Ledger, Payment } from './types';
+import {
+  roundToHundredths,
+  sumDecimals,
+} from '../../../shared/domain/decimals';
+import { isNegative, isPositive } from '../../../shared/money/amounts';
+import type { Ledger } from '../../../shared/money/types';
+import { isInstalmentDue } from '../../../shared/queries/contracts';
+import type { Payment } from './types';
 
 export interface AmountSuggestion {
   reason: 'due' | 'nextInstalment' | 'outstanding' | 'refundDue';
   amount: string;
+}
+
+export function calculateDueAmount({
+  instalments,
+}: Pick<Ledger, 'instalments'>): string {
+  return roundToHundredths(
+    sumDecimals(
+      instalments
+        .filter(isInstalmentDue)
+        .map(({ unpaidAmount }) => unpaidAmount),
+    ),
+  );
 }
 
 export function getDefaultPaymentKind({

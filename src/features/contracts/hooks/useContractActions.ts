@@ -1,6 +1,7 @@
 import { useDeletion } from '../../../shared/hooks/useDeletion';
 import { useApiWrite } from '../../../shared/infrastructure/query/useApiWrite';
-import type { Contract, Evidence } from '../domain/types';
+import type { Evidence } from '../../../shared/money/types';
+import type { Contract } from '../domain/types';
 import { useContractText } from '../locales';
 
 export function useContractActions(contract: Contract) {

@@ -6,6 +6,7 @@ import { useSchemaForm } from '../../../shared/forms/useSchemaForm';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
 import { useApiWrite } from '../../../shared/infrastructure/query/useApiWrite';
 import { useMediaUpload } from '../../../shared/media/useMediaUpload';
+import type { Ledger } from '../../../shared/money/types';
 import { useDiscardGuard } from '../../../shared/ui/useDiscardGuard';
 import { useToast } from '../../../shared/ui/useToast';
 import { paymentSchema } from '../domain/forms';
@@ -13,7 +14,6 @@ import {
   getDefaultPaymentKind,
   listAmountSuggestions,
 } from '../domain/payments';
-import type { Ledger } from '../domain/types';
 import { useContractText } from '../locales';
 
 export function usePaymentForm(ledger: Ledger) {

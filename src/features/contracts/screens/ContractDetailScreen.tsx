@@ -4,6 +4,12 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { QueryScreen } from '../../../shared/components/QueryScreen';
 import { formatMoney } from '../../../shared/domain/decimals';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
+import { EvidenceCard } from '../../../shared/money/EvidenceCard';
+import { canChangeTerms } from '../../../shared/money/permissions';
+import { RecordMenu } from '../../../shared/money/RecordMenu';
+import { SigningSheet } from '../../../shared/money/SigningSheet';
+import type { Ledger } from '../../../shared/money/types';
+import { VoidNotice } from '../../../shared/money/VoidNotice';
 import type { ScreenProps } from '../../../shared/navigation/types';
 import { getLedgerQuery } from '../../../shared/queries/contracts';
 import { Button } from '../../../shared/ui/Button';
@@ -15,14 +21,9 @@ import { StackHeader } from '../../../shared/ui/StackHeader';
 import { Text } from '../../../shared/ui/Text';
 import { ContractBadge } from '../components/badges';
 import { ContractTerms } from '../components/ContractTerms';
-import { EvidenceCard } from '../components/EvidenceCard';
 import { InstalmentTimeline } from '../components/InstalmentTimeline';
-import { RecordMenu } from '../components/RecordMenu';
-import { SigningSheet } from '../components/SigningSheet';
-import { VoidNotice } from '../components/VoidNotice';
-import { canChangeTerms } from '../domain/permissions';
 import { getContractQuery } from '../domain/queries';
-import type { Contract, Ledger } from '../domain/types';
+import type { Contract } from '../domain/types';
 import { useContractActions } from '../hooks/useContractActions';
 import { useContractText } from '../locales';
 
@@ -78,7 +79,7 @@ function ContractDetail({
               actions={[
                 canSign && {
                   icon: Trash2,
-                  label: t('deleteDraft'),
+                  label: t('contract.deleteDraft'),
                   isDestructive: true,
                   onPress: deleteDraft,
                 },

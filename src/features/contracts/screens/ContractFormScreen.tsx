@@ -3,6 +3,9 @@ import { QueryScreen } from '../../../shared/components/QueryScreen';
 import { formatMoney } from '../../../shared/domain/decimals';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
 import { FormPhotoField } from '../../../shared/media/FormPhotoField';
+import { useMoneyText } from '../../../shared/money/locales';
+import { MAX_AGREEMENT_PHOTO_COUNT } from '../../../shared/money/schemas';
+import type { Ledger } from '../../../shared/money/types';
 import type { ScreenProps } from '../../../shared/navigation/types';
 import { getLedgerQuery } from '../../../shared/queries/contracts';
 import { Button } from '../../../shared/ui/Button';
@@ -14,8 +17,6 @@ import { FormNumberField } from '../../../shared/ui/form/FormNumberField';
 import { Notice } from '../../../shared/ui/Notice';
 import { Screen } from '../../../shared/ui/Screen';
 import { StackHeader } from '../../../shared/ui/StackHeader';
-import { MAX_AGREEMENT_PHOTO_COUNT } from '../domain/forms';
-import type { Ledger } from '../domain/types';
 import { useContractForm } from '../hooks/useContractForm';
 import { useContractText } from '../locales';
 
@@ -41,6 +42,7 @@ interface Props {
 
 function ContractForm({ title, ledger, isExisting }: Props) {
   const t = useContractText();
+  const tMoney = useMoneyText();
   const { formatDate } = useCompanyDates();
   const { projectId, projectName, approvedBudget } = ledger;
   const { control, submit, completionDate } = useContractForm(
@@ -106,8 +108,8 @@ function ContractForm({ title, ledger, isExisting }: Props) {
         <FormPhotoField
           control={control}
           name="photos"
-          label={t('signing.photos')}
-          hint={t('signing.privacy')}
+          label={tMoney('signing.photos')}
+          hint={tMoney('signing.privacy')}
           maxCount={MAX_AGREEMENT_PHOTO_COUNT}
         />
       )}

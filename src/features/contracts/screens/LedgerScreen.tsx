@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import Signature from 'lucide-react-native/icons/signature';
 import { View } from 'react-native';
 import { QueryScreen } from '../../../shared/components/QueryScreen';
+import type { Ledger } from '../../../shared/money/types';
 import type { ScreenProps } from '../../../shared/navigation/types';
 import { getLedgerQuery } from '../../../shared/queries/contracts';
 import { Card } from '../../../shared/ui/Card';
@@ -16,7 +17,6 @@ import { InstalmentsSection } from '../components/InstalmentsSection';
 import { LedgerFooter } from '../components/LedgerFooter';
 import { LedgerLinks } from '../components/LedgerLinks';
 import { PaymentsSection } from '../components/PaymentsSection';
-import type { Ledger } from '../domain/types';
 import { useContractText } from '../locales';
 
 const SECTIONS = ['instalments', 'payments', 'changeOrders'] as const;

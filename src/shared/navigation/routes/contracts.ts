@@ -9,9 +9,4 @@ export type ContractsRoutes = {
   InstalmentSchedule: undefined;
   PaymentForm: { projectId: string };
   PaymentDetail: { paymentId: string };
-  /** Edits the draft `sourceId`, or with `isCopy` starts a new draft from it. */
-  ChangeOrderForm: { projectId: string; sourceId?: string; isCopy?: boolean };
-  ChangeOrderDetail: { changeOrderId: string };
-  Costs: { projectId: string };
-  CostForm: { projectId: string } | { costId: string };
 };

@@ -1,0 +1,91 @@
+import Big from 'big.js';
+import { View } from 'react-native';
+import { FormSheet } from '../../../shared/components/FormSheet';
+import { formatDecimal } from '../../../shared/domain/decimals';
+import { useNewRecordId } from '../../../shared/forms/useNewRecordId';
+import { useSchemaForm } from '../../../shared/forms/useSchemaForm';
+import { isNegative } from '../../../shared/money/amounts';
+import { FormSuggestionField } from '../../../shared/pickers/prices/FormSuggestionField';
+import { FormUnitField } from '../../../shared/pickers/prices/FormUnitField';
+import { FormNumberField } from '../../../shared/ui/form/FormNumberField';
+import { FormSegmentedControl } from '../../../shared/ui/form/FormSegmentedControl';
+import { FormTextField } from '../../../shared/ui/form/FormTextField';
+import { freeLineSchema, LINE_DIRECTIONS } from '../domain/forms';
+import type { LineEditorProps } from '../domain/types';
+import { useChangeOrderText } from '../locales';
+
+interface Props extends LineEditorProps {
+  categories: readonly string[];
+}
+
+/** Added or removed work at a typed price. */
+export function FreeLineSheet({
+  categories,
+  line,
+  onSave,
+  onRemove,
+  onClose,
+}: Props) {
+  const t = useChangeOrderText();
+  const newId = useNewRecordId();
+  const { form, control, createSubmitHandler } = useSchemaForm(freeLineSchema, {
+    direction: line && isNegative(line.qty) ? 'removal' : 'addition',
+    name: line?.name ?? '',
+    category: line?.category ?? '',
+    unit: line?.unit ?? t('line.defaultUnit'),
+    qty: line ? formatDecimal(new Big(line.qty).abs()) : '1',
+    unitPrice: line ? formatDecimal(line.unitPrice) : '',
+  });
+  const submit = createSubmitHandler(async ({ direction, qty, ...values }) =>
+    onSave({
+      ...values,
+      id: line?.id ?? newId,
+      contractLineId: null,
+      groupName: '',
+      qty: direction === 'removal' ? `-${qty}` : qty,
+    }),
+  );
+
+  return (
+    <FormSheet
+      title={t(line ? 'line.editTitle' : 'line.add')}
+      isDirty={form.formState.isDirty}
+      submitLabel={t('line.save')}
+      onSubmit={submit}
+      onDelete={line && (() => onRemove(line))}
+      onClose={onClose}
+    >
+      <FormSegmentedControl
+        control={control}
+        name="direction"
+        options={LINE_DIRECTIONS.map(value => ({
+          value,
+          label: t(`line.directions.${value}`),
+        }))}
+      />
+      <FormTextField control={control} name="name" label={t('line.name')} />
+      <View className="flex-row gap-3">
+        <FormNumberField
+          control={control}
+          name="qty"
+          label={t('line.qty')}
+          className="flex-1"
+        />
+        <FormNumberField
+          control={control}
+          name="unitPrice"
+          label={t('line.unitPrice')}
+          unit="¥"
+          className="flex-1"
+        />
+      </View>
+      <FormUnitField control={control} name="unit" />
+      <FormSuggestionField
+        control={control}
+        name="category"
+        label={t('line.category')}
+        suggestions={categories}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,27 @@
+export const zh = {
+  listTitle: '成本',
+  record: '登记成本',
+  editTitle: '编辑成本',
+  deleteTitle: '删除付给 {{payee}} 的 {{amount}}？',
+  kinds: {
+    material: '材料',
+    labour: '人工',
+    other: '其他',
+  },
+  payee: '收款方',
+  optionalReceipt: '票据（选填）',
+  margin: '当前毛利',
+  total: '成本合计',
+  noMargin: '项目有合同金额后显示毛利。',
+  byCategory: '实际成本与预算',
+  uncategorised: '未分类',
+  budget: '预算 {{amount}}',
+  overBudget: '超出 {{amount}}',
+  entries: '成本明细',
+  empty: {
+    title: '还没有成本记录',
+    message: '支付材料费、人工费后随手登记。仅管理员和项目经理可见。',
+  },
+  category: '分类',
+  contractAmount: '合同金额',
+};

@@ -1,0 +1,4 @@
+export type CostsRoutes = {
+  Costs: { projectId: string };
+  CostForm: { projectId: string } | { costId: string };
+};

@@ -5,23 +5,59 @@ from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime
 from decimal import Decimal
+from enum import Enum, auto
 from functools import cache
 from io import BytesIO
+from itertools import zip_longest
+from math import ceil
 from pathlib import Path
 from typing import Any
+from unicodedata import east_asian_width
 
 from PIL import Image
 from xlsxwriter import Workbook
 
 MONEY_FORMAT = "#,##0.00"
-LOGO_HEIGHT_PIXELS = 60
+DATE_FORMATS: dict[type, str] = {date: "yyyy-mm-dd", datetime: "yyyy-mm-dd h:mm:ss"}
 # One of these makes the whole workbook unreadable.
 NON_XML_CHARACTER_PATTERN = re.compile("[\x00-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]")
 
-DATE_FORMATS: dict[type, str] = {date: "yyyy-mm-dd", datetime: "yyyy-mm-dd h:mm:ss"}
-HEADER_COLOR = "#E8F0FE"
+A4_PAPER_INDEX = 9
+MAX_PORTRAIT_WIDTH = 140
+"""The sum of the column widths above which a sheet is printed in landscape."""
+LOGO_HEIGHT_PIXELS = 60
+FONT_SIZE = 11
+LINE_HEIGHT_RATIO = 1.5
 
-CellValue = str | int | Decimal | date | datetime | None
+
+class RowStyle(Enum):
+    PLAIN = auto()
+    TITLE = auto()
+    BOLD = auto()
+    HEADER = auto()
+    BODY = auto()
+    SECTION = auto()
+
+
+ROW_PROPERTIES: dict[RowStyle, dict[str, Any]] = {
+    RowStyle.PLAIN: {},
+    RowStyle.TITLE: {"bold": True, "font_size": 16},
+    RowStyle.BOLD: {"bold": True},
+    RowStyle.HEADER: {"bold": True, "bg_color": "#E8F0FE"},
+    RowStyle.BODY: {"bottom": 1, "bottom_color": "#E2E8F0"},
+    RowStyle.SECTION: {"bold": True, "bg_color": "#F1F5F9"},
+}
+
+
+@dataclass(frozen=True)
+class Formula:
+    expression: str
+    """Never contains a user's text."""
+    value: Decimal
+    """The stored result, which a viewer that does not calculate shows."""
+
+
+CellValue = str | int | Decimal | date | datetime | Formula | None
 """A datetime is written as the wall-clock time of its own time zone."""
 
 
@@ -29,18 +65,27 @@ CellValue = str | int | Decimal | date | datetime | None
 class Column:
     title: str
     width: int = 16
+    """In characters."""
     number_format: str | None = None
-    is_wrapped: bool = False
+    """A column with a number format is aligned to the right."""
 
 
 @dataclass(frozen=True)
-class BoldRow:
-    """A title, section or total row."""
-
+class StyledRow:
     values: Sequence[CellValue]
+    style: RowStyle
 
 
-Row = Sequence[CellValue] | BoldRow
+@dataclass(frozen=True)
+class Paragraph:
+    """A row with one text that spans every column."""
+
+    text: str
+    style: RowStyle = RowStyle.PLAIN
+
+
+Row = Sequence[CellValue] | StyledRow | Paragraph
+"""A bare sequence has the style `BODY`."""
 
 
 @dataclass(frozen=True)
@@ -49,10 +94,10 @@ class Sheet:
     """At most 31 characters, and never a user's text."""
     columns: Sequence[Column]
     rows: Iterable[Row]
-    title_rows: Sequence[Row] = ()
+    title_rows: Sequence[Paragraph] = ()
     """Rows above the header row."""
     logo_path: Path | None = None
-    """An image for the last column of the first title row."""
+    """An image for the last column of the title rows."""
 
 
 def write_workbook(sheets: Iterable[Sheet]) -> bytes:
@@ -66,48 +111,66 @@ def write_workbook(sheets: Iterable[Sheet]) -> bytes:
 
 def _write_sheet(workbook: Any, sheet: Sheet) -> None:
     @cache
-    def get_format(column: Column | None, date_format: str | None, is_bold: bool) -> Any:
-        properties: dict[str, object] = {"bold": is_bold}
-        if number_format := (column and column.number_format) or date_format:
-            properties["num_format"] = number_format
-        if column and column.is_wrapped:
-            properties |= {"text_wrap": True, "valign": "top"}
-        return workbook.add_format(properties)
+    def get_format(style: RowStyle, number_format: str | None, date_format: str | None) -> Any:
+        properties: dict[str, Any] = {"valign": "vcenter", "text_wrap": True, "align": "left"}
+        if number_format:
+            properties |= {"num_format": number_format, "align": "right", "indent": 1}
+        elif date_format:
+            properties["num_format"] = date_format
+        return workbook.add_format(properties | ROW_PROPERTIES[style])
 
-    def write_row(row_index: int, row: Row, columns: Sequence[Column]) -> None:
-        values = row.values if isinstance(row, BoldRow) else row
-        for index, value in enumerate(values):
-            column = columns[index] if index < len(columns) else None
-            cell_format = get_format(
-                column, DATE_FORMATS.get(type(value)), isinstance(row, BoldRow)
-            )
+    def write_values(row_index: int, values: Sequence[CellValue], style: RowStyle) -> None:
+        for index, (column, value) in enumerate(zip_longest(sheet.columns, values)):
+            cell_format = get_format(style, column.number_format, DATE_FORMATS.get(type(value)))
             _write_cell(worksheet, row_index, index, value, cell_format)
+
+    def write_paragraph(row_index: int, paragraph: Paragraph, columns: Sequence[Column]) -> None:
+        cell_format = get_format(paragraph.style, None, None)
+        worksheet.set_row(row_index, _estimate_height(paragraph, columns))
+        if len(columns) > 1:
+            worksheet.merge_range(row_index, 0, row_index, len(columns) - 1, "", cell_format)
+        _write_cell(worksheet, row_index, 0, paragraph.text, cell_format)
 
     worksheet = workbook.add_worksheet(sheet.name)
     _set_up_page(worksheet, sheet)
-    for row_index, row in enumerate(sheet.title_rows):
-        write_row(row_index, row, ())
+    title_columns = sheet.columns[:-1] if sheet.logo_path else sheet.columns
+    for row_index, paragraph in enumerate(sheet.title_rows):
+        write_paragraph(row_index, paragraph, title_columns)
     header_index = len(sheet.title_rows)
-    header_format = workbook.add_format({"bold": True, "bg_color": HEADER_COLOR})
-    for index, column in enumerate(sheet.columns):
-        _write_cell(worksheet, header_index, index, column.title, header_format)
+    write_values(header_index, [column.title for column in sheet.columns], RowStyle.HEADER)
     for row_index, row in enumerate(sheet.rows, start=header_index + 1):
-        write_row(row_index, row, sheet.columns)
+        if isinstance(row, Paragraph):
+            write_paragraph(row_index, row, sheet.columns)
+        elif isinstance(row, StyledRow):
+            write_values(row_index, row.values, row.style)
+        else:
+            write_values(row_index, row, RowStyle.BODY)
+
+
+def _estimate_height(paragraph: Paragraph, columns: Sequence[Column]) -> float:
+    """Return the row's height in points. No spreadsheet program fits a row to merged cells."""
+    font_size: int = ROW_PROPERTIES[paragraph.style].get("font_size", FONT_SIZE)
+    line_width = sum(column.width for column in columns) * FONT_SIZE / font_size
+    text_width = sum(2 if east_asian_width(each) in "WF" else 1 for each in paragraph.text)
+    return max(1, ceil(text_width / line_width)) * font_size * LINE_HEIGHT_RATIO
 
 
 def _set_up_page(worksheet: Any, sheet: Sheet) -> None:
     header_index = len(sheet.title_rows)
     worksheet.freeze_panes(header_index + 1, 0)
     worksheet.repeat_rows(header_index)
+    worksheet.set_paper(A4_PAPER_INDEX)
+    if sum(column.width for column in sheet.columns) > MAX_PORTRAIT_WIDTH:
+        worksheet.set_landscape()
+    worksheet.set_margins(left=0.5, right=0.5)
     worksheet.fit_to_pages(1, 0)
-    worksheet.set_footer("&C&P / &N")
+    worksheet.set_footer("&L&A&R&P / &N")
     for index, column in enumerate(sheet.columns):
         worksheet.set_column(index, index, column.width)
     if sheet.logo_path:
         with Image.open(sheet.logo_path) as logo:
             # A stored image has no resolution, so one of its pixels is one screen pixel.
             scale = LOGO_HEIGHT_PIXELS / logo.height
-        worksheet.set_row_pixels(0, LOGO_HEIGHT_PIXELS)
         options = {"x_scale": scale, "y_scale": scale}
         worksheet.insert_image(0, len(sheet.columns) - 1, str(sheet.logo_path), options)
 
@@ -115,6 +178,9 @@ def _set_up_page(worksheet: Any, sheet: Sheet) -> None:
 def _write_cell(
     worksheet: Any, row_index: int, column_index: int, value: CellValue, cell_format: Any
 ) -> None:
+    if isinstance(value, Formula):
+        worksheet.write_formula(row_index, column_index, value.expression, cell_format, value.value)
+        return
     if isinstance(value, datetime):
         value = value.replace(microsecond=0)
     if not (value and isinstance(value, str)):

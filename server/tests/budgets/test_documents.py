@@ -32,8 +32,10 @@ def read_quotation_text(member, budget):
     return "\n".join(read_pdf_pages(download_document(member, budget)))
 
 
-def read_quotation_sheet(member, budget):
-    return load_workbook(BytesIO(download_document(member, budget, format="xlsx"))).active
+def read_quotation_sheet(member, budget, data_only=False):
+    """With `data_only`, a formula is read as its stored result."""
+    content = download_document(member, budget, format="xlsx")
+    return load_workbook(BytesIO(content), data_only=data_only).active
 
 
 def test_quotation_prints_the_totals_and_the_uppercase_amount(team, project):
@@ -113,9 +115,26 @@ def test_stored_quotation_is_private_to_its_requester(team, project):
 
 
 def test_workbook_holds_each_line_as_numbers(team, project):
-    sheet = read_quotation_sheet(team.admin, create_draft(team, project, create_line(note="Grout")))
+    draft = create_draft(team, project, create_line(note="Grout"))
+
+    sheet = read_quotation_sheet(team.admin, draft, data_only=True)
 
     assert (1, "Lay floor tiles", "m²", 14, 120, 1680, "Grout") in list(sheet.values)
+
+
+def test_workbook_calculates_its_amounts_and_totals(team, project):
+    sheet = read_quotation_sheet(team.admin, create_draft(team, project, discount="68.83"))
+
+    assert {cell.coordinate: cell.value for cell in sheet["F"] if cell.data_type == "f"} == {
+        "F8": "=ROUND(D8*E8,2)",
+        "F9": "=SUBTOTAL(9,F7:F8)",
+        "F11": "=SUBTOTAL(9,F6:F10)",
+        "F12": "=ROUND(F11*0.0800,2)",
+        "F13": "=ROUND((F11+F12)*0.0300,2)",
+        "F14": "=F11+F12+F13",
+        "F15": "=-68.83",
+        "F16": "=F14+F15",
+    }
 
 
 def test_workbook_carries_the_company_logo(team, project):
@@ -163,13 +182,20 @@ def test_take_off_lists_owner_supplied_quantities_apart(team, project):
     assert [item["isOwnerSupplied"] for item in items] == [False, True]
 
 
-def test_take_off_sheet_has_quantities_but_no_price_or_phone(team, project):
+@pytest.fixture
+def take_off_text(team, project):
     draft = create_draft(team, project)
-
     (page,) = read_pdf_pages(download_document(team.admin, draft, "take-off-sheet"))
+    return page
 
-    assert [text in page for text in ("14.00", "120.00", project.customer.phone)] == [
-        True,
-        False,
-        False,
-    ]
+
+def test_take_off_sheet_has_quantities(take_off_text):
+    assert "14.00" in take_off_text
+
+
+def test_take_off_sheet_has_no_price(take_off_text):
+    assert "120.00" not in take_off_text
+
+
+def test_take_off_sheet_has_no_phone(project, take_off_text):
+    assert project.customer.phone not in take_off_text

@@ -5,7 +5,7 @@ from zipfile import ZipFile
 import pytest
 from openpyxl import load_workbook
 
-from mortise.spreadsheets.writer import Column, Sheet, write_workbook
+from mortise.spreadsheets.writer import Column, Paragraph, Sheet, write_workbook
 from tests.media.files import create_image
 
 
@@ -39,6 +39,28 @@ def test_logo_is_embedded(tmp_path):
     logo_path = tmp_path / "original"
     logo_path.write_bytes(create_image())
 
-    content = write_workbook([Sheet("Sheet", [Column("Title")], [], [["Name"]], logo_path)])
+    content = write_workbook([Sheet("Sheet", [Column("Title")], [], logo_path=logo_path)])
 
     assert "xl/media/image1.jpeg" in ZipFile(BytesIO(content)).namelist()
+
+
+def write_paragraphs(*texts):
+    sheet = Sheet("Sheet", [Column("First"), Column("Second")], list(map(Paragraph, texts)))
+    return load_workbook(BytesIO(write_workbook([sheet]))).active
+
+
+def test_paragraph_stays_text():
+    assert write_paragraphs("=1+1")["A2"].data_type == "s"
+
+
+def test_paragraph_wider_than_the_sheet_gets_a_taller_row():
+    rows = write_paragraphs("条" * 16, "条" * 17).row_dimensions
+
+    assert rows[3].height == 2 * rows[2].height
+
+
+@pytest.mark.parametrize(("column_count", "expected"), [(8, "portrait"), (9, "landscape")])
+def test_wide_sheet_is_printed_in_landscape(column_count, expected):
+    content = write_workbook([Sheet("Sheet", [Column("Title")] * column_count, [])])
+
+    assert load_workbook(BytesIO(content)).active.page_setup.orientation == expected

@@ -38,6 +38,6 @@ def _create_rows(budget: Budget) -> Iterator[pdf.Row]:
 
 def _format_rooms(item: TakeOffItem, language: Language) -> str:
     whole_home = labels.WHOLE_HOME.translate(language)
-    return " · ".join(
+    return "\n".join(
         f"{line.group_name or whole_home} {pdf.format_number(line.qty)}" for line in item.lines
     )

@@ -64,7 +64,7 @@ class BudgetTarget(ImportTarget):
             ],
             issues=reading.issues,
             budget=self._create_budget_preview(lines, reading),
-            apply=lambda: append_lines(self.budget, lines),
+            write_records=lambda: append_lines(self.budget, lines),
         )
 
     def _create_budget_preview(self, lines: list[BudgetLine], reading: Reading) -> BudgetPreview:

@@ -81,7 +81,7 @@ class CustomerTarget(ImportTarget):
     def plan_import(self, reading: Reading) -> ImportPlan:
         records, duplicate_issues = _remove_duplicates(reading.records)
 
-        def apply() -> None:
+        def write_records() -> None:
             for batch in split_batches(records):
                 _create_customers(batch)
 
@@ -89,7 +89,7 @@ class CustomerTarget(ImportTarget):
             created_count=len(records),
             rows=[_create_preview_row(record) for record in records[:PREVIEW_ROW_COUNT]],
             issues=reading.issues + duplicate_issues,
-            apply=apply,
+            write_records=write_records,
         )
 
 

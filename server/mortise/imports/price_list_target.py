@@ -65,7 +65,7 @@ class PriceListTarget(ImportTarget):
             if key in existing_items and (changes := _find_changes(existing_items[key], record))
         ]
 
-        def apply() -> None:
+        def write_records() -> None:
             for keys in split_batches(new_keys):
                 db.session.add_all(
                     PriceItem(**key._asdict(), **_get_updated_values(records[key])) for key in keys
@@ -84,7 +84,7 @@ class PriceListTarget(ImportTarget):
                 for key in list(records)[:PREVIEW_ROW_COUNT]
             ],
             issues=reading.issues + duplicate_issues,
-            apply=apply,
+            write_records=write_records,
         )
 
 

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from itertools import islice
 
-from openpyxl.utils import get_column_letter
+from xlsxwriter.utility import xl_col_to_name
 
 from mortise.imports.fields import ImportField
 from mortise.imports.headers import FieldProposal, Table, find_table, propose_columns
@@ -58,7 +58,7 @@ def _summarize_column(table: Table, index: int) -> ColumnSummary:
     texts = (format_cell(row.get_cell(index))[:MAX_TEXT_LENGTH] for row in table.body_rows)
     return ColumnSummary(
         index=index,
-        letter=get_column_letter(index + 1),
+        letter=xl_col_to_name(index),
         title=" / ".join(table.titles[index])[:MAX_TEXT_LENGTH],
         samples=list(islice(filter(None, texts), SAMPLE_COUNT)),
     )

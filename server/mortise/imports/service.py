@@ -94,7 +94,7 @@ def confirm_import(pending_import: PendingImport, options: ImportOptions) -> Imp
     if not plan.rows:
         message = f"sheetIndex={options['sheet_index']} has no importable row."
         raise InvalidInputError("import_has_no_rows", message)
-    plan.apply()
+    plan.write_records()
     delete_record(pending_import)
     return plan
 

@@ -37,7 +37,7 @@ class BudgetPreview:
 
 @dataclass(frozen=True, kw_only=True)
 class ImportPlan:
-    """What an import would do. Nothing is written until `apply` is called."""
+    """What an import would do. Nothing is written until `write_records` is called."""
 
     created_count: int
     updated_count: int = 0
@@ -46,7 +46,7 @@ class ImportPlan:
     """The first `PREVIEW_ROW_COUNT` records."""
     issues: list[RowIssue]
     budget: BudgetPreview | None = None
-    apply: Callable[[], None]
+    write_records: Callable[[], None]
 
 
 class ImportTarget(ABC):

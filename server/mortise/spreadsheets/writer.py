@@ -28,6 +28,8 @@ MAX_PORTRAIT_WIDTH = 140
 LOGO_HEIGHT_PIXELS = 60
 FONT_SIZE = 11
 LINE_HEIGHT_RATIO = 1.5
+MAX_ROW_HEIGHT = 409
+INDENT_WIDTH = 2
 
 
 class RowStyle(Enum):
@@ -112,21 +114,40 @@ def write_workbook(sheets: Iterable[Sheet]) -> bytes:
 def _write_sheet(workbook: Any, sheet: Sheet) -> None:
     @cache
     def get_format(style: RowStyle, number_format: str | None, date_format: str | None) -> Any:
-        properties: dict[str, Any] = {"valign": "vcenter", "text_wrap": True, "align": "left"}
+        properties: dict[str, Any] = {
+            "valign": "vcenter",
+            "text_wrap": True,
+            "align": "left",
+            "indent": 1,
+        }
         if number_format:
-            properties |= {"num_format": number_format, "align": "right", "indent": 1}
+            properties |= {"num_format": number_format, "align": "right"}
         elif date_format:
             properties["num_format"] = date_format
         return workbook.add_format(properties | ROW_PROPERTIES[style])
 
+    def set_height(row_index: int, line_count: int, font_size: int = FONT_SIZE) -> None:
+        """Not every program fits a row to its wrapped text, and none to a merged cell."""
+        height = line_count * font_size * LINE_HEIGHT_RATIO
+        worksheet.set_row(row_index, min(height, MAX_ROW_HEIGHT))
+
     def write_values(row_index: int, values: Sequence[CellValue], style: RowStyle) -> None:
+        line_counts = [
+            _count_lines(value, column.width)
+            for column, value in zip(sheet.columns, values, strict=False)
+            if isinstance(value, str)
+        ]
+        if (line_count := max(line_counts, default=1)) > 1:
+            set_height(row_index, line_count)
         for index, (column, value) in enumerate(zip_longest(sheet.columns, values)):
             cell_format = get_format(style, column.number_format, DATE_FORMATS.get(type(value)))
             _write_cell(worksheet, row_index, index, value, cell_format)
 
     def write_paragraph(row_index: int, paragraph: Paragraph, columns: Sequence[Column]) -> None:
         cell_format = get_format(paragraph.style, None, None)
-        worksheet.set_row(row_index, _estimate_height(paragraph, columns))
+        font_size = ROW_PROPERTIES[paragraph.style].get("font_size", FONT_SIZE)
+        width = sum(column.width for column in columns) * FONT_SIZE / font_size
+        set_height(row_index, _count_lines(paragraph.text, width), font_size)
         if len(columns) > 1:
             worksheet.merge_range(row_index, 0, row_index, len(columns) - 1, "", cell_format)
         _write_cell(worksheet, row_index, 0, paragraph.text, cell_format)
@@ -147,12 +168,13 @@ def _write_sheet(workbook: Any, sheet: Sheet) -> None:
             write_values(row_index, row, RowStyle.BODY)
 
 
-def _estimate_height(paragraph: Paragraph, columns: Sequence[Column]) -> float:
-    """Return the row's height in points. No spreadsheet program fits a row to merged cells."""
-    font_size: int = ROW_PROPERTIES[paragraph.style].get("font_size", FONT_SIZE)
-    line_width = sum(column.width for column in columns) * FONT_SIZE / font_size
-    text_width = sum(2 if east_asian_width(each) in "WF" else 1 for each in paragraph.text)
-    return max(1, ceil(text_width / line_width)) * font_size * LINE_HEIGHT_RATIO
+def _count_lines(text: str, width: float) -> int:
+    """Estimate the lines of `text` in a cell of `width` characters. A Chinese one counts twice."""
+    widths = (
+        len(line) if line.isascii() else sum(1 + (east_asian_width(each) in "WF") for each in line)
+        for line in text.split("\n")
+    )
+    return sum(max(1, ceil(line_width / (width - INDENT_WIDTH))) for line_width in widths)
 
 
 def _set_up_page(worksheet: Any, sheet: Sheet) -> None:

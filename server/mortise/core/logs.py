@@ -10,7 +10,7 @@ from flask import Flask, Response, g, has_request_context, request
 from structlog.typing import EventDict, WrappedLogger
 
 # A library's exception can quote a row or a request, so the rendered line is filtered too.
-PHONE_PATTERN = re.compile(r"(?<![\w.])\d{11}(?!\w)")
+PHONE_PATTERN = re.compile(r"(?<![\w.])(86)?\d{11}(?!\w)", re.ASCII)
 
 request_logger = logging.getLogger("mortise.requests")
 
@@ -18,26 +18,26 @@ request_logger = logging.getLogger("mortise.requests")
 def configure_logging(level: int = logging.INFO) -> None:
     """Write every logger's records to stderr, one JSON object per line."""
     handler = logging.StreamHandler()
-    handler.setFormatter(
-        structlog.stdlib.ProcessorFormatter(
-            foreign_pre_chain=[
-                structlog.stdlib.add_log_level,
-                structlog.stdlib.add_logger_name,
-                structlog.stdlib.ExtraAdder(
-                    ["method", "route", "status", "duration_ms", "user_id"]
-                ),
-                structlog.processors.TimeStamper(fmt="iso"),
-                _add_request_id,
-            ],
-            processors=[
-                structlog.stdlib.ProcessorFormatter.remove_processors_meta,
-                structlog.processors.format_exc_info,
-                _redact_phones,
-                structlog.processors.JSONRenderer(ensure_ascii=False, default=str),
-            ],
-        )
-    )
+    handler.setFormatter(create_log_formatter())
     logging.basicConfig(level=level, handlers=[handler], force=True)
+
+
+def create_log_formatter() -> logging.Formatter:
+    return structlog.stdlib.ProcessorFormatter(
+        foreign_pre_chain=[
+            structlog.stdlib.add_log_level,
+            structlog.stdlib.add_logger_name,
+            structlog.stdlib.ExtraAdder(["method", "route", "status", "duration_ms", "user_id"]),
+            structlog.processors.TimeStamper(fmt="iso"),
+            _add_request_id,
+        ],
+        processors=[
+            structlog.stdlib.ProcessorFormatter.remove_processors_meta,
+            structlog.processors.format_exc_info,
+            _redact_phones,
+            structlog.processors.JSONRenderer(ensure_ascii=False, default=str),
+        ],
+    )
 
 
 def register_request_logging(app: Flask) -> None:

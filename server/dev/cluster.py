@@ -4,42 +4,23 @@ It prints their URLs on one line, and stops and removes its data when stdin clos
 """
 
 import os
-import socket
-import subprocess
 import sys
 from collections.abc import Iterator, Mapping
 from contextlib import contextmanager
-from pathlib import Path
 
 import flask_migrate
-import requests
 
 from dev.app import create_dev_app
 from dev.environment import use_throwaway_environment
-
-SERVER_DIRECTORY = Path(__file__).parent.parent
-START_TIMEOUT_SECONDS = 120
+from dev.server_process import run_gunicorn
 
 
 @contextmanager
 def run_server_process(environment: Mapping[str, str]) -> Iterator[str]:
-    """Serve the dev app through gunicorn on a free loopback port, and yield its URL."""
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        url = f"http://127.0.0.1:{listener.getsockname()[1]}"
-        options = [f"--bind=fd://{listener.fileno()}", "--worker-class=gevent", "--timeout=120"]
-        options += ["--graceful-timeout=1", "--log-level=warning"]
-        process = subprocess.Popen(
-            [sys.executable, "-m", "gunicorn", *options, "dev.app:create_dev_app()"],
-            cwd=SERVER_DIRECTORY,
-            env=environment,
-            pass_fds=[listener.fileno()],
-        )
-    try:
-        requests.get(f"{url}/health", timeout=START_TIMEOUT_SECONDS).raise_for_status()
-        yield url
-    finally:
-        process.terminate()
-        process.wait()
+    """Serve the dev app through gunicorn, and yield its URL."""
+    options = ["--graceful-timeout=1", "--log-level=warning"]
+    with run_gunicorn("dev.app:create_dev_app()", *options, environment=environment) as server:
+        yield server.url
 
 
 def serve_cluster() -> None:

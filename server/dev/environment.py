@@ -12,10 +12,10 @@ import redis
 from sqlalchemy import URL, make_url
 
 from dev.database import create_database_if_missing, drop_database
+from mortise.core.settings import Settings
 
 INSTANCE_DIRECTORY = Path(__file__).parent.parent / "instance"
 DEFAULT_DATABASE_URL = "postgresql:///mortise_dev"
-DEFAULT_REDIS_URL = "redis://127.0.0.1:6379/0"
 
 
 def get_database_url() -> URL:
@@ -30,21 +30,20 @@ def is_redis_reachable() -> bool:
 
 
 def apply_dev_defaults() -> None:
-    """Sets each missing variable to a value that stays the same across restarts."""
+    """Set each missing variable to a value that stays the same across restarts."""
     INSTANCE_DIRECTORY.mkdir(exist_ok=True)
     secret_key_path = INSTANCE_DIRECTORY / "secret_key"
     if not secret_key_path.exists():
         secret_key_path.write_text(secrets.token_hex(32))
     os.environ.setdefault("SECRET_KEY", secret_key_path.read_text())
     os.environ.setdefault("DATABASE_URL", DEFAULT_DATABASE_URL)
-    os.environ.setdefault("REDIS_URL", DEFAULT_REDIS_URL)
     os.environ.setdefault("REDIS_KEY_PREFIX", str(get_database_url().database))
     os.environ.setdefault("MEDIA_DIRECTORY", str(INSTANCE_DIRECTORY / "media"))
 
 
 @contextmanager
 def use_throwaway_environment() -> Iterator[None]:
-    """Points the variables at a new database, media directory and Redis key prefix.
+    """Point the variables at a new database, media directory and Redis key prefix.
 
     All three are removed on exit. DATABASE_URL and REDIS_URL only select the servers.
     """
@@ -53,7 +52,6 @@ def use_throwaway_environment() -> Iterator[None]:
     create_database_if_missing(database_url)
     try:
         with tempfile.TemporaryDirectory(prefix=name) as media_directory:
-            os.environ.setdefault("REDIS_URL", DEFAULT_REDIS_URL)
             os.environ.update(
                 DATABASE_URL=database_url.render_as_string(hide_password=False),
                 MEDIA_DIRECTORY=media_directory,
@@ -67,7 +65,7 @@ def use_throwaway_environment() -> Iterator[None]:
 
 
 def _create_redis_client() -> redis.Redis:
-    url = os.environ.get("REDIS_URL", DEFAULT_REDIS_URL)
+    url = os.environ.get("REDIS_URL", Settings.redis_url)
     return redis.Redis.from_url(url, socket_connect_timeout=2)
 
 

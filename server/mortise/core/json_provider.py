@@ -13,5 +13,6 @@ class MsgspecJsonProvider(DefaultJSONProvider):
     ensure_ascii = False
 
     def response(self, *args: Any, **kwargs: Any) -> Response:
-        content = _encoder.encode(self._prepare_response_obj(args, kwargs))
-        return Response(content, mimetype=self.mimetype)
+        """Like `jsonify`, take one value, several for a list, or keywords for an object."""
+        body = args[0] if len(args) == 1 else args or kwargs or None
+        return Response(_encoder.encode(body), mimetype=self.mimetype)

@@ -1,6 +1,7 @@
 import pytest
 
-from tests.faults.production_server import create_environment, run_production_server
+from tests.faults.production_server import run_production_server
+from tests.support.processes import create_environment
 
 
 @pytest.fixture

@@ -10,15 +10,13 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import create_engine, text
 
+from dev.server_process import SERVER_DIRECTORY
 from mortise.core.database import Base
-from tests.faults.production_server import (
-    SERVER_DIRECTORY,
-    create_environment,
-    run_production_server,
-)
+from tests.faults.production_server import run_production_server
 from tests.media.files import create_image
 from tests.support.databases import create_throwaway_database
 from tests.support.factories import generate_phone
+from tests.support.processes import create_environment
 
 
 def run_command(*arguments, **options):
@@ -33,7 +31,7 @@ class Installation:
     def __init__(self, directory, settings):
         self.directory = directory
         self.settings = settings
-        self.environment = create_environment(settings) | {"PYTHONPATH": str(directory)}
+        self.environment = create_environment(settings, PYTHONPATH=str(directory))
 
     def run_flask(self, *arguments):
         command = [sys.executable, "-m", "flask", "--app", "mortise", *arguments]

@@ -12,11 +12,10 @@ from io import BytesIO
 from pathlib import Path
 from uuid import uuid4
 
-import psutil
 import pytest
 from PIL import Image
 
-from tests.faults.production_server import create_environment, run_production_server
+from tests.faults.production_server import run_production_server
 from tests.imports.flow import (
     PRICE_HEADER,
     create_csv,
@@ -25,6 +24,7 @@ from tests.imports.flow import (
     save_workbook,
 )
 from tests.media.files import create_image, create_pdf
+from tests.support.processes import create_environment
 
 MEGABYTE = 2**20
 ADDRESS_SPACE_CAP_BYTES = 1024 * MEGABYTE
@@ -36,8 +36,8 @@ ACCEPTED = (201, None, None)
 def capped_server(app, settings, tmp_path_factory):
     log_path = tmp_path_factory.mktemp("limits") / "server.log"
     with run_production_server(create_environment(settings), log_path) as server:
-        (worker,) = psutil.Process(server.process.pid).children()
-        # Only the soft limit, so that the worker's child processes can set their own.
+        worker = server.process.get_worker()
+        # Only the soft limit, so that the worker can give its child processes a higher one.
         worker.rlimit(resource.RLIMIT_AS, (ADDRESS_SPACE_CAP_BYTES, resource.RLIM_INFINITY))
         yield server, worker
 

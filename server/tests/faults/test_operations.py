@@ -5,23 +5,21 @@ from dataclasses import replace
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import select, text
+from sqlalchemy import select
 
+from dev.server_process import SERVER_DIRECTORY
 from mortise import create_app
 from mortise.models.customers import Customer
-from tests.faults.production_server import (
-    SERVER_DIRECTORY,
-    create_environment,
-    run_production_server,
-    wait_until,
-)
+from tests.faults.production_server import run_production_server
 from tests.media.files import create_image
 from tests.support import factories
 from tests.support.api import ApiClient
+from tests.support.databases import is_any_statement_blocked
+from tests.support.processes import create_environment, wait_until
 
 
 def test_server_refuses_to_start_with_a_weak_secret_key(settings):
-    environment = create_environment(settings) | {"SECRET_KEY": "secret"}
+    environment = create_environment(settings, SECRET_KEY="secret")
 
     result = subprocess.run(
         [sys.executable, "-m", "mortise.wsgi"],
@@ -69,18 +67,14 @@ def test_logs_hold_no_phone_code_or_token(team, server):
 def test_shutdown_finishes_the_request_in_progress(team, server):
     customer, token = team.create_customer(), team.owner.token
     factories.session.execute(select(Customer.id).filter_by(id=customer.id).with_for_update())
-    is_blocking = text(
-        "SELECT EXISTS (SELECT FROM pg_locks WHERE NOT granted "
-        "AND pg_backend_pid() = ANY(pg_blocking_pids(pid)))"
-    )
 
     with ThreadPoolExecutor(1) as executor:
         path = f"/customers/{customer.id}/change-status"
         response = executor.submit(
             server.request, token, "POST", path, json={"status": "contacted"}
         )
-        wait_until(lambda: factories.session.scalar(is_blocking))
-        server.process.terminate()
+        wait_until(lambda: is_any_statement_blocked(factories.session))
+        server.process.master.terminate()
         wait_until(lambda: "Handling signal: term" in server.log_path.read_text())
         factories.session.commit()
 

@@ -13,9 +13,10 @@ from sqlalchemy import make_url, select
 
 from mortise.models.activity import ActivityEntry
 from mortise.models.customers import FollowUp
-from tests.faults.production_server import create_environment, run_production_server, wait_until
+from tests.faults.production_server import run_production_server
 from tests.faults.tcp_proxy import TcpProxy
 from tests.support import factories
+from tests.support.processes import create_environment, wait_until
 
 WRITER_COUNT = 4
 MAX_ATTEMPTS_PER_WRITER = 20_000
@@ -124,7 +125,7 @@ def server(settings, database_proxy, redis_proxy, tmp_path):
 def test_killed_process_loses_no_write_and_is_replaced(team, server):
     with WriteLoad(server, team).run() as load:
         for _ in range(2):
-            server.kill_workers()
+            server.process.get_worker().kill()
             load.wait_for_writes()
 
     assert set(load.failures) <= {"no response"}

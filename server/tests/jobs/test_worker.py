@@ -7,7 +7,7 @@ from datetime import UTC, datetime
 import pytest
 import redis
 
-from dev.cluster import SERVER_DIRECTORY
+from dev.server_process import SERVER_DIRECTORY
 from mortise.jobs.scheduler import create_celery_app
 from tests.notifications.factories import list_texts
 from tests.support.api import read_body

@@ -1,24 +1,24 @@
-import os
 import secrets
 from contextlib import contextmanager
 
-from sqlalchemy import create_engine, make_url, text
+from sqlalchemy import NullPool, create_engine, text
+
+from dev.database import create_database_if_missing, drop_database
+from dev.environment import get_database_url
 
 
 @contextmanager
 def create_throwaway_database():
     """Yield the URL of an empty database on the server of DATABASE_URL."""
-    server_url = make_url(os.environ.get("DATABASE_URL", "postgresql:///postgres"))
-    name = f"mortise_test_{secrets.token_hex(6)}"
-    engine = create_engine(server_url.set(database="postgres"), isolation_level="AUTOCOMMIT")
-    with engine.connect() as connection:
-        connection.execute(text(f"CREATE DATABASE {name} ENCODING 'UTF8' TEMPLATE template0"))
-        connection.execute(text(f"ALTER DATABASE {name} SET synchronous_commit = off"))
-        try:
-            yield server_url.set(database=name).render_as_string(hide_password=False)
-        finally:
-            connection.execute(text(f"DROP DATABASE {name} WITH (FORCE)"))
-    engine.dispose()
+    url = get_database_url().set(database=f"mortise_test_{secrets.token_hex(6)}")
+    create_database_if_missing(url)
+    try:
+        engine = create_engine(url, poolclass=NullPool)
+        with engine.begin() as connection:
+            connection.execute(text(f"ALTER DATABASE {url.database} SET synchronous_commit = off"))
+        yield url.render_as_string(hide_password=False)
+    finally:
+        drop_database(url)
 
 
 def is_any_statement_blocked(session):

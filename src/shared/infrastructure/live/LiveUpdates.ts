@@ -1,7 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import type { Unsubscribe } from '../../ports/system';
 import type { RecordKind } from '../api/types';
-import { invalidateKinds } from '../query/invalidation';
+import { invalidateAllQueries, invalidateKinds } from '../query/invalidation';
 import type { Session } from '../session/SessionStore';
 import { LiveSocket } from './LiveSocket';
 
@@ -62,10 +62,7 @@ export class LiveUpdates {
   }
 
   private refetchMissedChanges(): void {
-    void this.session.queryClient.refetchQueries(
-      { type: 'active' },
-      { cancelRefetch: false },
-    );
+    invalidateAllQueries(this.session.queryClient);
     this.inboxListeners.forEach(listener => listener());
   }
 

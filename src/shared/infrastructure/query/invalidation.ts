@@ -1,4 +1,4 @@
-import { hashKey, type QueryClient } from '@tanstack/react-query';
+import { hashKey, type Query, type QueryClient } from '@tanstack/react-query';
 import type { RecordKind } from '../api/types';
 import type { ApiQueryKey } from './queryKeys';
 
@@ -93,10 +93,43 @@ export function invalidateKinds(
     ...kinds.flatMap(kind => COLLECTIONS_BY_KIND[kind]),
   ]);
   const excludedHash = excludedKey && hashKey(excludedKey);
-  return queryClient.invalidateQueries({
-    predicate: ({ queryKey, queryHash }) => {
-      const [path] = queryKey as ApiQueryKey;
-      return collections.has(path.split('/')[1]) && queryHash !== excludedHash;
-    },
-  });
+  function isAffected({ queryKey, queryHash }: Query): boolean {
+    const [path] = queryKey as ApiQueryKey;
+    return collections.has(path.split('/')[1]) && queryHash !== excludedHash;
+  }
+  // TanStack Query itself restarts the request of an active query that has data.
+  invalidateAfterFetch(
+    queryClient,
+    query =>
+      isAffected(query) &&
+      (!query.isActive() || query.state.data === undefined),
+  );
+  return queryClient.invalidateQueries({ predicate: isAffected });
+}
+
+/** Marks every query as stale and refetches those on screen, without cancelling a request. */
+export function invalidateAllQueries(queryClient: QueryClient): void {
+  invalidateAfterFetch(queryClient, () => true);
+  void queryClient.invalidateQueries({}, { cancelRefetch: false });
+}
+
+/** A response in flight may predate the change, yet its arrival marks its query as fresh. */
+function invalidateAfterFetch(
+  queryClient: QueryClient,
+  predicate: (query: Query) => boolean,
+): void {
+  const queries = queryClient
+    .getQueryCache()
+    .findAll({ predicate, fetchStatus: 'fetching' });
+  for (const { queryKey, promise } of queries) {
+    promise?.then(
+      () =>
+        queryClient.invalidateQueries(
+          { queryKey, exact: true },
+          { cancelRefetch: false },
+        ),
+      // A failed fetch leaves its query stale.
+      () => undefined,
+    );
+  }
 }

@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { isClientError, unwrapResult, type ApiResult } from '../api/ApiError';
+import { unwrapResult, type ApiResult } from '../api/ApiError';
 import type { Api, RecordKind } from '../api/types';
 import { useSession } from '../session/useSession';
 import { invalidateKinds } from './invalidation';
@@ -31,10 +31,9 @@ export function useApiWrite() {
       send: (api: Api) => Promise<ApiResult<Data>>,
     ): Promise<Data> {
       const data = await unwrapResult(send(connection.api)).catch(error => {
-        // A refusal often means that the screen shows an outdated record.
-        if (isClientError(error)) {
-          void invalidateKinds(queryClient, changedKinds);
-        }
+        // A refusal often means that the screen shows an outdated record. A write whose
+        // response was lost may have committed, and the socket skips this session's writes.
+        void invalidateKinds(queryClient, changedKinds);
         throw error;
       });
       const refetch = invalidateKinds(queryClient, changedKinds);

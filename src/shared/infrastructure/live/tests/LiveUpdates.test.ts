@@ -61,7 +61,7 @@ function startUpdates(serverUrl = 'http://127.0.0.1') {
     staleTime: Infinity,
   }).subscribe(jest.fn());
   stopUpdates = new LiveUpdates({ connection, queryClient }).start();
-  return { socket, refetch, refreshTokens };
+  return { socket, queryClient, refetch, refreshTokens };
 }
 
 function emitChange(socket: FakeSocket, sessionId: string) {
@@ -115,6 +115,21 @@ test('connecting refetches once and ends the polling', async () => {
   await jest.advanceTimersByTimeAsync(POLL_INTERVAL_MS * 2);
 
   expect(refetch).toHaveBeenCalledTimes(1);
+});
+
+test('after connecting, a query that is not on screen is refetched on its next use', async () => {
+  const { socket, queryClient } = startUpdates();
+  const queryKey = ['/projects', {}];
+  queryClient.setQueryData(queryKey, 'outdated');
+
+  socket.acceptConnection();
+  const data = await queryClient.fetchQuery({
+    queryKey,
+    queryFn: () => 'current',
+    staleTime: Infinity,
+  });
+
+  expect(data).toBe('current');
 });
 
 test('a socket that the server closes reconnects with a refreshed token', async () => {

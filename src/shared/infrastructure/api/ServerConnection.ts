@@ -7,14 +7,24 @@ import { createPublicApi, sendRequest } from './createPublicApi';
 import type { paths } from './schema.generated';
 import type { Api } from './types';
 
+/** Longer than any request's timeout. After it, an identical write is a new action and not a retry. */
+export const RETRY_WINDOW_MS = 10 * 60_000;
+
+interface UnsettledWrite {
+  /** The method, URL and body. */
+  signature: string;
+  idempotencyKey: string;
+  sentAtMs: number;
+}
+
 /** Authenticated HTTP to one server, with one token refresh shared by all requests. */
 export class ServerConnection {
   readonly api: Api;
   private readonly publicApi: Api;
   private pendingRefresh: Promise<void> | null = null;
   private isClosed = false;
-  /** Idempotency keys of the writes whose outcome is unknown, by method, URL and body. */
-  private readonly unsettledKeys = new Map<string, string>();
+  /** The latest write, while its outcome is unknown. */
+  private unsettledWrite: UnsettledWrite | null = null;
 
   constructor(
     private readonly services: DeviceServices,
@@ -65,17 +75,26 @@ export class ServerConnection {
       .catch(() => undefined);
   }
 
-  /** Repeating a write whose response was lost reuses its key, so it has no second effect. */
+  /**
+   * A retry of a write whose response was lost reuses its key, so it has no second effect.
+   * Only the latest write can be retried: after "on, off", a replay of "on" would change nothing.
+   */
   private async fetchIdempotently(request: Request): Promise<Response> {
-    const signature = `${request.method} ${request.url} ${await request
-      .clone()
-      .text()}`;
-    const key = this.unsettledKeys.get(signature) ?? createUuid();
-    this.unsettledKeys.set(signature, key);
-    request.headers.set('Idempotency-Key', key);
+    const body = await request.clone().text();
+    const signature = `${request.method} ${request.url} ${body}`;
+    const previous = this.unsettledWrite;
+    const isRetry =
+      previous?.signature === signature &&
+      Date.now() - previous.sentAtMs < RETRY_WINDOW_MS;
+    const idempotencyKey = isRetry ? previous.idempotencyKey : createUuid();
+    this.unsettledWrite = { signature, idempotencyKey, sentAtMs: Date.now() };
+    request.headers.set('Idempotency-Key', idempotencyKey);
     const response = await this.fetch(request);
-    if (response.status < 500) {
-      this.unsettledKeys.delete(signature);
+    if (
+      response.status < 500 &&
+      this.unsettledWrite?.idempotencyKey === idempotencyKey
+    ) {
+      this.unsettledWrite = null;
     }
     return response;
   }

@@ -1,7 +1,7 @@
 import { createFakeServices } from '../../../../../dev/fakes/createFakeServices';
 import { getErrorMessage } from '../../../errors/errorMessages';
 import { unwrapResult } from '../ApiError';
-import { ServerConnection } from '../ServerConnection';
+import { RETRY_WINDOW_MS, ServerConnection } from '../ServerConnection';
 
 const SERVER_URL = 'https://mortise.test';
 const NEW_TOKENS = { accessToken: 'new-access', refreshToken: 'new-refresh' };
@@ -55,6 +55,10 @@ function createExpiredConnection(createRefreshResponse: () => Response) {
   });
 }
 
+function getIdempotencyKeys(requests: Request[]) {
+  return requests.map(({ headers }) => headers.get('Idempotency-Key'));
+}
+
 afterEach(() => jest.useRealTimers());
 
 test('concurrent requests share one refresh', async () => {
@@ -96,19 +100,49 @@ test.each([
   },
 );
 
-test('a write that got no answer is repeated with the same key', async () => {
-  const { postInvite, requests } = createConnection(() =>
-    Promise.reject(new TypeError('Network request failed')),
-  );
+describe('a write that got no answer', () => {
+  async function loseResponse() {
+    const connection = createConnection(() => createResponse(201));
+    const { services, postInvite } = connection;
+    const { fetch } = services;
+    services.fetch = async request => {
+      await fetch(request);
+      throw new TypeError('Network request failed');
+    };
+    await expect(postInvite()).rejects.toThrow();
+    services.fetch = fetch;
+    return connection;
+  }
 
-  await postInvite()
-    .catch(postInvite)
-    .catch(() => undefined);
+  test('is repeated with the same key', async () => {
+    const { postInvite, requests } = await loseResponse();
 
-  const [firstKey, secondKey] = requests.map(({ headers }) =>
-    headers.get('Idempotency-Key'),
-  );
-  expect(secondKey).toEqual(expect.stringMatching(firstKey!));
+    await postInvite();
+
+    const [firstKey, secondKey] = getIdempotencyKeys(requests);
+    expect(secondKey).toEqual(expect.stringMatching(firstKey!));
+  });
+
+  test('gets a new key after another write', async () => {
+    const { api, postInvite, requests } = await loseResponse();
+    await api.DELETE('/invites/{invite_id}', {
+      params: { path: { invite_id: 'invite' } },
+    });
+
+    await postInvite();
+
+    expect(new Set(getIdempotencyKeys(requests)).size).toBe(3);
+  });
+
+  test('gets a new key after the retry window', async () => {
+    jest.useFakeTimers();
+    const { postInvite, requests } = await loseResponse();
+    jest.advanceTimersByTime(RETRY_WINDOW_MS);
+
+    await postInvite();
+
+    expect(new Set(getIdempotencyKeys(requests)).size).toBe(2);
+  });
 });
 
 test('a write that got an answer is repeated with a new key', async () => {
@@ -116,9 +150,7 @@ test('a write that got an answer is repeated with a new key', async () => {
 
   await postInvite().then(postInvite);
 
-  expect(
-    new Set(requests.map(({ headers }) => headers.get('Idempotency-Key'))).size,
-  ).toBe(2);
+  expect(new Set(getIdempotencyKeys(requests)).size).toBe(2);
 });
 
 test('a request is aborted after 15 seconds', async () => {

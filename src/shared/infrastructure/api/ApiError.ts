@@ -14,6 +14,11 @@ export function hasErrorCode(error: unknown, code: string): error is ApiError {
   return error instanceof ApiError && error.code === code;
 }
 
+/** Returns whether the record is deleted, or the user may no longer read it. */
+export function isInaccessibleError(error: unknown): boolean {
+  return hasErrorCode(error, 'not_found') || hasErrorCode(error, 'forbidden');
+}
+
 /** Returns whether the server refused the request, so that repeating it cannot help. */
 export function isClientError(error: unknown): error is ApiError {
   return error instanceof ApiError && error.status >= 400 && error.status < 500;

@@ -1,6 +1,7 @@
 import type { Query, QueryClient } from '@tanstack/react-query';
 import type { KeyValueStore } from '../../ports/storage';
 import type { Unsubscribe } from '../../ports/system';
+import { isInaccessibleError } from '../api/ApiError';
 import { isSearchKey, type ApiQueryKey } from './queryKeys';
 
 const NAMESPACE = 'cache:';
@@ -45,9 +46,15 @@ export class QueryCacheStorage {
     // However recent a stored result is, its record may have changed while the app was closed.
     await this.queryClient.invalidateQueries({ refetchType: 'none' });
     this.unsubscribe = this.queryClient.getQueryCache().subscribe(event => {
-      if (event.type === 'updated' && event.action.type === 'success') {
-        // The cache is a convenience: full storage must not fail a request that succeeded.
-        this.writeQuery(event.query).catch(() => undefined);
+      if (event.type !== 'updated') {
+        return;
+      }
+      const { action, query } = event;
+      // The cache is a convenience, so a storage failure is not reported.
+      if (action.type === 'success') {
+        this.writeQuery(query).catch(() => undefined);
+      } else if (action.type === 'error' && isInaccessibleError(action.error)) {
+        this.removeQuery(query.queryHash).catch(() => undefined);
       }
     });
   }
@@ -96,15 +103,21 @@ export class QueryCacheStorage {
       data: state.data,
       updatedAt: state.dataUpdatedAt,
     });
-    this.lengths.delete(queryHash);
     if (value.length > MAX_VALUE_LENGTH) {
-      return this.store.removeItem(this.prefix + queryHash);
+      return this.removeQuery(queryHash);
     }
+    // Deleting the hash first moves it to the end of the map.
+    this.lengths.delete(queryHash);
     this.lengths.set(queryHash, value.length);
     await Promise.all([
       this.evictQueries(),
       this.store.setItem(this.prefix + queryHash, value),
     ]);
+  }
+
+  private removeQuery(queryHash: string): Promise<void> {
+    this.lengths.delete(queryHash);
+    return this.store.removeItem(this.prefix + queryHash);
   }
 
   private async evictQueries(): Promise<void> {
@@ -128,9 +141,8 @@ export class QueryCacheStorage {
       if (query) {
         cache.remove(query);
       }
-      this.lengths.delete(hash);
       totalLength -= length;
-      removals.push(this.store.removeItem(this.prefix + hash));
+      removals.push(this.removeQuery(hash));
     }
     await Promise.all(removals);
   }

@@ -1,5 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 import { FakeKeyValueStore } from '../../../../../dev/fakes/FakeKeyValueStore';
+import { ApiError } from '../../api/ApiError';
 import { MAX_QUERY_COUNT, QueryCacheStorage } from '../QueryCacheStorage';
 
 const ME_KEY = ['/me', {}];
@@ -41,6 +42,27 @@ test('a restored result is refetched on its first use', async () => {
 
   expect(data).toBe('current');
 });
+
+test.each([
+  [404, 'not_found', undefined],
+  [403, 'forbidden', undefined],
+  [0, 'network', 'cached'],
+])(
+  'after a refetch fails with %i %s, a restart restores %s',
+  async (status, code, expectedData) => {
+    const { queryClient, cacheResult } = await openCache();
+    await cacheResult(ME_KEY, 'cached');
+    await queryClient.prefetchQuery({
+      queryKey: ME_KEY,
+      queryFn: () =>
+        Promise.reject(new ApiError(status, { code, message: '' })),
+    });
+
+    expect((await openCache()).queryClient.getQueryData(ME_KEY)).toBe(
+      expectedData,
+    );
+  },
+);
 
 test('another account gets no result', async () => {
   await (await openCache()).cacheResult(ME_KEY, 'cached');

@@ -22,7 +22,8 @@ export function getRetryDelayMs(failureCount: number): number {
 export class QueueConsumer {
   private readonly sender: EntrySender;
   private readonly transports = new Set<SyncTransport>();
-  private readonly failureCountsByEntryId = new Map<string, number>();
+  /** The entries whose last attempt failed, least recent failure first. */
+  private readonly retryEntryIds = new Set<string>();
   private readonly outcomeListeners = new Set<(kind: QueuedKind) => void>();
   private consecutiveFailureCount = 0;
   private activeDrain: Promise<void> | null = null;
@@ -76,10 +77,12 @@ export class QueueConsumer {
     const sentFileNames: string[] = [];
     try {
       await this.store.ensureLoaded();
-      for (let entry; (entry = this.findNextEntry()); ) {
+      let entry = this.findNextEntry();
+      while (entry) {
         await this.sendEntry(entry);
         const photos = findLocalPhotos([entry.body, entry.sentWrite]);
         sentFileNames.push(...photos.map(photo => photo.fileName));
+        entry = this.findNextEntry();
       }
       this.store.finishPass(null);
     } catch (error) {
@@ -90,39 +93,30 @@ export class QueueConsumer {
   }
 
   private async sendEntry(entry: Entry): Promise<void> {
+    this.retryEntryIds.delete(entry.id);
     try {
       await this.sender.sendEntry(entry);
     } catch (error) {
-      this.failureCountsByEntryId.set(
-        entry.id,
-        this.getFailureCount(entry) + 1,
-      );
+      this.retryEntryIds.add(entry.id);
       throw error;
     }
-    this.failureCountsByEntryId.delete(entry.id);
     this.consecutiveFailureCount = 0;
     this.outcomeListeners.forEach(listener => listener(entry.kind));
   }
 
-  /** Prefers the fewest failures, so that an entry that always fails blocks no other. */
+  /** Entries take turns after a failure, so that one that always fails blocks no other. */
   private findNextEntry(): Entry | undefined {
     if (this.transports.size === 0) {
       return undefined;
     }
-    return this.store
-      .getSnapshot()
-      .entries.filter(entry => entry.failure === null)
-      .reduce<Entry | undefined>(
-        (best, entry) =>
-          best && this.getFailureCount(best) <= this.getFailureCount(entry)
-            ? best
-            : entry,
-        undefined,
-      );
-  }
-
-  private getFailureCount(entry: Entry): number {
-    return this.failureCountsByEntryId.get(entry.id) ?? 0;
+    const { entries } = this.store.getSnapshot();
+    const pendingEntries = entries.filter(({ failure }) => failure === null);
+    return (
+      pendingEntries.find(({ id }) => !this.retryEntryIds.has(id)) ??
+      [...this.retryEntryIds]
+        .map(entryId => pendingEntries.find(({ id }) => id === entryId))
+        .find(entry => entry !== undefined)
+    );
   }
 
   private getTransport(): SyncTransport {

@@ -107,6 +107,20 @@ test('an entry that always gets 500 blocks no other record', async () => {
   expect([...phone.server.records.keys()]).toEqual(['log-2']);
 });
 
+test('an entry that always gets 500 does not block one that failed more often', async () => {
+  phone.server.isReachable = false;
+  await phone.saveWrite();
+  await jest.advanceTimersByTimeAsync(60 * 60_000);
+  phone.server.isReachable = true;
+  const response = createResponse(500, { code: 'internal_error' });
+  phone.server.responsesByRecordId.set('log-2', response);
+  await phone.saveWrite({ recordId: 'log-2' });
+
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect([...phone.server.records.keys()]).toEqual(['log-1']);
+});
+
 test('simultaneous triggers send an entry once', async () => {
   phone.server.isReachable = false;
   await phone.saveWrite();

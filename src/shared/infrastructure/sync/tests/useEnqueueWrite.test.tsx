@@ -60,6 +60,20 @@ test.each([
   },
 );
 
+test('a response that arrives an hour late does not shift the capture time', async () => {
+  const lateTime = '2027-01-11T02:00:00.000Z';
+  app.services.fetch = async () => {
+    const headers = { Date: new Date().toUTCString() };
+    jest.setSystemTime(new Date(lateTime));
+    return Response.json({ service: 'mortise' }, { headers });
+  };
+  await measureClockOffset(app.services, app.session);
+
+  await saveFollowUp();
+
+  expect(app.queue.store.getSnapshot().entries[0].capturedAt).toBe(lateTime);
+});
+
 test('a save on a full disk fails visibly', async () => {
   app.services.keyValueStore.setFull(true);
 

@@ -10,6 +10,13 @@ export function useDeletion() {
   const confirm = useConfirmation();
   const showError = useErrorToast();
 
+  function leaveScreen() {
+    // If the user has already left, `goBack` would close another screen.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
   return async function confirmDeletion(
     question: { title: string; message?: string },
     deleteRecord: () => Promise<unknown>,
@@ -20,7 +27,7 @@ export function useDeletion() {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await deleteRecord().then(() => navigation.goBack(), showError);
+      await deleteRecord().then(leaveScreen, showError);
     }
   };
 }

@@ -5,6 +5,7 @@ import {
 } from '../shared/ports/DeviceServices';
 import { UiProvider } from '../shared/ui/UiProvider';
 import { AppFrame } from './AppFrame';
+import { ErrorBoundary } from './ErrorBoundary';
 import { PreferencesProvider } from './providers/PreferencesProvider';
 import { SessionGate } from './SessionGate';
 
@@ -14,7 +15,9 @@ export function App({ services }: { services: DeviceServices }) {
       <UiProvider>
         <AppFrame>
           <PreferencesProvider>
-            <SessionGate />
+            <ErrorBoundary>
+              <SessionGate />
+            </ErrorBoundary>
           </PreferencesProvider>
         </AppFrame>
       </UiProvider>

@@ -2,6 +2,7 @@ import { QueryClientProvider, useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import { OnboardingScreen, SignInScreen } from '../features/auth';
 import { getErrorMessage } from '../shared/errors/errorMessages';
+import { useErrorToast } from '../shared/errors/useErrorToast';
 import {
   getSessionStore,
   type Session,
@@ -56,10 +57,18 @@ export function SessionGate() {
 
 function MembershipGate({ session }: { session: Session }) {
   const { data, error, refetch } = useQuery(ME_QUERY);
+  const showError = useErrorToast();
   useQueryManagers(session.serverUrl);
 
   if (!data) {
-    return <StartScreen error={error} onRetry={() => refetch()} />;
+    // Signing out is the way to another server when this one stays unreachable.
+    return (
+      <StartScreen
+        error={error}
+        onRetry={() => refetch()}
+        onSignOut={() => session.signOut().catch(showError)}
+      />
+    );
   }
   if (!data.membership) {
     return <OnboardingScreen />;
@@ -71,13 +80,13 @@ function MembershipGate({ session }: { session: Session }) {
   );
 }
 
-function StartScreen({
-  error,
-  onRetry,
-}: {
+interface StartScreenProps {
   error: unknown;
   onRetry: () => unknown;
-}) {
+  onSignOut?: () => unknown;
+}
+
+function StartScreen({ error, onRetry, onSignOut }: StartScreenProps) {
   const t = useAppText();
   return (
     <Screen>
@@ -86,6 +95,7 @@ function StartScreen({
           title={t('startFailed')}
           message={getErrorMessage(error)}
           onRetry={onRetry}
+          action={onSignOut && { label: t('signOut'), onPress: onSignOut }}
         />
       ) : (
         <Spinner className="flex-1 justify-center" />

@@ -1,11 +1,11 @@
 import { showNewNotifications } from '../../features/notifications';
-import { drainSyncQueue } from '../../features/sync';
 import {
   applyPreferences,
   loadPreferences,
 } from '../../shared/infrastructure/preferences/preferences';
 import { getSessionStore } from '../../shared/infrastructure/session/SessionStore';
 import { ME_QUERY } from '../../shared/infrastructure/session/useSession';
+import { drainSyncQueue } from '../../shared/infrastructure/sync/memberQueue';
 import type { DeviceServices } from '../../shared/ports/DeviceServices';
 
 /** Sends queued work and shows new notifications. It also runs headless, with no React tree. */

@@ -7,4 +7,11 @@ export const en = {
     me: 'Me',
   },
   startFailed: 'Mortise couldn’t start',
+  signOut: 'Sign out',
+  crash: {
+    title: 'Something went wrong',
+    message:
+      'Your saved work is safe, including anything that is waiting to sync.',
+    restart: 'Restart Mortise',
+  },
 };

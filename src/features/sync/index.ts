@@ -3,7 +3,6 @@ import type { Feature } from '../../shared/navigation/types';
 import { ConflictCopyScreen } from './screens/ConflictCopyScreen';
 import { SyncScreen } from './screens/SyncScreen';
 
-export { drainSyncQueue } from '../../shared/infrastructure/sync/memberQueue';
 export { SyncBanner } from './components/SyncBanner';
 export { SyncProvider } from './components/SyncProvider';
 

@@ -14,11 +14,16 @@ const preferencesSchema = z.object({
 /** This phone's overrides of the system language and colour scheme. */
 export type Preferences = z.infer<typeof preferencesSchema>;
 
+/** Returns the defaults if the stored value is unreadable, so that the app still starts. */
 export async function loadPreferences(
   services: DeviceServices,
 ): Promise<Preferences> {
-  const value = await services.keyValueStore.getItem(PREFERENCES_KEY);
-  return preferencesSchema.parse(JSON.parse(value ?? '{}'));
+  try {
+    const value = await services.keyValueStore.getItem(PREFERENCES_KEY);
+    return preferencesSchema.parse(JSON.parse(value ?? '{}'));
+  } catch {
+    return preferencesSchema.parse({});
+  }
 }
 
 export function savePreferences(

@@ -13,7 +13,7 @@ export interface Session {
   serverUrl: string;
   connection: ServerConnection;
   queryClient: QueryClient;
-  /** Deletes the tokens and cached records. The sync queue stays on the phone. */
+  /** Deletes the tokens and cached records, and rejects if that fails. The sync queue stays on the phone. */
   signOut(): Promise<void>;
 }
 
@@ -67,15 +67,20 @@ export class SessionStore {
   private async openSession(serverUrl: string, tokens: Tokens): Promise<void> {
     const closeSession = async (hasExpired: boolean) => {
       connection.close();
-      await this.services.tokenStore.deleteTokens(serverUrl);
-      await cacheStorage.clear();
-      this.setState({ status: 'signedOut', serverUrl, hasExpired });
+      // The connection is closed, so the session ends even if storage fails.
+      await Promise.all([
+        this.services.tokenStore.deleteTokens(serverUrl),
+        cacheStorage.clear(),
+      ]).finally(() =>
+        this.setState({ status: 'signedOut', serverUrl, hasExpired }),
+      );
     };
     const connection = new ServerConnection(
       this.services,
       serverUrl,
       tokens,
-      () => closeSession(true),
+      // The server has revoked the tokens, so any that remain are harmless.
+      () => closeSession(true).catch(() => undefined),
     );
     const queryClient = createQueryClient(connection.api);
     const cacheOwner = `${serverUrl}:${jwtDecode(tokens.accessToken).sub}`;

@@ -39,7 +39,7 @@ async function createUsedPhone() {
 
   const session = await signIn(ACCOUNT);
   await session.queryClient.fetchQuery(ME_QUERY);
-  return { services, requests, session, signIn };
+  return { services, requests, store, session, signIn };
 }
 
 function getSession(store: SessionStore) {
@@ -75,6 +75,16 @@ test('sign-out deletes the cached records', async () => {
   await session.signOut();
 
   expect(await services.keyValueStore.getAllKeys()).toEqual(['server-url']);
+});
+
+test('sign-out ends the session even if the keychain fails', async () => {
+  const { services, store, session } = await createUsedPhone();
+  services.tokenStore.deleteTokens = () =>
+    Promise.reject(new Error('The keychain is locked.'));
+
+  await expect(session.signOut()).rejects.toThrow('keychain');
+
+  expect(store.getState().status).toBe('signedOut');
 });
 
 describe.each(OTHER_ACCOUNTS)('%s', (_, otherAccount) => {

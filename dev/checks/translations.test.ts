@@ -1,37 +1,18 @@
-import { i18n, type Language } from '../../src/shared/infrastructure/i18n/i18n';
-import { listSourceFiles } from './listSourceFiles';
-
-interface Texts {
-  [key: string]: string | Texts;
-}
-
-function flattenTexts(texts: Texts, prefix = ''): [string, string][] {
-  return Object.entries(texts).flatMap(([key, value]) =>
-    typeof value === 'string'
-      ? [[prefix + key, value]]
-      : flattenTexts(value, `${prefix}${key}.`),
-  );
-}
-
-function getTexts(language: Language) {
-  return new Map(flattenTexts(i18n.getDataByLanguage(language) ?? {}));
-}
+import { i18n } from '../../src/shared/infrastructure/i18n/i18n';
+import { loadTexts, LOCALE_MODULES } from './loadTexts';
 
 function getParameterNames(text: string) {
   const names = [...text.matchAll(/{{\s*(\w+)/g)].map(([, name]) => name);
   return [...new Set(names)].sort().join();
 }
 
-// Importing a locales/index.ts registers its namespace.
-const localeModules = listSourceFiles(/locales\/index\.ts$/);
-localeModules.forEach(modulePath => jest.requireActual(modulePath));
-const englishTexts = getTexts('en');
-const chineseTexts = getTexts('zh');
+const englishTexts = loadTexts('en');
+const chineseTexts = loadTexts('zh');
 
 test('each locales module registers a namespace of its own', () => {
   const namespaces = Object.keys(i18n.getDataByLanguage('en') ?? {});
 
-  expect(namespaces).toHaveLength(localeModules.length);
+  expect(namespaces).toHaveLength(LOCALE_MODULES.length);
 });
 
 test('each English key, except a singular form, has a Chinese text', () => {
@@ -60,4 +41,22 @@ test('both languages interpolate the same parameters', () => {
     .map(([key]) => key);
 
   expect(mismatchedKeys).toEqual([]);
+});
+
+test('each English plural has a singular form', () => {
+  const pluralKeys = [...englishTexts.keys()].filter(key =>
+    key.endsWith('_other'),
+  );
+
+  expect(
+    pluralKeys.filter(key => !englishTexts.has(key.replace(/_other$/, '_one'))),
+  ).toEqual([]);
+});
+
+test('no text is empty', () => {
+  const emptyKeys = [...englishTexts, ...chineseTexts].filter(
+    ([, text]) => text.trim() === '',
+  );
+
+  expect(emptyKeys).toEqual([]);
 });

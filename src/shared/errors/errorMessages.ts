@@ -17,7 +17,7 @@ export function getErrorMessage(error: unknown): string {
   }
   const { details, fieldErrors } = error.body;
   return translateError([error.code, 'unknown'], {
-    limit: fieldErrors?.[0].limit,
+    limit: fieldErrors?.[0]?.limit,
     ...details,
   });
 }

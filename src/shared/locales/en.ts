@@ -1,13 +1,11 @@
 export const en = {
   save: 'Save',
-  cancel: 'Cancel',
   edit: 'Edit',
   delete: 'Delete',
   add: 'Add',
   all: 'All',
   moreActions: 'More actions',
   goBack: 'Go back',
-  pending: 'Pending',
   saved: 'Saved',
   today: 'Today',
   yesterday: 'Yesterday',

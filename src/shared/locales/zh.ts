@@ -1,13 +1,11 @@
 export const zh = {
   save: '保存',
-  cancel: '取消',
   edit: '编辑',
   delete: '删除',
   add: '添加',
   all: '全部',
   moreActions: '更多操作',
   goBack: '返回上一页',
-  pending: '待同步',
   saved: '已保存',
   today: '今天',
   yesterday: '昨天',

@@ -9,6 +9,8 @@ export const en = {
   stale_write:
     'Someone else changed this while you were editing. Check it and save again.',
   duplicate_id: 'This was already saved.',
+  idempotency_key_reused:
+    'An earlier version of this was already saved. Check it before you save again.',
   invalid_input: 'Check what you entered and try again.',
   rate_limited: 'Too many attempts. Wait a while and try again.',
   too_large: 'This is over the {{limitMb}} MB limit.',
@@ -16,6 +18,7 @@ export const en = {
   invalid_code: 'Code invalid or expired',
   code_delivery_failed:
     'The code couldn’t be sent. Try again, or ask your administrator.',
+  company_required: 'Create or join a company first.',
   already_member: 'You already belong to a company.',
   user_not_assignable:
     'This person no longer has the role for it. Choose someone else.',
@@ -46,12 +49,14 @@ export const zh = {
   conflict: '同事刚好也在修改这条记录，请重试。',
   stale_write: '你编辑期间同事修改了这条记录，请核对后再次保存。',
   duplicate_id: '这条记录已经保存过了。',
+  idempotency_key_reused: '这条记录之前已保存过另一版本，请核对后再保存。',
   invalid_input: '请检查填写的内容后重试。',
   rate_limited: '操作太频繁，请稍后再试。',
   too_large: '超过了 {{limitMb}} MB 的上限。',
   amount_too_large: '金额过大。',
   invalid_code: '验证码或邀请码无效或已过期',
   code_delivery_failed: '验证码发送失败，请重试或联系管理员。',
+  company_required: '请先创建或加入一家公司。',
   already_member: '你已经加入了一家公司。',
   user_not_assignable: '该员工已没有相应角色，请选择其他人。',
   visit_not_booked: '该量房预约已完成或已取消。',

@@ -6,7 +6,7 @@ const SERVER_CODE_PATTERNS = [
   // ConflictError("code", …), or super().__init__("code", …) in a subclass.
   /(?:(?<!Field)Error|__init__)\(\s*"([a-z_]+)"(?!,\s*"[a-z_]+")/g,
   // The same with a field before the code.
-  /(?:InvalidFieldError|__init__)\(\s*[^,()]+,\s*"([a-z_]+)"/g,
+  /(?:InvalidFieldError|__init__)\(\s*[^,()=]+,\s*"([a-z_]+)"/g,
   /(?:create_field_error|FieldMessage)\(\s*"([a-z_]+)"/g,
 ];
 const APP_CODE_PATTERNS = [

@@ -1,7 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
 import { getErrorMessage } from '../errors/errorMessages';
-import { hasErrorCode } from '../infrastructure/api/ApiError';
+import {
+  hasErrorCode,
+  isInaccessibleError,
+} from '../infrastructure/api/ApiError';
 import { useCommonText } from '../locales';
 import { ErrorState } from '../ui/ErrorState';
 import { Skeleton } from '../ui/Skeleton';
@@ -14,16 +17,12 @@ export interface QueryState<Data> {
 
 export type SkeletonShape = ComponentProps<typeof Skeleton>['shape'];
 
-function isInaccessible(error: Error | null): boolean {
-  return hasErrorCode(error, 'not_found') || hasErrorCode(error, 'forbidden');
-}
-
 /** Returns the data to show. Cached data survives a failed refetch, unless the record is gone. */
 export function getVisibleData<Data>({
   data,
   error,
 }: QueryState<Data>): Data | undefined {
-  return isInaccessible(error) ? undefined : data;
+  return isInaccessibleError(error) ? undefined : data;
 }
 
 interface Props {
@@ -43,7 +42,7 @@ export function QueryFallback({
   if (!error) {
     return <Skeleton shape={skeleton} />;
   }
-  if (isInaccessible(error)) {
+  if (isInaccessibleError(error)) {
     return (
       <ErrorState
         isCompact={isCompact}

@@ -15,4 +15,4 @@ function Root() {
 }
 
 AppRegistry.registerComponent(appName, () => Root);
-registerHeadlessTask(() => runBackgroundTask(services));
+void registerHeadlessTask(() => runBackgroundTask(services));

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 import {
   createBackgroundScheduler,
@@ -15,14 +16,17 @@ jest.mock('react-native-background-fetch', () => ({
 
 const getStatus = BackgroundFetch.status as jest.Mock;
 
-async function runScheduledTask(task: () => Promise<void>) {
-  await createBackgroundScheduler().scheduleTask(task);
+async function emitFetchEvent() {
   const [, handleEvent] = jest.mocked(BackgroundFetch.configure).mock.lastCall!;
   await handleEvent('fetch');
 }
 
-async function runHeadlessTask(task: () => Promise<void>, timeout: boolean) {
-  registerHeadlessTask(task);
+async function runAndroidHeadlessTask(
+  task: () => Promise<void>,
+  timeout: boolean,
+) {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  await registerHeadlessTask(task);
   const [handleEvent] = jest.mocked(BackgroundFetch.registerHeadlessTask).mock
     .lastCall!;
   await handleEvent({ taskId: 'fetch', timeout });
@@ -35,8 +39,9 @@ beforeEach(() => {
 
 test('finishes a task that rejects', async () => {
   const task = jest.fn().mockRejectedValue(new Error('Sync failed'));
+  await createBackgroundScheduler().scheduleTask(task);
 
-  await expect(runScheduledTask(task)).rejects.toThrow('Sync failed');
+  await expect(emitFetchEvent()).rejects.toThrow('Sync failed');
 
   expect(BackgroundFetch.finish).toHaveBeenCalledWith('fetch');
 });
@@ -49,10 +54,20 @@ test('schedules nothing when background refresh is off', async () => {
   expect(BackgroundFetch.configure).not.toHaveBeenCalled();
 });
 
-test('runs the headless task', async () => {
+test('runs the headless task on iOS', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  const task = jest.fn();
+  await registerHeadlessTask(task);
+
+  await emitFetchEvent();
+
+  expect(task).toHaveBeenCalledTimes(1);
+});
+
+test('runs the headless task on Android', async () => {
   const task = jest.fn();
 
-  await runHeadlessTask(task, false);
+  await runAndroidHeadlessTask(task, false);
 
   expect(task).toHaveBeenCalledTimes(1);
 });
@@ -60,7 +75,7 @@ test('runs the headless task', async () => {
 test('does not run the headless task again on timeout', async () => {
   const task = jest.fn();
 
-  await runHeadlessTask(task, true);
+  await runAndroidHeadlessTask(task, true);
 
   expect(task).not.toHaveBeenCalled();
 });

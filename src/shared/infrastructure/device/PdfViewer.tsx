@@ -32,6 +32,9 @@ export function PdfViewer({ pageUrls, onError }: PdfViewerProps) {
       style={{ backgroundColor: colors.muted }}
       onMessage={() => onError()}
       onError={() => onError()}
+      // The OS ends the page's process under memory pressure, which leaves the view blank.
+      onContentProcessDidTerminate={() => onError()}
+      onRenderProcessGone={() => onError()}
     />
   );
 }

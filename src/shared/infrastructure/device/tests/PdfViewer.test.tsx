@@ -25,3 +25,14 @@ test('reports a page that fails to load', () => {
 
   expect(onError).toHaveBeenCalledTimes(1);
 });
+
+test.each(['contentProcessDidTerminate', 'renderProcessGone'])(
+  'reports the event %s as an error',
+  eventName => {
+    const { webView, onError } = renderViewer('https://a.example/1');
+
+    fireEvent(webView, eventName);
+
+    expect(onError).toHaveBeenCalledTimes(1);
+  },
+);

@@ -9,6 +9,9 @@ import { Overlay } from '../../ui/overlay/Overlay';
 import { useThemeColors } from '../../ui/theme/useThemeColors';
 import { useLanguage } from '../i18n/i18n';
 
+/** Both default to 24-hour time, as the app shows it. Plain `en` has AM and PM. */
+const PICKER_LOCALES = { en: 'en_GB', zh: 'zh_CN' };
+
 /** The iOS picker is an inline view, so this adds the dialog and its buttons. */
 export function IosDateTimePicker({
   mode,
@@ -47,7 +50,7 @@ export function IosDateTimePicker({
         <NativeDateTimePicker
           mode={mode}
           display={mode === 'date' ? 'inline' : 'spinner'}
-          locale={language}
+          locale={PICKER_LOCALES[language]}
           accentColor={colors.primary}
           value={selection}
           minimumDate={minimumDate}

@@ -27,6 +27,13 @@ function assertNoDevModules(sourceMapPath: string) {
   }
 }
 
+/** NativeWind injects its rules through Metro, which no test exercises. */
+function assertStylesAreBundled(bundlePath: string) {
+  if (!readFileSync(bundlePath, 'utf8').includes('"Inter-Regular"')) {
+    throw new Error(`${bundlePath} lacks the styles compiled from global.css.`);
+  }
+}
+
 function buildReleaseBundle(platform: 'ios' | 'android') {
   const outputDirectory = path.join(BUILD_DIRECTORY, 'bundles', platform);
   const bundlePath = path.join(outputDirectory, 'index.bundle');
@@ -47,6 +54,7 @@ function buildReleaseBundle(platform: 'ios' | 'android') {
     { cwd: ROOT_DIRECTORY, stdio: ['ignore', 'ignore', 'inherit'] },
   );
   assertNoDevModules(sourceMapPath);
+  assertStylesAreBundled(bundlePath);
 
   execFileSync(
     HERMESC_PATH,

@@ -13,7 +13,7 @@ from mortise.core.extensions import db
 from mortise.core.records import add_record, apply_changes, get_record, lock_record
 from mortise.handovers.policy import WarrantyTicketAction, get_ticket_actions
 from mortise.handovers.queries import find_handover
-from mortise.media.attachments import attach_media
+from mortise.media.attachments import attach_media, release_media
 from mortise.models.activity import ActivityVerb
 from mortise.models.companies import Role
 from mortise.models.handovers import WarrantyCategory, WarrantyTicket, WarrantyTicketState
@@ -57,7 +57,7 @@ def create_ticket(project: Project, creation: TicketCreation) -> WarrantyTicket:
     if handover is None:
         raise ConflictError("not_handed_over", f"Project id={project.id} has no handover.")
     get_assignable_user(creation["assignee_id"], "assigneeId", *Role)
-    _attach_photos(project, creation["photos"])
+    _attach_photos(project, creation["id"], creation["photos"])
     author = get_current_user()
     ticket = add_record(
         WarrantyTicket(
@@ -76,7 +76,7 @@ def update_ticket(ticket: WarrantyTicket, update: TicketUpdate) -> None:
     _require_state(ticket, WarrantyTicketState.OPEN)
     if update.get("assignee_id", ticket.assignee_id) != ticket.assignee_id:
         get_assignable_user(update["assignee_id"], "assigneeId", *Role)
-    _attach_photos(ticket.project, update.get("photos", []))
+    _attach_photos(ticket.project, ticket.id, update.get("photos", []))
     changed_fields = apply_changes(ticket, update)
     if changed_fields:
         record_activity(
@@ -86,6 +86,8 @@ def update_ticket(ticket: WarrantyTicket, update: TicketUpdate) -> None:
             subject=ticket.title,
             changed_fields=changed_fields,
         )
+    if "photos" in changed_fields:
+        _release_removed_photos(ticket)
     if "assignee_id" in changed_fields:
         db.session.expire(ticket, ["assignee"])
         _notify_assignee(ticket)
@@ -93,7 +95,7 @@ def update_ticket(ticket: WarrantyTicket, update: TicketUpdate) -> None:
 
 def resolve_ticket(ticket: WarrantyTicket, note: str, photos: list[str]) -> None:
     _require_state(ticket, WarrantyTicketState.OPEN)
-    _attach_photos(ticket.project, photos)
+    _attach_photos(ticket.project, ticket.id, photos)
     changes = {
         "state": WarrantyTicketState.RESOLVED,
         "resolved_at": get_current_time(),
@@ -101,6 +103,7 @@ def resolve_ticket(ticket: WarrantyTicket, note: str, photos: list[str]) -> None
         "resolution_photos": photos,
     }
     apply_changes(ticket, changes)
+    _release_removed_photos(ticket)
     record_activity(ActivityVerb.COMPLETED, ticket, ticket.project, subject=ticket.title, note=note)
 
 
@@ -120,8 +123,14 @@ def _require_state(ticket: WarrantyTicket, expected_state: WarrantyTicketState) 
         raise ConflictError(f"ticket_not_{expected_state}", message)
 
 
-def _attach_photos(project: Project, keys: list[str]) -> None:
-    attach_media(keys, "photos", customer_id=project.customer_id, project_id=project.id)
+def _attach_photos(project: Project, ticket_id: UUID, keys: list[str]) -> None:
+    attach_media(
+        keys, "photos", record_id=ticket_id, customer_id=project.customer_id, project_id=project.id
+    )
+
+
+def _release_removed_photos(ticket: WarrantyTicket) -> None:
+    release_media(ticket.id, [*ticket.photos, *ticket.resolution_photos])
 
 
 def _notify_assignee(ticket: WarrantyTicket) -> None:

@@ -4,6 +4,7 @@ import pytest
 
 from mortise.handovers.tickets import MAX_TICKET_PHOTOS
 from tests.handovers.bodies import create_ticket, create_ticket_body, hand_over, post_resolution
+from tests.media.files import create_image, is_stored_after, upload_file
 from tests.support.api import count_queries, read_body, read_error, read_field_errors
 from tests.support.notifications import list_notification_kinds
 
@@ -108,3 +109,16 @@ def test_query_count_does_not_grow_with_the_list(team, project):
         read_body(post_ticket(team, project, assigneeId=team.add_member("pm").id))
 
     assert count_queries(team.owner, "/warranty-tickets", projectId=project.id) == expected_count
+
+
+def test_only_a_removed_photo_expires(team, project):
+    manager = team.project_manager
+    keys = [
+        read_body(upload_file(manager, create_image(color=color)))["key"]
+        for color in ("red", "blue")
+    ]
+    ticket = create_ticket(team, project, photos=keys)
+
+    read_body(patch_ticket(team, ticket, photos=keys[:1]))
+
+    assert [is_stored_after(manager, key, days=31) for key in keys] == [True, False]

@@ -10,7 +10,7 @@ import {
   selectOption,
 } from '../support/interactions';
 import { openLedger, openSignedLedger } from '../support/ledger';
-import { createProject } from '../support/projects';
+import { createProject } from '../support/projectRecords';
 import { renderApp } from '../support/renderApp';
 
 async function addPhoto() {

@@ -9,7 +9,8 @@ import {
   type Member,
 } from '../support/api';
 import { fillField, pressButton, pressText } from '../support/interactions';
-import { createProject, openProject } from '../support/projects';
+import { createProject } from '../support/projectRecords';
+import { openProject } from '../support/projects';
 import { renderApp } from '../support/renderApp';
 
 const PLAN_FILE = {

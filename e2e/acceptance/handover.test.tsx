@@ -5,6 +5,11 @@ import { unwrap } from '../support/api';
 import { drawSignature } from '../support/gestures';
 import { createDefect, createSite, PROJECT_NAME } from '../support/inspections';
 import { fillField, pressButton, pressText } from '../support/interactions';
+import {
+  completeFirstStage,
+  createStageDefect,
+  createStartedJob,
+} from '../support/progress';
 import { openProject } from '../support/projects';
 import { renderApp } from '../support/renderApp';
 
@@ -78,19 +83,43 @@ test('a handover needs the customer’s signature', async () => {
   expect(await screen.findByText('This is required')).toBeOnTheScreen();
 });
 
-test('a handover is refused while a defect is unverified', async () => {
+test('a handover is refused before the signature while a defect is unverified', async () => {
   const site = await createCompletedSite();
   await createDefect(site);
   await renderApp({ member: site.manager });
-  await openHandoverForm();
 
-  await drawSignature();
-  await pressButton('Confirm handover');
+  await openHandoverForm();
 
   expect(
     await screen.findByText(
       'Every defect must be verified before the handover.',
     ),
+  ).toBeOnTheScreen();
+});
+
+test('a defect that keeps a finished project in construction is named as the obstacle to its handover', async () => {
+  const job = await createStartedJob(['Tiling']);
+  await createStageDefect(job);
+  await completeFirstStage(job);
+  await renderApp({ member: job.manager });
+
+  await openProject(PROJECT_NAME, 'Progress');
+  await pressText('Handover and warranty');
+
+  expect(
+    await screen.findByText('1 defect must be verified first.'),
+  ).toBeOnTheScreen();
+});
+
+test('a warranty ticket offers a call to the customer', async () => {
+  await renderApp({ member: (await createHandedOverSite()).manager });
+  await saveTicket();
+
+  await pressText(TICKET_TITLE);
+  await screen.findByText('Site');
+
+  expect(
+    await screen.findByRole('button', { name: 'Call Sun Hao' }),
   ).toBeOnTheScreen();
 });
 

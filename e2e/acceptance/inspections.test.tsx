@@ -1,21 +1,16 @@
 import { screen, userEvent, within } from '@testing-library/react-native';
-import { subDays } from 'date-fns';
 import { Image } from 'react-native';
-import {
-  createFakeServices,
-  type FakeServices,
-} from '../../dev/fakes/createFakeServices';
 import { addDaysToDate, getLocalDate } from '../../src/shared/domain/dates';
-import { unwrap, uploadPhoto } from '../support/api';
+import { unwrap } from '../support/api';
 import { dragFromCenter, drawSignature, layOutView } from '../support/gestures';
 import {
   CHECKLIST_NAME,
   createDefect,
+  createRequest,
   createSite,
   ITEM_TEXTS,
   listDefects,
   PROJECT_NAME,
-  type Site,
 } from '../support/inspections';
 import {
   fillField,
@@ -23,30 +18,37 @@ import {
   pressTab,
   pressText,
 } from '../support/interactions';
+import { createStartedJob } from '../support/progress';
+import { createProject } from '../support/projectRecords';
 import { openProject } from '../support/projects';
 import { renderApp } from '../support/renderApp';
+import { restartApp, takePhoto } from '../support/siteActions';
 
 const [FAILED_ITEM, ...PASSED_ITEMS] = ITEM_TEXTS;
 
-async function startInspection() {
+async function openProjectPicker() {
   await pressTab('Inspections');
   await screen.findByText('No inspections yet');
   await pressButton('New inspection');
   await pressButton(/^Project/);
+}
+
+async function startInspection() {
+  await openProjectPicker();
   await pressText(PROJECT_NAME);
   await pressText(CHECKLIST_NAME);
   await pressButton('Start inspection');
 }
 
+async function inspectRequest() {
+  await pressTab('Inspections');
+  await pressText('Whole project');
+  await pressButton('Inspect now');
+}
+
 async function answerItem(text: string, name: 'Pass' | 'Fail' | 'N/A') {
   const options = within(await screen.findByLabelText(text));
   await userEvent.press(options.getByRole('radio', { name }));
-}
-
-async function takePhoto(buttonName: string) {
-  await pressButton(buttonName);
-  await pressButton('Take photo');
-  await screen.findByRole('button', { name: 'Remove photo' });
 }
 
 async function answerWithOneFailure() {
@@ -61,27 +63,6 @@ async function answerWithOneFailure() {
 async function submitInspection() {
   await pressButton('Finish');
   await pressButton('Submit inspection');
-}
-
-async function openDefect() {
-  await pressTab('Inspections');
-  await pressTab('Defects');
-  await pressText(FAILED_ITEM);
-  await screen.findByText('History');
-}
-
-function restartApp(app: { services: FakeServices; unmount: () => void }) {
-  app.unmount();
-  const services = createFakeServices({ previousServices: app.services });
-  return renderApp({ services });
-}
-
-async function createFixedDefect(site: Site) {
-  const params = { path: { defect_id: await createDefect(site) } };
-  const body = { fixPhoto: (await uploadPhoto(site.manager)).key };
-  await unwrap(
-    site.manager.api.POST('/defects/{defect_id}/fix', { params, body }),
-  );
 }
 
 test('acceptance check 8: one failure of three items scores 66.67 and opens a defect due in 3 days', async () => {
@@ -100,31 +81,53 @@ test('acceptance check 8: one failure of three items scores 66.67 and opens a de
   ]);
 });
 
-test('a failed critical item is not passed, and is followed through to its verified fix and report', async () => {
+test('an inspection with a failed critical item is not passed', async () => {
   const site = await createSite({ isFirstItemCritical: true });
-  const inspectorApp = await renderApp({ member: site.inspector });
+  await renderApp({ member: site.inspector });
   await startInspection();
   await answerWithOneFailure();
+
   await submitInspection();
+
   await screen.findByRole('button', { name: 'Inspection report' });
   expect(screen.getByText('Not passed')).toBeOnTheScreen();
-  inspectorApp.unmount();
+});
 
-  const managerApp = await renderApp({ member: site.manager });
-  await openDefect();
-  await takePhoto('Add fix photo');
-  await pressButton('Mark fixed');
-  await screen.findByText('Waiting for an inspector to verify the fix.');
-  managerApp.unmount();
-
+test('an inspection that was not passed is repeated with its checklist', async () => {
+  const site = await createSite({ isFirstItemCritical: true });
+  await createDefect(site);
   await renderApp({ member: site.inspector });
-  await openDefect();
-  await pressButton('Verify fix');
-  await screen.findByText('Fix verified');
-  await pressButton('View inspection');
-  await pressButton('Inspection report');
+  await pressTab('Inspections');
+  await pressText(CHECKLIST_NAME);
 
-  expect(await screen.findByTestId('pdf-page')).toBeOnTheScreen();
+  await pressButton('Inspect again');
+
+  expect(
+    await screen.findByRole('radio', { name: CHECKLIST_NAME }),
+  ).toBeChecked();
+});
+
+test('an inspection cannot start without a checklist', async () => {
+  await renderApp({ member: (await createSite()).inspector });
+  await openProject(PROJECT_NAME, 'Inspections');
+  await pressButton('New inspection');
+
+  await pressButton('Start inspection');
+
+  expect(await screen.findByText('Choose a checklist.')).toBeOnTheScreen();
+});
+
+test('the project picker lists projects under construction before newer ones', async () => {
+  const { admin } = await createStartedJob();
+  await createProject(admin, { name: 'Lakeview 2-601' });
+  await renderApp({ member: admin });
+
+  await openProjectPicker();
+
+  const [firstName] = await screen.findAllByText(
+    /^(Riverside 12-1803|Lakeview 2-601)$/,
+  );
+  expect(firstName).toHaveTextContent(PROJECT_NAME);
 });
 
 test('a failed item cannot be submitted without its photo and note', async () => {
@@ -196,54 +199,6 @@ test('the customer can sign an inspection', async () => {
   expect(screen.getByText('Customer signature')).toBeOnTheScreen();
 });
 
-test('an unsent fix keeps its photo across a restart', async () => {
-  const site = await createSite();
-  await createDefect(site);
-  const app = await renderApp({ member: site.manager });
-  await openDefect();
-  app.services.network.setOnline(false);
-  await takePhoto('Add fix photo');
-  await pressButton('Mark fixed');
-  await screen.findByText(/^Can’t reach the server/);
-
-  const { services } = await restartApp(app);
-  await openDefect();
-  services.network.setOnline(true);
-  await pressButton('Mark fixed');
-
-  await screen.findByText('Marked fixed');
-  expect((await listDefects(site))[0].fixPhoto).not.toBeNull();
-});
-
-test('a fix is reopened only with a comment', async () => {
-  const site = await createSite();
-  await createFixedDefect(site);
-  await renderApp({ member: site.inspector });
-  await openDefect();
-
-  await pressButton('Reopen');
-  await pressButton('Reopen defect');
-  await screen.findByText('This is required');
-  await fillField('What still needs fixing', 'Still hollow');
-  await pressButton('Reopen defect');
-
-  expect(await screen.findByText('Reopened')).toBeOnTheScreen();
-});
-
-test('a defect is flagged from the day after its due date', async () => {
-  const site = await createSite();
-  for (const dayCount of [3, 4]) {
-    await createDefect(site, subDays(new Date(), dayCount).toISOString());
-  }
-  await renderApp({ member: site.manager });
-
-  await pressTab('Inspections');
-  await pressTab('Defects');
-
-  expect(await screen.findAllByText(FAILED_ITEM)).toHaveLength(2);
-  expect(screen.getAllByText(/overdue$/)).toHaveLength(1);
-});
-
 test('a manager’s request is fulfilled by the inspection that starts from it', async () => {
   const site = await createSite();
   const managerApp = await renderApp({ member: site.manager });
@@ -254,9 +209,7 @@ test('a manager’s request is fulfilled by the inspection that starts from it',
   managerApp.unmount();
 
   await renderApp({ member: site.inspector });
-  await pressTab('Inspections');
-  await pressText('Whole project');
-  await pressButton('Inspect now');
+  await inspectRequest();
   await pressText(CHECKLIST_NAME);
   await pressButton('Start inspection');
   await answerWithOneFailure();
@@ -265,6 +218,40 @@ test('a manager’s request is fulfilled by the inspection that starts from it',
   await screen.findByRole('button', { name: 'Inspection report' });
   const { items } = await unwrap(site.admin.api.GET('/inspection-requests'));
   expect(items).toEqual([]);
+});
+
+test('a request that was inspected offline is not offered again', async () => {
+  const site = await createSite();
+  await createRequest(site);
+  const { services } = await renderApp({ member: site.inspector });
+  await inspectRequest();
+  await pressText(CHECKLIST_NAME);
+  await pressButton('Start inspection');
+  services.network.setOnline(false);
+  await answerWithOneFailure();
+  await submitInspection();
+  await screen.findByText(/^Saved on this phone/);
+
+  await pressButton('Back');
+
+  expect(
+    await screen.findByRole('button', { name: 'View inspection' }),
+  ).toBeOnTheScreen();
+});
+
+test('a request does not resume an unrelated draft without saying so', async () => {
+  const site = await createSite();
+  await createRequest(site);
+  await renderApp({ member: site.inspector });
+  await startInspection();
+  await answerItem(FAILED_ITEM, 'Pass');
+  await pressButton('Back');
+
+  await inspectRequest();
+
+  expect(
+    await screen.findByText(/is unfinished for this project/),
+  ).toBeOnTheScreen();
 });
 
 test('an admin voids an inspection together with its defect', async () => {

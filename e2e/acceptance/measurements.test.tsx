@@ -9,7 +9,8 @@ import {
   pressText,
 } from '../support/interactions';
 import { createMeasurement, createRoom } from '../support/measurements';
-import { createProject, openProject } from '../support/projects';
+import { createProject } from '../support/projectRecords';
+import { openProject } from '../support/projects';
 import { renderApp } from '../support/renderApp';
 import { getServerUrl } from '../support/startServer';
 

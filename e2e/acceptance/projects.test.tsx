@@ -6,11 +6,12 @@ import {
   pressTab,
   pressText,
 } from '../support/interactions';
+import { createStartedJob, recordSignedContract } from '../support/progress';
 import {
   createMeasuredCustomer,
   createProject,
-  openProject,
-} from '../support/projects';
+} from '../support/projectRecords';
+import { openProject } from '../support/projects';
 import { renderApp } from '../support/renderApp';
 
 const PROJECT_NAME = 'Riverside 12-1803';
@@ -69,6 +70,19 @@ test('a manager’s list starts with their own projects', async () => {
 
   expect(await screen.findByText(PROJECT_NAME)).toBeOnTheScreen();
   expect(screen.queryByText('Lakeview 2-601')).not.toBeOnTheScreen();
+});
+
+test('a manager’s list has projects under construction before newer ones', async () => {
+  const { admin, manager } = await createStartedJob();
+  await createProject(admin, { name: 'Lakeview 2-601', pmId: manager.user.id });
+  await renderApp({ member: manager });
+
+  await pressTab('Projects');
+
+  const [firstName] = await screen.findAllByText(
+    /^(Riverside 12-1803|Lakeview 2-601)$/,
+  );
+  expect(firstName).toHaveTextContent(PROJECT_NAME);
 });
 
 test('a stage filter without matches shows "No results"', async () => {
@@ -136,4 +150,15 @@ test('a project is deleted once its name is typed', async () => {
 
   expect(await screen.findByText('No projects yet')).toBeOnTheScreen();
   await waitFor(async () => expect(await listProjects(admin)).toEqual([]));
+});
+
+test('deleting a project with a signed contract is refused before its name is typed', async () => {
+  const admin = await createCompany();
+  await recordSignedContract(admin, (await createProject(admin)).id);
+
+  await selectMenuAction(admin, 'Delete project');
+
+  expect(
+    await screen.findByText(/so it can only be cancelled/),
+  ).toBeOnTheScreen();
 });

@@ -2,7 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { addMember, createCompany, unwrap } from '../support/api';
 import { pressButton, pressText } from '../support/interactions';
-import { createMeasuredCustomer, createProject } from '../support/projects';
+import {
+  createMeasuredCustomer,
+  createProject,
+} from '../support/projectRecords';
 import { renderApp } from '../support/renderApp';
 
 test('a first step opens its screen for the founder', async () => {

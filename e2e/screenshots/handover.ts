@@ -2,6 +2,12 @@ import type { Page } from '@playwright/test';
 import { drawSignature } from '../support/browser/drawing';
 import { openProject, pressButtons } from '../support/browser/projects';
 import type { Scenario } from '../support/browser/scenarios';
+import { enlargeText } from '../support/browser/states';
+import {
+  completeFirstStage,
+  createStageDefect,
+  createStartedJob,
+} from '../support/progress';
 
 const COMPLETED_PROJECT_NAME = 'Park Lane 1-1502';
 const HANDED_OVER_PROJECT_NAME = 'Jade Bay 6-301';
@@ -10,6 +16,13 @@ async function openWarranty(page: Page, ...buttonNames: string[]) {
   await openProject(page, HANDED_OVER_PROJECT_NAME);
   await page.getByText('Wardrobe door sticks').scrollIntoViewIfNeeded();
   await pressButtons(page, ...buttonNames);
+}
+
+async function createBlockedProject() {
+  const job = await createStartedJob(['Tiling']);
+  await createStageDefect(job);
+  await completeFirstStage(job);
+  return job.manager;
 }
 
 export const scenarios: Scenario[] = [
@@ -48,5 +61,26 @@ export const scenarios: Scenario[] = [
     name: 'ticket-read-only',
     signInAs: 'designer',
     steps: page => openWarranty(page, 'Wardrobe door'),
+  },
+  {
+    name: 'blocked',
+    signInAs: createBlockedProject,
+    steps: page => openProject(page, 'Riverside 12-1803'),
+  },
+  {
+    name: 'certificate',
+    signInAs: 'pm',
+    async steps(page) {
+      await openWarranty(page, 'Handover certificate');
+      await page.getByRole('img', { name: 'Page 1' }).waitFor();
+    },
+  },
+  {
+    name: 'ticket-large-text',
+    signInAs: 'pm',
+    async steps(page) {
+      await openWarranty(page, 'Wardrobe door');
+      await enlargeText(page);
+    },
   },
 ];

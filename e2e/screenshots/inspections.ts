@@ -5,6 +5,11 @@ import { unwrap } from '../support/api';
 import { drawSignature, drawStroke } from '../support/browser/drawing';
 import { openProject, pressButtons } from '../support/browser/projects';
 import type { Scenario } from '../support/browser/scenarios';
+import {
+  CHECKLIST_NAME,
+  createDefect,
+  createSite,
+} from '../support/inspections';
 import { enlargeText } from '../support/browser/states';
 import {
   createMeasuredProject,
@@ -32,6 +37,12 @@ async function createLongChecklist() {
     }),
   );
   return admin;
+}
+
+async function createSiteWithDefect() {
+  const site = await createSite();
+  await createDefect(site);
+  return site.admin;
 }
 
 function openTab(page: Page) {
@@ -202,6 +213,76 @@ export const scenarios: Scenario[] = [
       await openSetup(page);
       await pressButtons(page, 'Start inspection');
       await answerItem(page, FIXED_DEFECT, 'Fail');
+      await enlargeText(page);
+    },
+  },
+  {
+    name: 'setup-errors',
+    signInAs: 'inspector',
+    async steps(page) {
+      await openTab(page);
+      await pressButtons(page, 'New inspection', 'Start inspection');
+    },
+  },
+  {
+    name: 'report',
+    signInAs: 'inspector',
+    async steps(page) {
+      await openDefects(
+        page,
+        FIXED_DEFECT,
+        'View inspection',
+        'Inspection report',
+      );
+      await page.getByRole('img', { name: 'Page 1' }).waitFor();
+    },
+  },
+  {
+    name: 'voided',
+    signInAs: createSiteWithDefect,
+    async steps(page) {
+      await openTab(page);
+      await pressButtons(
+        page,
+        CHECKLIST_NAME,
+        'More actions',
+        'Void inspection',
+      );
+      await page.getByLabel('Reason').fill('Recorded for the wrong flat');
+      await pressButtons(page, 'Void inspection');
+      await page.getByText('This inspection is void').waitFor();
+    },
+  },
+  {
+    name: 'tab-large-text',
+    signInAs: 'inspector',
+    async steps(page) {
+      await openTab(page);
+      await enlargeText(page);
+    },
+  },
+  {
+    name: 'defects-large-text',
+    signInAs: 'pm',
+    async steps(page) {
+      await openDefects(page);
+      await enlargeText(page);
+    },
+  },
+  {
+    name: 'detail-large-text',
+    signInAs: 'inspector',
+    async steps(page) {
+      await openDefects(page, FIXED_DEFECT, 'View inspection');
+      await enlargeText(page);
+    },
+  },
+  {
+    name: 'project-picker-large-text',
+    signInAs: 'inspector',
+    async steps(page) {
+      await openTab(page);
+      await pressButtons(page, 'New inspection', 'Project');
       await enlargeText(page);
     },
   },

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { openProject, pressButtons } from '../support/browser/projects';
+import { completeFirstStage, createStartedJob } from '../support/progress';
 import type { Scenario } from '../support/browser/scenarios';
 import { enlargeText } from '../support/browser/states';
 
@@ -10,6 +11,17 @@ function openProgress(projectName: string, ...buttonNames: string[]) {
     await openProject(page, projectName, 'Progress');
     await pressButtons(page, ...buttonNames);
   };
+}
+
+async function openPendingStage(page: Page) {
+  await openProgress(RIVERSIDE)(page);
+  await page.getByRole('button', { name: /^Carpentry/ }).click();
+}
+
+async function createJobBetweenStages() {
+  const job = await createStartedJob();
+  await completeFirstStage(job);
+  return job.manager;
 }
 
 export const scenarios: Scenario[] = [
@@ -87,5 +99,63 @@ export const scenarios: Scenario[] = [
     name: 'stage-menu',
     signInAs: 'admin',
     steps: openProgress(RIVERSIDE, 'Tiling Planned', 'More actions'),
+  },
+  {
+    name: 'stages-finished',
+    signInAs: 'pm',
+    steps: openProgress('Park Lane 1-1502'),
+  },
+  { name: 'stage-pending', signInAs: 'pm', steps: openPendingStage },
+  {
+    name: 'stage-done',
+    signInAs: createJobBetweenStages,
+    steps: openProgress(RIVERSIDE, 'Demolition'),
+  },
+  {
+    name: 'undo',
+    signInAs: 'admin',
+    steps: openProgress(
+      RIVERSIDE,
+      'Tiling Planned',
+      'More actions',
+      'Undo start',
+    ),
+  },
+  {
+    name: 'site-log-pending',
+    signInAs: 'pm',
+    async steps(page) {
+      await openProgress(RIVERSIDE, 'Tiling Planned')(page);
+      await page.getByText('Floor screed').waitFor();
+      await pressButtons(page, 'Post log');
+      await page.getByLabel('What was done').fill('Bathroom floor grouted');
+      await page.context().setOffline(true);
+      await pressButtons(page, 'Save log');
+    },
+  },
+  {
+    name: 'stage-large-text',
+    signInAs: 'pm',
+    async steps(page) {
+      await openProgress(RIVERSIDE, 'Tiling Planned')(page);
+      await enlargeText(page);
+    },
+  },
+  {
+    name: 'schedule-large-text',
+    signInAs: 'pm',
+    async steps(page) {
+      await openProgress(RIVERSIDE, 'Schedule')(page);
+      await enlargeText(page);
+    },
+  },
+  {
+    name: 'schedule-legend-large-text',
+    signInAs: 'designer',
+    async steps(page) {
+      await openProgress(RIVERSIDE, 'Schedule')(page);
+      await enlargeText(page);
+      await page.getByText('The customer moved').scrollIntoViewIfNeeded();
+    },
   },
 ];

@@ -153,4 +153,20 @@ export const scenarios: Scenario[] = [
       await enlargeText(page);
     },
   },
+  {
+    name: 'album-empty',
+    signInAs: createExtremeProject,
+    async steps(page) {
+      await openProject(page, LONG_NAME);
+      await pressButtons(page, 'Album');
+    },
+  },
+  {
+    name: 'list-large-text',
+    signInAs: 'pm',
+    async steps(page) {
+      await openProjectList(page);
+      await enlargeText(page);
+    },
+  },
 ];

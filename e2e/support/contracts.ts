@@ -6,7 +6,7 @@ import {
   createLine,
   submitBudget,
 } from './budgets';
-import { createProject } from './projects';
+import { createProject } from './projectRecords';
 
 /**
  * Creates a company whose admin is also its only reviewer, and a project with an approved budget:

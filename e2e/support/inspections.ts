@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addMember, createCompany, unwrap, uploadPhoto } from './api';
-import { createProject } from './projects';
+import { createProject } from './projectRecords';
 
 export const PROJECT_NAME = 'Riverside 12-1803';
 export const CHECKLIST_NAME = 'Wall check';
@@ -59,4 +59,10 @@ export async function createDefect(
 export async function listDefects({ admin, projectId }: Site) {
   const params = { query: { projectId } };
   return (await unwrap(admin.api.GET('/defects', { params }))).items;
+}
+
+/** Requests an inspection of the whole project from any inspector. */
+export function createRequest({ manager, projectId }: Site) {
+  const body = { id: randomUUID(), projectId, dueDate: '2030-03-01' };
+  return unwrap(manager.api.POST('/inspection-requests', { body }));
 }

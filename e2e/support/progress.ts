@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { addDaysToDate, getLocalDate } from '../../src/shared/domain/dates';
-import { addMember, createCompany, unwrap, uploadPhoto } from './api';
-import { createProject } from './projects';
+import {
+  addMember,
+  createCompany,
+  unwrap,
+  uploadPhoto,
+  type Member,
+} from './api';
+import { createProject } from './projectRecords';
 
 export const TODAY = getLocalDate(new Date(), 'Asia/Shanghai');
 
@@ -44,6 +50,15 @@ export async function createStartedJob(stageNames?: string[]) {
 
 type Job = Awaited<ReturnType<typeof createJob>>;
 
+export function completeFirstStage({ manager, stageId }: Job) {
+  return unwrap(
+    manager.api.POST('/stages/{stage_id}/complete', {
+      params: { path: { stage_id: stageId } },
+      body: { acceptsUnresolvedDefects: true },
+    }),
+  );
+}
+
 export async function listStages({ manager, projectId }: Job) {
   return (
     await unwrap(
@@ -77,6 +92,23 @@ export async function createStageDefect({ admin, projectId, stageId }: Job) {
         results: [
           { ...itemFields, itemId, result: 'fail', note: 'By the door', photo },
         ],
+      },
+    }),
+  );
+}
+
+/** Records a paper contract of ¥100,000 that was signed today. */
+export async function recordSignedContract(admin: Member, projectId: string) {
+  const { key } = await uploadPhoto(admin);
+  await unwrap(
+    admin.api.POST('/contracts/record-existing', {
+      body: {
+        id: randomUUID(),
+        projectId,
+        signingDate: TODAY,
+        durationDays: 90,
+        amount: '100000',
+        photos: [key],
       },
     }),
   );

@@ -1,43 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { randomUUID } from 'node:crypto';
-import type { Schemas } from '../../src/shared/infrastructure/api/types';
-import { unwrap, type Member } from './api';
 import { pressTab, pressText } from './interactions';
-
-/** Creates the customer Sun Hao, whose phone is 13800138000, ready for conversion. */
-export async function createMeasuredCustomer(owner: Member) {
-  const id = randomUUID();
-  await unwrap(
-    owner.api.POST('/customers', {
-      body: {
-        id,
-        name: 'Sun Hao',
-        phone: '13800138000',
-        address: 'Riverside 12-1803',
-      },
-    }),
-  );
-  return unwrap(
-    owner.api.POST('/customers/{customer_id}/change-status', {
-      params: { path: { customer_id: id } },
-      body: { status: 'measured' },
-    }),
-  );
-}
-
-export async function createProject(
-  owner: Member,
-  fields: Partial<Schemas['ProjectCreation']> = {},
-) {
-  const customer = await createMeasuredCustomer(owner);
-  const body = {
-    id: randomUUID(),
-    customerId: customer.id,
-    name: customer.address,
-    ...fields,
-  };
-  return unwrap(owner.api.POST('/projects', { body }));
-}
 
 /** Opens the project from the unfiltered list, at the tab `sectionName`. */
 export async function openProject(name: string, sectionName = 'Overview') {

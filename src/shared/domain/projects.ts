@@ -14,3 +14,10 @@ export function isProjectActionAvailable(
 export function areAllStagesDone(schedule: ProjectSchedule): boolean {
   return schedule.currentStageState === 'done';
 }
+
+/** Returns whether the stages are done. An unverified defect may still keep the project in construction. */
+export function isConstructionFinished({ stage, status }: Project): boolean {
+  const areStagesDone =
+    status.schedule !== null && areAllStagesDone(status.schedule);
+  return stage === 'completed' || (stage === 'construction' && areStagesDone);
+}

@@ -14,6 +14,7 @@ interface Props<Values extends FieldValues, Output>
   role: Role;
   /** The role's name by default. */
   label?: string;
+  placeholder?: string;
   isClearable?: boolean;
 }
 

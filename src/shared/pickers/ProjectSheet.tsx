@@ -9,6 +9,7 @@ import { ListRow } from '../ui/ListRow';
 import { SearchField } from '../ui/SearchField';
 import { Sheet } from '../ui/Sheet';
 import { usePickerText } from './locales';
+import { useConstructionFirst } from './useConstructionFirst';
 
 export type PickedProject = Schemas['ProjectSummary'];
 
@@ -19,7 +20,7 @@ interface Props {
   onSelect: (project: PickedProject) => void;
 }
 
-/** Picks a project that is not cancelled. */
+/** Picks a project that is not cancelled. Those under construction come first. */
 export function ProjectSheet(props: Props) {
   return props.isOpen ? <OpenProjectSheet {...props} /> : null;
 }
@@ -34,7 +35,7 @@ function OpenProjectSheet({ onClose, title, onSelect }: Props) {
   });
   // Until the server answers, and offline, the search runs over the cached list.
   const hasServerResults = searchText !== '' && searchQuery.isSuccess;
-  const cachedMatches = listQuery.data?.filter(project =>
+  const cachedMatches = useConstructionFirst(listQuery.data)?.filter(project =>
     matchesSearch(project, searchText),
   );
 
@@ -62,6 +63,7 @@ function OpenProjectSheet({ onClose, title, onSelect }: Props) {
             isCompact
             illustration="house"
             title={t('project.empty')}
+            message={t('project.emptyMessage')}
           />
         }
         renderItem={project => (

@@ -10,12 +10,17 @@ export function DueDateBadge({ dueDate }: { dueDate: string }) {
   const t = useRepairText();
   const { today, formatDate } = useCompanyDates();
   const overdueDayCount = countDaysBetween(dueDate, today);
-  return overdueDayCount > 0 ? (
-    <StatusBadge
-      icon={CalendarX}
-      tone="destructive"
-      label={t('overdue', { count: overdueDayCount })}
-    />
+  if (overdueDayCount > 0) {
+    return (
+      <StatusBadge
+        icon={CalendarX}
+        tone="destructive"
+        label={t('overdue', { count: overdueDayCount })}
+      />
+    );
+  }
+  return overdueDayCount === 0 ? (
+    <StatusBadge icon={Calendar} tone="warning" label={t('dueToday')} />
   ) : (
     <StatusBadge
       icon={Calendar}

@@ -4,7 +4,11 @@ import FileBadge from 'lucide-react-native/icons/file-badge';
 import { View } from 'react-native';
 import { QueryContent } from '../../../shared/components/QueryContent';
 import { RECORD_APPEARANCE } from '../../../shared/components/recordAppearance';
-import type { Project } from '../../../shared/domain/projects';
+import {
+  isConstructionFinished,
+  type Project,
+} from '../../../shared/domain/projects';
+import { useErrorText } from '../../../shared/errors/locales';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
 import { useOpenDocument } from '../../../shared/hooks/useOpenDocument';
 import type { Schemas } from '../../../shared/infrastructure/api/types';
@@ -19,18 +23,21 @@ import { ListRow } from '../../../shared/ui/ListRow';
 import { RowGroup } from '../../../shared/ui/RowGroup';
 import { SectionLabel } from '../../../shared/ui/SectionLabel';
 import { Text } from '../../../shared/ui/Text';
+import { useToast } from '../../../shared/ui/useToast';
 import { useHandoverText } from '../locales';
 import { WarrantyRow } from './WarrantyRow';
 import { WarrantyTickets } from './WarrantyTickets';
 
-/** The handover and warranty of a completed project. Renders nothing before completion. */
+/** The handover and warranty of a project. Renders nothing until every stage is done. */
 export function HandoverCard({ project }: { project: Project }) {
   return (
-    project.stage === 'completed' && <CompletedProjectCards project={project} />
+    isConstructionFinished(project) && (
+      <FinishedProjectCards project={project} />
+    )
   );
 }
 
-function CompletedProjectCards({ project }: { project: Project }) {
+function FinishedProjectCards({ project }: { project: Project }) {
   const handoversQuery = useQuery(getHandoversQuery(project.id));
   const ticketsQuery = useInfiniteQuery(getWarrantyTicketsQuery(project.id));
   return (
@@ -51,12 +58,26 @@ function CompletedProjectCards({ project }: { project: Project }) {
 
 function PendingHandover({ project }: { project: Project }) {
   const t = useHandoverText();
+  const tError = useErrorText();
   const navigation = useNavigation();
+  const showToast = useToast();
   const count = project.status.unresolvedDefectCount;
+
+  function requestHandover() {
+    if (count > 0) {
+      showToast({
+        message: tError('handover_needs_verified_defects'),
+        tone: 'warning',
+      });
+    } else {
+      navigation.navigate('HandoverForm', { projectId: project.id });
+    }
+  }
+
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
-        <IconTile {...RECORD_APPEARANCE.handover} />
+        <IconTile {...RECORD_APPEARANCE[count > 0 ? 'defect' : 'handover']} />
         <View className="flex-1 gap-0.5">
           <Text variant="heading">
             {t(count > 0 ? 'blockedTitle' : 'readyTitle')}
@@ -81,9 +102,7 @@ function PendingHandover({ project }: { project: Project }) {
         <Button
           variant={count > 0 ? 'secondary' : 'primary'}
           label={t('handOver')}
-          onPress={() =>
-            navigation.navigate('HandoverForm', { projectId: project.id })
-          }
+          onPress={requestHandover}
         />
       )}
     </Card>
@@ -113,8 +132,11 @@ function SignedHandover({ handover }: { handover: Schemas['Handover'] }) {
           subtitle={t('signedOn', { date: formatDate(handover.handedOverOn) })}
           onPress={openCertificate}
         />
-        <WarrantyRow category="general" terms={handover} />
-        <WarrantyRow category="waterproofing" terms={handover} />
+        <WarrantyRow category="general" endDate={handover.warrantyEndsOn} />
+        <WarrantyRow
+          category="waterproofing"
+          endDate={handover.waterproofingWarrantyEndsOn}
+        />
       </RowGroup>
     </>
   );

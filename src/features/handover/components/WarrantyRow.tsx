@@ -1,7 +1,6 @@
 import Droplets from 'lucide-react-native/icons/droplets';
 import House from 'lucide-react-native/icons/house';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
-import type { Schemas } from '../../../shared/infrastructure/api/types';
 import { IconTile } from '../../../shared/ui/IconTile';
 import { ListRow } from '../../../shared/ui/ListRow';
 import { StatusBadge } from '../../../shared/ui/StatusBadge';
@@ -15,17 +14,13 @@ const CATEGORY_APPEARANCE = {
 
 interface Props {
   category: Ticket['category'];
-  terms: Schemas['HandoverTerms'];
+  endDate: string;
 }
 
 /** The end date of one of a project's two warranties. */
-export function WarrantyRow({ category, terms }: Props) {
+export function WarrantyRow({ category, endDate }: Props) {
   const t = useHandoverText();
   const { today, formatDate } = useCompanyDates();
-  const endDate =
-    category === 'general'
-      ? terms.warrantyEndsOn
-      : terms.waterproofingWarrantyEndsOn;
   return (
     <ListRow
       leading={<IconTile {...CATEGORY_APPEARANCE[category]} />}

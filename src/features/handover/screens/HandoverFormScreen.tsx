@@ -44,8 +44,11 @@ export function HandoverFormScreen({ route }: ScreenProps<'HandoverForm'>) {
       <QueryContent query={termsQuery}>
         {terms => (
           <RowGroup>
-            <WarrantyRow category="general" terms={terms} />
-            <WarrantyRow category="waterproofing" terms={terms} />
+            <WarrantyRow category="general" endDate={terms.warrantyEndsOn} />
+            <WarrantyRow
+              category="waterproofing"
+              endDate={terms.waterproofingWarrantyEndsOn}
+            />
           </RowGroup>
         )}
       </QueryContent>

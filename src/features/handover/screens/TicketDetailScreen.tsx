@@ -3,15 +3,13 @@ import { useQuery } from '@tanstack/react-query';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { View } from 'react-native';
 import { QueryScreen } from '../../../shared/components/QueryScreen';
-import { joinDetails } from '../../../shared/domain/text';
-import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
 import { PhotoGallery } from '../../../shared/media/PhotoGallery';
 import type { ScreenProps } from '../../../shared/navigation/types';
 import { getWarrantyTicketQuery } from '../../../shared/queries/handover';
-import { ProjectLinkRow } from '../../../shared/repairs/ProjectLinkRow';
-import { Card } from '../../../shared/ui/Card';
+import { SiteSection } from '../../../shared/repairs/SiteSection';
+import { Avatar } from '../../../shared/ui/Avatar';
 import { IconButton } from '../../../shared/ui/IconButton';
-import { KeyValueRow } from '../../../shared/ui/KeyValueRow';
+import { ListRow } from '../../../shared/ui/ListRow';
 import { Notice } from '../../../shared/ui/Notice';
 import { RowGroup } from '../../../shared/ui/RowGroup';
 import { Screen } from '../../../shared/ui/Screen';
@@ -20,6 +18,8 @@ import { StackHeader } from '../../../shared/ui/StackHeader';
 import { Text } from '../../../shared/ui/Text';
 import { TicketBadges } from '../components/TicketBadges';
 import { TicketFooter } from '../components/TicketFooter';
+import { TicketHistory } from '../components/TicketHistory';
+import { WarrantyRow } from '../components/WarrantyRow';
 import type { Ticket } from '../domain/tickets';
 import { useHandoverText } from '../locales';
 
@@ -30,21 +30,33 @@ export function TicketDetailScreen({
   const query = useQuery(getWarrantyTicketQuery(route.params.ticketId));
   return (
     <QueryScreen query={query} title={t('ticket.title')}>
-      {ticket => <TicketDetail key={ticket.id} ticket={ticket} />}
+      {ticket => (
+        <TicketDetail
+          key={ticket.id}
+          ticket={ticket}
+          onRefresh={() => query.refetch()}
+        />
+      )}
     </QueryScreen>
   );
 }
 
-function TicketDetail({ ticket }: { ticket: Ticket }) {
+interface Props {
+  ticket: Ticket;
+  onRefresh: () => unknown;
+}
+
+function TicketDetail({ ticket, onRefresh }: Props) {
   const t = useHandoverText();
   const navigation = useNavigation();
-  const { formatDate, formatDateTime } = useCompanyDates();
+
   const { project, allowedActions: actions } = ticket;
   const isOpen = ticket.state === 'open';
   const formParams = { projectId: project.id, ticketId: ticket.id };
 
   return (
     <Screen
+      onRefresh={onRefresh}
       header={
         <StackHeader
           title={t('ticket.title')}
@@ -78,7 +90,7 @@ function TicketDetail({ ticket }: { ticket: Ticket }) {
         ) : null}
         <TicketBadges ticket={ticket} />
       </View>
-      <PhotoGallery photos={ticket.photos} />
+      <PhotoGallery photos={ticket.photos} size="medium" />
       {isOpen && ticket.reopeningReason ? (
         <Notice
           tone="warning"
@@ -87,41 +99,19 @@ function TicketDetail({ ticket }: { ticket: Ticket }) {
         />
       ) : null}
       <RowGroup>
-        <KeyValueRow
-          label={t('ticket.assignee')}
-          value={ticket.assignee.displayName}
+        <ListRow
+          leading={<Avatar name={ticket.assignee.displayName} />}
+          title={ticket.assignee.displayName}
+          subtitle={t('ticket.assigneeRole')}
         />
-        <KeyValueRow
-          label={t('ticket.reported')}
-          value={joinDetails(
-            formatDate(ticket.reportedOn),
-            ticket.author.displayName,
-          )}
-        />
-        <KeyValueRow
-          label={t('ticket.category')}
-          value={t(`categories.${ticket.category}`)}
-        />
-        <KeyValueRow
-          label={t('ticket.warrantyEnd')}
-          value={formatDate(ticket.warrantyEndsOn)}
+        <WarrantyRow
+          category={ticket.category}
+          endDate={ticket.warrantyEndsOn}
         />
       </RowGroup>
-      <ProjectLinkRow project={project} />
-      {ticket.resolvedAt && (
-        <>
-          <SectionLabel
-            title={t(isOpen ? 'ticket.previousRepair' : 'ticket.repair')}
-          />
-          <Card className="gap-2">
-            <Text selectable>{ticket.resolutionNote}</Text>
-            <PhotoGallery photos={ticket.resolutionPhotos} />
-            <Text variant="metadata" color="muted-foreground">
-              {formatDateTime(ticket.resolvedAt)}
-            </Text>
-          </Card>
-        </>
-      )}
+      <SiteSection project={project} />
+      <SectionLabel title={t('ticket.history')} />
+      <TicketHistory ticket={ticket} />
     </Screen>
   );
 }

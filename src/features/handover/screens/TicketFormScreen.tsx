@@ -16,6 +16,7 @@ import { FormDateField } from '../../../shared/ui/form/FormDateField';
 import { FormSelectField } from '../../../shared/ui/form/FormSelectField';
 import { FormTextField } from '../../../shared/ui/form/FormTextField';
 import { Screen } from '../../../shared/ui/Screen';
+import { SectionLabel } from '../../../shared/ui/SectionLabel';
 import { StackHeader } from '../../../shared/ui/StackHeader';
 import {
   MAX_TICKET_PHOTOS,
@@ -97,6 +98,19 @@ function TicketForm({ project, ticket }: Props) {
           label: t(`categories.${value}`),
         }))}
       />
+      <FormTextField
+        control={control}
+        name="description"
+        label={t('ticket.description')}
+        multiline
+      />
+      <FormPhotoField
+        control={control}
+        name="photos"
+        label={t('ticket.photos')}
+        maxCount={MAX_TICKET_PHOTOS}
+      />
+      <SectionLabel title={t('ticket.assignment')} />
       <FormSelectField
         control={control}
         name="assigneeId"
@@ -115,18 +129,6 @@ function TicketForm({ project, ticket }: Props) {
         name="dueDate"
         label={t('ticket.dueDate')}
         minDate={today}
-      />
-      <FormTextField
-        control={control}
-        name="description"
-        label={t('ticket.description')}
-        multiline
-      />
-      <FormPhotoField
-        control={control}
-        name="photos"
-        label={t('ticket.photos')}
-        maxCount={MAX_TICKET_PHOTOS}
       />
     </Screen>
   );

@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { memo } from 'react';
 import { View } from 'react-native';
+import { useIsNarrow } from '../../../shared/hooks/useIsNarrow';
 import { Card } from '../../../shared/ui/Card';
 import { SegmentedControl } from '../../../shared/ui/SegmentedControl';
 import { StatusBadge } from '../../../shared/ui/StatusBadge';
@@ -15,7 +16,7 @@ import { FailureFields } from './FailureFields';
 const RESULT_OPTIONS = [
   { value: 'pass', icon: Check, tone: 'success' },
   { value: 'fail', icon: X, tone: 'destructive' },
-  { value: 'na', tone: 'neutral' },
+  { value: 'na', icon: undefined, tone: 'neutral' },
 ] as const;
 
 interface Props {
@@ -42,6 +43,7 @@ export const AnswerCard = memo(function AnswerCardView({
   onNoteFocus,
 }: Props) {
   const t = useInspectionText();
+  const isNarrow = useIsNarrow();
   return (
     <Card outlineTone={getOutlineTone(answer, isFlagged)} className="gap-3">
       <View className="flex-row items-start gap-3">
@@ -55,6 +57,7 @@ export const AnswerCard = memo(function AnswerCardView({
         accessibilityLabel={answer.text}
         options={RESULT_OPTIONS.map(option => ({
           ...option,
+          icon: isNarrow ? undefined : option.icon,
           label: t(`results.${option.value}`),
         }))}
         value={answer.result}

@@ -19,7 +19,10 @@ export function CompanyDefectList() {
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('unresolved');
   // A hidden tab stays mounted, and need not refetch until it shows.
   const subscribed = useIsFocused();
-  const { data: counts } = useQuery({ ...DEFECT_COUNTS_QUERY, subscribed });
+  const { data: counts, refetch: refetchCounts } = useQuery({
+    ...DEFECT_COUNTS_QUERY,
+    subscribed,
+  });
   const query = useInfiniteQuery({
     ...(filter === 'unresolved'
       ? getUnresolvedDefectsQuery()
@@ -34,6 +37,7 @@ export function CompanyDefectList() {
   return (
     <QueryList
       query={query}
+      onRefresh={() => Promise.all([query.refetch(), refetchCounts()])}
       header={
         <FilterChips
           options={FILTERS.map(value => ({

@@ -53,7 +53,11 @@ export function InspectionSetup({ params, onStart }: Props) {
               {...stageFieldProps}
             />
           )}
-          <FieldFrame label={t('setup.checklist')} error={setup.templateError}>
+          <FieldFrame label={t('setup.checklist')}>
+            {/* Under the list, the error would be off screen. */}
+            {setup.isTemplateMissing && (
+              <Notice tone="destructive" message={t('setup.chooseTemplate')} />
+            )}
             <QueryContent query={setup.templatesQuery}>
               {({ items }) => (
                 <TemplateRows

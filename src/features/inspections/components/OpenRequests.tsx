@@ -10,6 +10,7 @@ import { IconTile } from '../../../shared/ui/IconTile';
 import { ListRow } from '../../../shared/ui/ListRow';
 import { RowGroup } from '../../../shared/ui/RowGroup';
 import { SectionLabel } from '../../../shared/ui/SectionLabel';
+import { useLocalInspectionIds } from '../hooks/useLocalInspectionIds';
 import { useInspectionText } from '../locales';
 
 /** The open requests of one project or of all. Renders nothing without any. */
@@ -20,14 +21,16 @@ export function OpenRequests({ projectId }: { projectId?: string }) {
     ...getOpenInspectionRequestsQuery(projectId),
     subscribed: useIsFocused(),
   });
-  if (!query.data?.length) {
+  const localInspectionIds = useLocalInspectionIds(query.dataUpdatedAt);
+  const requests = query.data?.filter(({ id }) => !localInspectionIds.has(id));
+  if (!requests?.length) {
     return null;
   }
   return (
     <>
       <SectionLabel title={t('list.requested')} />
       <RowGroup>
-        {query.data.map(request => (
+        {requests.map(request => (
           <ListRow
             key={request.id}
             leading={<IconTile {...RECORD_APPEARANCE.inspection_request} />}

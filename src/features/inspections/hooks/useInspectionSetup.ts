@@ -16,10 +16,8 @@ export function useInspectionSetup(
 ) {
   const id = useNewRecordId();
   const [projectId, setProjectId] = useState(params.projectId);
-  const [chosenStageId, setChosenStageId] = useState<string | null | undefined>(
-    params.stageId,
-  );
-  const [chosenTemplateId, setChosenTemplateId] = useState<string>();
+  const [chosenStageId, setChosenStageId] = useState(params.stageId);
+  const [chosenTemplateId, setChosenTemplateId] = useState(params.templateId);
   const [areErrorsVisible, setAreErrorsVisible] = useState(false);
   const projectName = useProjectName(projectId);
   const [storedDraft] = useStoredDrafts(projectId ? [projectId] : []);
@@ -40,18 +38,13 @@ export function useInspectionSetup(
       : stageName && candidate.name.startsWith(stageName),
   );
 
-  function getError(value: unknown) {
-    return areErrorsVisible && !value
-      ? getFieldErrorMessage('required')
-      : undefined;
-  }
-
   function startInspection() {
     setAreErrorsVisible(true);
     if (storedDraft) {
       onStart(storedDraft);
     } else if (projectId && template) {
-      const { requestId } = params;
+      const requestId =
+        projectId === params.projectId ? params.requestId : undefined;
       onStart(createDraft({ id, projectId, stageId, requestId }, template));
     }
   }
@@ -61,11 +54,14 @@ export function useInspectionSetup(
     storedDraft: storedDraft as InspectionDraft | undefined,
     templatesQuery,
     templateId: template?.id,
-    templateError: getError(template),
+    isTemplateMissing: areErrorsVisible && !template,
     selectTemplate: setChosenTemplateId,
     projectFieldProps: {
       value: projectName ? { name: projectName } : null,
-      error: getError(projectId),
+      error:
+        areErrorsVisible && !projectId
+          ? getFieldErrorMessage('required')
+          : undefined,
       onChange(project: { id: string }) {
         setProjectId(project.id);
         setChosenStageId(undefined);

@@ -24,7 +24,7 @@ export const en = {
     title: 'Inspections',
     add: 'New inspection',
     sections: { overview: 'Overview', defects: 'Defects' },
-    openDefects: 'Open defects',
+    openDefects: 'To fix',
     overdue: 'Overdue',
     unfinished: 'Unfinished',
     requested: 'Requested',
@@ -54,6 +54,7 @@ export const en = {
     criticalCount_one: '{{count}} critical',
     criticalCount_other: '{{count}} critical',
     start: 'Start inspection',
+    chooseTemplate: 'Choose a checklist.',
     continue: 'Continue inspection',
     unfinished:
       '“{{name}}” is unfinished for this project. Finish or discard it before starting another.',
@@ -103,6 +104,7 @@ export const en = {
   detail: {
     title: 'Inspection',
     report: 'Inspection report',
+    reinspect: 'Inspect again',
     sync: {
       pending:
         'Saved on this phone. Its defects and report follow once it has synced.',
@@ -140,6 +142,7 @@ export const en = {
     verify: 'Verify fix',
     reopen: 'Reopen',
     reopenTitle: 'Reopen defect',
+    reopenedBy: 'Reopened by {{name}}',
     reopenComment: 'What still needs fixing',
     reopenPhoto: 'Photo (optional)',
     awaitsFix: 'Waiting for the project manager to fix it.',
@@ -153,9 +156,8 @@ export const en = {
     states: { open: 'Waiting', done: 'Done', cancelled: 'Cancelled' },
     dueDate: 'Inspect by',
     inspector: 'Inspector',
-    optionalInspector: 'Inspector (leave empty to ask all)',
     anyInspector: 'Any inspector',
-    requester: 'Requested by',
+    everyInspectorNotified: 'Every inspector was asked',
     requestedAt: 'Requested',
     note: 'Note',
     notePlaceholder: 'What is ready, and how to get in',

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { View } from 'react-native';
 import { QueryScreen } from '../../../shared/components/QueryScreen';
@@ -8,7 +9,7 @@ import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import type { ScreenProps } from '../../../shared/navigation/types';
 import { DueDateBadge } from '../../../shared/repairs/DueDateBadge';
 import { PhotoNoteSheet } from '../../../shared/repairs/PhotoNoteSheet';
-import { ProjectLinkRow } from '../../../shared/repairs/ProjectLinkRow';
+import { SiteSection } from '../../../shared/repairs/SiteSection';
 import { Button } from '../../../shared/ui/Button';
 import { FooterBar } from '../../../shared/ui/FooterBar';
 import { Notice } from '../../../shared/ui/Notice';
@@ -90,6 +91,7 @@ function DefectDetail({
       footer={(canFix || canDecide) && footer}
     >
       <DefectHeading defect={defect} />
+      {canFix && <ReopeningNotice defect={defect} />}
       <DefectPhotos
         defect={defect}
         fixField={canFix ? fixForm.photoFieldProps : undefined}
@@ -115,7 +117,7 @@ function DefectDetail({
         }}
       />
       <DefectHistory defect={defect} />
-      <ProjectLinkRow project={project} />
+      <SiteSection project={project} />
       <PhotoNoteSheet
         {...reopeningSheet.props}
         draftKey={`defectReopening/${defect.id}`}
@@ -150,5 +152,21 @@ function DefectHeading({ defect }: { defect: Defect }) {
         {defect.isCritical && <CriticalBadge />}
       </View>
     </View>
+  );
+}
+
+/** Renders nothing unless the latest event is a reopening. */
+function ReopeningNotice({ defect: { events } }: { defect: Defect }) {
+  const t = useInspectionText();
+  const { kind, actorName, comment } = events[events.length - 1];
+  return (
+    kind === 'reopened' && (
+      <Notice
+        tone="warning"
+        icon={RotateCcw}
+        title={t('defect.reopenedBy', { name: actorName })}
+        message={comment}
+      />
+    )
   );
 }

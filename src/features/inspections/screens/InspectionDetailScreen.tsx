@@ -17,6 +17,7 @@ import { Screen } from '../../../shared/ui/Screen';
 import { StackHeader } from '../../../shared/ui/StackHeader';
 import { InspectionMenu } from '../components/InspectionMenu';
 import { InspectionResults } from '../components/InspectionResults';
+import { ReinspectionButton } from '../components/ReinspectionButton';
 import { ScoreCard } from '../components/ScoreCard';
 import { createLocalOverview, type Inspection } from '../domain/inspections';
 import { useProjectName } from '../hooks/useProjectName';
@@ -123,6 +124,7 @@ function ServerInspection({
         />
       )}
       <ScoreCard inspection={inspection} results={inspection.results} />
+      <ReinspectionButton inspection={inspection} />
       <InspectionResults {...inspection} />
     </Screen>
   );

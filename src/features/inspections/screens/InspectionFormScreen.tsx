@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useQueuedWrite } from '../../../shared/infrastructure/sync/useLocalWrites';
+import type { InspectionFormParams } from '../../../shared/navigation/routes/inspections';
 import type { ScreenProps } from '../../../shared/navigation/types';
 import { Checklist } from '../components/Checklist';
 import { InspectionSetup } from '../components/InspectionSetup';
@@ -17,10 +18,12 @@ export function InspectionFormScreen({
   const [storedDraft] = useStoredDrafts(
     params.projectId ? [params.projectId] : [],
   );
+  const resumedDraft =
+    storedDraft && matchesDraft(params, storedDraft) ? storedDraft : undefined;
   const [initialDraft, setInitialDraft] = useState<InspectionDraft | undefined>(
     queuedWrite
       ? convertBodyToDraft(queuedWrite.id, queuedWrite.body)
-      : storedDraft,
+      : resumedDraft,
   );
 
   if (!initialDraft) {
@@ -32,4 +35,14 @@ export function InspectionFormScreen({
       ? `inspectionCorrection/${initialDraft.id}`
       : getDraftKey(initialDraft.projectId);
   return <Checklist draftKey={draftKey} initialDraft={initialDraft} />;
+}
+
+/** Returns whether `draft` is the inspection that `params` asks for, so that it resumes without a question. */
+function matchesDraft(
+  params: InspectionFormParams,
+  draft: InspectionDraft,
+): boolean {
+  return (['stageId', 'templateId', 'requestId'] as const).every(
+    key => params[key] === undefined || params[key] === draft[key],
+  );
 }

@@ -72,7 +72,8 @@ function RequestForm({ projectId, stageId, stages }: Props) {
         control={control}
         name="inspectorId"
         role="inspector"
-        label={t('request.optionalInspector')}
+        label={t('request.inspector')}
+        placeholder={t('request.anyInspector')}
         isClearable
       />
       <FormTextField

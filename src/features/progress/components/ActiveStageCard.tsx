@@ -13,7 +13,7 @@ import { useSiteLogEntries } from '../hooks/useSiteLogEntries';
 import type { StageActions } from '../hooks/useStageActions';
 import { useProgressText } from '../locales';
 import { SiteLogContent } from './SiteLogContent';
-import { StageBadges } from './stageBadges';
+import { StageDateLine } from './StageDateLine';
 import { StagePercentBar } from './StagePercentBar';
 
 interface Props {
@@ -44,8 +44,9 @@ export function ActiveStageCard({ stage, actions, dataUpdatedAt }: Props) {
           </Text>
           <Icon icon={ChevronRight} size={18} color="muted-foreground" />
         </View>
-        <Text variant="metadata" color="muted-foreground">
-          {joinDetails(
+        <StageDateLine
+          stage={stage}
+          text={joinDetails(
             t('stage.planned', {
               range: formatDateRange(stage.plannedStart, stage.plannedEnd),
             }),
@@ -53,9 +54,8 @@ export function ActiveStageCard({ stage, actions, dataUpdatedAt }: Props) {
               stage.actualStart &&
               t('stage.started', { date: formatDate(stage.actualStart) }),
           )}
-        </Text>
+        />
       </PressableArea>
-      <StageBadges stage={stage} />
       <StagePercentBar stage={stage} actions={actions} />
       {latestSiteLog && (
         <SiteLogContent siteLog={latestSiteLog} maxLineCount={3} />

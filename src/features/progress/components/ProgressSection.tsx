@@ -8,6 +8,7 @@ import { EmptyState } from '../../../shared/ui/EmptyState';
 import { SectionLabel } from '../../../shared/ui/SectionLabel';
 import { canManageStages } from '../domain/stage';
 import { useProgressText } from '../locales';
+import { HandoverRow } from './HandoverRow';
 import { ScheduleRow } from './ScheduleRow';
 import { StageFormSheet } from './StageFormSheet';
 import { StagePlanner } from './StagePlanner';
@@ -41,6 +42,7 @@ export function ProgressSection({ project }: { project: Project }) {
           ) : (
             <>
               <ScheduleRow project={project} />
+              <HandoverRow project={project} />
               <SectionLabel
                 title={t('stage.listTitle')}
                 action={

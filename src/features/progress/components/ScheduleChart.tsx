@@ -1,4 +1,3 @@
-import clsx from 'clsx';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { View } from 'react-native';
@@ -9,29 +8,14 @@ import { PressableArea } from '../../../shared/ui/PressableArea';
 import { Text } from '../../../shared/ui/Text';
 import type { Stage } from '../domain/stage';
 import { createTimeScale, type TimeScale } from '../domain/timeScale';
-import { useProgressText } from '../locales';
-
-const BAR_CLASSES = {
-  original: 'border border-dashed border-muted-foreground',
-  planned: 'bg-muted-foreground/40',
-  done: 'bg-chart-green',
-  active: 'bg-chart-blue',
-  forecast: 'bg-chart-blue/40',
-};
-const BAR_KINDS = [
-  'planned',
-  'done',
-  'active',
-  'forecast',
-  'original',
-] as const;
+import { ScheduleBar, ScheduleLegend } from './scheduleBars';
 
 interface Props {
   stages: readonly Stage[];
   onStagePress: (stage: Stage) => void;
 }
 
-/** Each stage's plan above its actual or forecast dates, with a line for today. */
+/** Each stage's actual or forecast dates above its plan, with a line for today. */
 export function ScheduleChart({ stages, onStagePress }: Props) {
   const { today } = useCompanyDates();
   const formatDate = useChartDateFormatter();
@@ -70,7 +54,7 @@ export function ScheduleChart({ stages, onStagePress }: Props) {
         ))}
         {todayPosition !== null && <View className="h-6" />}
       </View>
-      <Legend hasOriginalPlan={stages.some(stage => stage.originalStart)} />
+      <ScheduleLegend stages={stages} />
     </Card>
   );
 }
@@ -116,7 +100,7 @@ function ChartRow({
     stage;
   return (
     <PressableArea onPress={onPress} className="gap-1 pb-1 pt-2">
-      <View className="flex-row items-center justify-between gap-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <Text
           variant="metadata"
           weight="semibold"
@@ -135,22 +119,13 @@ function ChartRow({
           {`${formatDate(forecastStart)} – ${formatDate(forecastEnd)}`}
         </Text>
       </View>
-      <View className="h-2">
-        <Bar
-          kind="planned"
-          {...scale.getSpan(stage.plannedStart, stage.plannedEnd)}
-        />
-        {originalStart !== null && originalEnd !== null && (
-          <Bar kind="original" {...scale.getSpan(originalStart, originalEnd)} />
-        )}
-      </View>
-      <View className="-mt-0.5 h-2.5">
-        <Bar
+      <View className="h-2.5 rounded-full bg-muted-foreground/10">
+        <ScheduleBar
           kind={state === 'done' ? 'done' : 'forecast'}
           {...scale.getSpan(forecastStart, forecastEnd)}
         />
         {state === 'active' && (
-          <Bar
+          <ScheduleBar
             kind="active"
             {...scale.getSpan(
               forecastStart,
@@ -159,41 +134,20 @@ function ChartRow({
           />
         )}
       </View>
-    </PressableArea>
-  );
-}
-
-function Bar({
-  kind,
-  left,
-  width,
-}: {
-  kind: keyof typeof BAR_CLASSES;
-  left: number;
-  width: number;
-}) {
-  return (
-    <View
-      className={clsx('absolute inset-y-0 min-w-1 rounded', BAR_CLASSES[kind])}
-      style={{ left: `${left}%`, width: `${width}%` }}
-    />
-  );
-}
-
-function Legend({ hasOriginalPlan }: { hasOriginalPlan: boolean }) {
-  const t = useProgressText();
-  return (
-    <View className="flex-row flex-wrap gap-x-4 gap-y-1.5 border-t border-border pt-3">
-      {BAR_KINDS.filter(kind => kind !== 'original' || hasOriginalPlan).map(
-        kind => (
-          <View key={kind} className="flex-row items-center gap-1.5">
-            <View className={clsx('h-2 w-4 rounded', BAR_CLASSES[kind])} />
-            <Text variant="caption" color="muted-foreground">
-              {t(`schedule.legend.${kind}`)}
-            </Text>
-          </View>
-        ),
+      <View className="-mt-0.5 h-1">
+        <ScheduleBar
+          kind="planned"
+          {...scale.getSpan(stage.plannedStart, stage.plannedEnd)}
+        />
+      </View>
+      {originalStart !== null && originalEnd !== null && (
+        <View className="-mt-0.5 h-1">
+          <ScheduleBar
+            kind="original"
+            {...scale.getSpan(originalStart, originalEnd)}
+          />
+        </View>
       )}
-    </View>
+    </PressableArea>
   );
 }

@@ -31,21 +31,19 @@ export function ScheduleRow({ project }: { project: Project }) {
       onPress={() => navigation.navigate('Schedule', { projectId: project.id })}
     >
       <IconTile icon={ChartGantt} />
-      <View className="flex-1 gap-0.5">
-        <View className="flex-row flex-wrap items-center gap-x-2">
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+        <View className="shrink gap-0.5">
           <Text weight="semibold">{t('schedule.title')}</Text>
-          {project.stage !== 'cancelled' && (
-            <ScheduleBadge schedule={schedule} />
-          )}
+          <Text variant="metadata" color="muted-foreground">
+            {t(
+              areAllStagesDone(schedule)
+                ? 'schedule.finishedOn'
+                : 'schedule.forecastOn',
+              { date },
+            )}
+          </Text>
         </View>
-        <Text variant="metadata" color="muted-foreground">
-          {t(
-            areAllStagesDone(schedule)
-              ? 'schedule.finishedOn'
-              : 'schedule.forecastOn',
-            { date },
-          )}
-        </Text>
+        {project.stage !== 'cancelled' && <ScheduleBadge schedule={schedule} />}
       </View>
       <Icon icon={ChevronRight} size={18} color="muted-foreground" />
     </Card>

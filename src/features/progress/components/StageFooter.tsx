@@ -1,18 +1,20 @@
 import Camera from 'lucide-react-native/icons/camera';
 import { Button } from '../../../shared/ui/Button';
 import { FooterBar } from '../../../shared/ui/FooterBar';
-import type { Stage } from '../domain/stage';
+import { findStartableNextStage, type StageContext } from '../domain/stage';
 import type { StageActions } from '../hooks/useStageActions';
 import { useProgressText } from '../locales';
 
 interface Props {
-  stage: Stage;
+  context: StageContext;
   actions: StageActions;
 }
 
-export function StageFooter({ stage, actions }: Props) {
+export function StageFooter({ context, actions }: Props) {
   const t = useProgressText();
-  const isPending = stage.state === 'pending';
+  const { stage } = context;
+  const nextStage = findStartableNextStage(context);
+  const stageToStart = stage.state === 'pending' ? stage : nextStage;
   return (
     <FooterBar>
       {stage.state === 'active' && (
@@ -23,15 +25,15 @@ export function StageFooter({ stage, actions }: Props) {
         />
       )}
       <Button
-        variant={isPending ? 'secondary' : 'primary'}
+        variant={stageToStart ? 'secondary' : 'primary'}
         icon={Camera}
         label={t('siteLog.action')}
         onPress={() => actions.openSiteLogForm(stage)}
       />
-      {isPending && (
+      {stageToStart && (
         <Button
-          label={t('start.action')}
-          onPress={() => actions.requestStart(stage)}
+          label={t(nextStage ? 'start.next' : 'start.action')}
+          onPress={() => actions.requestStart(stageToStart)}
         />
       )}
     </FooterBar>

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChartGantt from 'lucide-react-native/icons/chart-gantt';
-import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import HardHat from 'lucide-react-native/icons/hard-hat';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Send from 'lucide-react-native/icons/send';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { ActionMenu } from '../../../shared/components/ActionMenu';
@@ -26,8 +25,6 @@ export function StageMenu({ context, actions }: Props) {
   const { project, stage } = context;
   const { deleteStage } = useStageWrites(stage);
   const canEdit = actions.canManage && stage.state === 'pending';
-  const inspectionParams = { projectId: project.id, stageId: stage.id };
-  const hasStarted = stage.state !== 'pending';
   const canUndo =
     isProjectActionAvailable(project, 'undo_stage_transition') &&
     isLatestTransition(context);
@@ -41,20 +38,6 @@ export function StageMenu({ context, actions }: Props) {
     <ActionMenu
       title={stage.name}
       actions={[
-        hasStarted &&
-          isProjectActionAvailable(project, 'inspect') && {
-            icon: ClipboardCheck,
-            label: t('stage.inspect'),
-            onPress: () =>
-              navigation.navigate('InspectionForm', inspectionParams),
-          },
-        hasStarted &&
-          isProjectActionAvailable(project, 'request_inspection') && {
-            icon: Send,
-            label: t('stage.requestInspection'),
-            onPress: () =>
-              navigation.navigate('InspectionRequestForm', inspectionParams),
-          },
         canEdit && {
           icon: Pencil,
           label: t('form.edit'),
@@ -71,6 +54,12 @@ export function StageMenu({ context, actions }: Props) {
           label: t('schedule.title'),
           onPress: () =>
             navigation.navigate('Schedule', { projectId: project.id }),
+        },
+        {
+          icon: HardHat,
+          label: t('stage.openProject'),
+          onPress: () =>
+            navigation.navigate('ProjectDetail', { projectId: project.id }),
         },
         canUndo && {
           icon: Undo2,

@@ -1,17 +1,23 @@
+import { View } from 'react-native';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
 import { Card } from '../../../shared/ui/Card';
 import { KeyValueRow } from '../../../shared/ui/KeyValueRow';
-import type { Stage } from '../domain/stage';
+import { Text } from '../../../shared/ui/Text';
+import type { StageContext } from '../domain/stage';
 import type { StageActions } from '../hooks/useStageActions';
 import { useProgressText } from '../locales';
+import { StageStateBadge } from './stageBadges';
 import { StagePercentBar } from './StagePercentBar';
 
 interface Props {
-  stage: Stage;
+  context: StageContext;
   actions: StageActions;
 }
 
-export function StageSummaryCard({ stage, actions }: Props) {
+export function StageSummaryCard({
+  context: { stages, stage },
+  actions,
+}: Props) {
   const t = useProgressText();
   const { formatDate, formatDateRange } = useCompanyDates();
   const {
@@ -28,6 +34,12 @@ export function StageSummaryCard({ stage, actions }: Props) {
 
   return (
     <Card className="gap-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Text variant="heading">
+          {t('stage.number', { number: stage.order + 1, total: stages.length })}
+        </Text>
+        <StageStateBadge state={stage.state} />
+      </View>
       {stage.state === 'active' && (
         <StagePercentBar stage={stage} actions={actions} />
       )}

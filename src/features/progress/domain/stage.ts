@@ -39,6 +39,18 @@ export function isLatestTransition({ stages, stage }: StageContext): boolean {
   );
 }
 
+/** Returns the stage after `stage` if `stage` is done and that one is pending. */
+export function findStartableNextStage({
+  stages,
+  stage,
+}: StageContext): Stage | undefined {
+  return stage.state === 'done'
+    ? stages.find(
+        ({ order, state }) => order === stage.order + 1 && state === 'pending',
+      )
+    : undefined;
+}
+
 export function countOverdueDays(
   { state, plannedEnd }: Stage,
   today: string,

@@ -1,5 +1,6 @@
 export const en = {
   states: { pending: 'Not started', active: 'In progress', done: 'Done' },
+  handover: 'Handover and warranty',
   empty: {
     title: 'No stages yet',
     message:
@@ -9,6 +10,8 @@ export const en = {
   stage: {
     title: 'Stage',
     listTitle: 'Stages',
+    number: 'Stage {{number}} of {{total}}',
+    openProject: 'Open project',
     planned: 'Planned {{range}}',
     started: 'started {{date}}',
     progress: 'Progress of {{name}}',
@@ -26,6 +29,7 @@ export const en = {
     quality: 'Quality',
     inspect: 'Inspect this stage',
     requestInspection: 'Request inspection',
+    inspectionRequested: 'Inspection requested',
     latestInspection: 'Latest inspection',
     unverifiedDefect: 'Defect not verified yet',
   },
@@ -54,6 +58,7 @@ export const en = {
   },
   start: {
     action: 'Start',
+    next: 'Start next',
     named: 'Start {{name}}',
     date: 'Start date',
     submit: 'Start stage',

@@ -1,5 +1,6 @@
 export const zh = {
   states: { pending: '未开工', active: '施工中', done: '已完工' },
+  handover: '竣工交付与保修',
   empty: {
     title: '还没有施工阶段',
     message: '选择模板和开工日期即可排期，之后还能修改和调整顺序。',
@@ -8,6 +9,8 @@ export const zh = {
   stage: {
     title: '施工阶段',
     listTitle: '施工阶段',
+    number: '第 {{number}}/{{total}} 阶段',
+    openProject: '查看项目',
     planned: '计划 {{range}}',
     started: '{{date}}开工',
     progress: '{{name}}的进度',
@@ -23,6 +26,7 @@ export const zh = {
     quality: '质量',
     inspect: '巡检本阶段',
     requestInspection: '申请巡检',
+    inspectionRequested: '已申请巡检',
     latestInspection: '最近一次巡检',
     unverifiedDefect: '整改项尚未复验通过',
   },
@@ -50,6 +54,7 @@ export const zh = {
   },
   start: {
     action: '开工',
+    next: '下阶段开工',
     named: '{{name}}开工',
     date: '开工日期',
     submit: '确认开工',

@@ -16,8 +16,8 @@ import { Button } from '../../../shared/ui/Button';
 import { Card } from '../../../shared/ui/Card';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { Figure } from '../../../shared/ui/Figure';
-import { FigureRow } from '../../../shared/ui/FigureRow';
 import { FooterBar } from '../../../shared/ui/FooterBar';
+import { KeyValueRow } from '../../../shared/ui/KeyValueRow';
 import { Screen } from '../../../shared/ui/Screen';
 import { StackHeader } from '../../../shared/ui/StackHeader';
 import { DelayRows } from '../components/DelayRows';
@@ -101,15 +101,6 @@ function ForecastCard({ schedule }: { schedule: ProjectSchedule }) {
   const t = useProgressText();
   const { formatDate } = useCompanyDates();
   const { start, plannedEnd, originalEnd, forecastEnd } = schedule;
-  const figures = [
-    { label: t('schedule.start'), value: formatDate(start) },
-    {
-      label: t('schedule.originalEnd'),
-      value: formatDate(originalEnd),
-      isHidden: originalEnd === plannedEnd,
-    },
-    { label: t('schedule.plannedEnd'), value: formatDate(plannedEnd) },
-  ];
   return (
     <Card className="gap-3">
       <View className="flex-row flex-wrap items-start justify-between gap-2">
@@ -124,11 +115,25 @@ function ForecastCard({ schedule }: { schedule: ProjectSchedule }) {
         />
         <ScheduleBadge schedule={schedule} />
       </View>
-      <FigureRow
-        isInset
-        size="small"
-        figures={figures.filter(({ isHidden }) => !isHidden)}
-      />
+      <View className="gap-1.5 rounded-control bg-muted px-3 py-2.5">
+        <DateRow label={t('schedule.start')} date={start} />
+        {originalEnd !== plannedEnd && (
+          <DateRow label={t('schedule.originalEnd')} date={originalEnd} />
+        )}
+        <DateRow label={t('schedule.plannedEnd')} date={plannedEnd} />
+      </View>
     </Card>
+  );
+}
+
+function DateRow({ label, date }: { label: string; date: string }) {
+  const { formatDate } = useCompanyDates();
+  return (
+    <KeyValueRow
+      variant="compact"
+      label={label}
+      value={formatDate(date)}
+      valueColor="foreground"
+    />
   );
 }

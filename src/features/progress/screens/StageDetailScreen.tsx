@@ -13,7 +13,6 @@ import { SectionLabel } from '../../../shared/ui/SectionLabel';
 import { StackHeader } from '../../../shared/ui/StackHeader';
 import { DelayRows } from '../components/DelayRows';
 import { SiteLogContent } from '../components/SiteLogContent';
-import { StageStateBadge } from '../components/stageBadges';
 import { StageFooter } from '../components/StageFooter';
 import { StageMenu } from '../components/StageMenu';
 import { StageQualityRows } from '../components/StageQualityRows';
@@ -65,12 +64,11 @@ function StageDetail({ context, refetchStage }: DetailProps) {
         <StackHeader
           title={stage.name}
           subtitle={project.name}
-          trailing={<StageStateBadge state={stage.state} />}
           actions={<StageMenu context={context} actions={actions} />}
         />
       }
       footer={
-        actions.canManage && <StageFooter stage={stage} actions={actions} />
+        actions.canManage && <StageFooter context={context} actions={actions} />
       }
     >
       <QueryList<SiteLogEntry>
@@ -80,8 +78,8 @@ function StageDetail({ context, refetchStage }: DetailProps) {
         onRefresh={() => Promise.all([refetchStage(), siteLogsQuery.refetch()])}
         header={
           <>
-            <StageSummaryCard stage={stage} actions={actions} />
-            <StageQualityRows stage={stage} />
+            <StageSummaryCard context={context} actions={actions} />
+            <StageQualityRows project={project} stage={stage} />
             <DelayRows stages={[stage]} />
             <SectionLabel title={t('siteLog.listTitle')} />
           </>

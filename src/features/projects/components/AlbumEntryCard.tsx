@@ -20,11 +20,11 @@ export function AlbumEntryCard({ entry, grouping }: Props) {
   return (
     <Card className="gap-2.5">
       <View className="gap-0.5">
-        {caption !== '' && <Text numberOfLines={3}>{caption}</Text>}
+        <Text numberOfLines={3}>{caption || t(`album.sources.${source}`)}</Text>
         <Text variant="metadata" color="muted-foreground">
           {joinDetails(
             location,
-            t(`album.sources.${source}`),
+            caption !== '' && t(`album.sources.${source}`),
             formatDate(takenAt),
           )}
         </Text>

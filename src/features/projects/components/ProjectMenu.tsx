@@ -11,20 +11,35 @@ import {
   type Project,
 } from '../../../shared/domain/projects';
 import { getErrorMessage } from '../../../shared/errors/errorMessages';
+import { useErrorText } from '../../../shared/errors/locales';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { PromptSheet } from '../../../shared/ui/PromptSheet';
+import { useToast } from '../../../shared/ui/useToast';
 import { useProjectActions } from '../hooks/useProjectActions';
 import { useProjectText } from '../locales';
 
 export function ProjectMenu({ project }: { project: Project }) {
   const t = useProjectText();
+  const tError = useErrorText();
   const navigation = useNavigation();
+  const showToast = useToast();
   const cancellation = useDisclosure();
   const deletion = useDisclosure();
   const { cancelProject, restoreProject, deleteProject } =
     useProjectActions(project);
   const { id: projectId, name, stage, allowedActions } = project;
   const isActive = stage !== 'cancelled' && stage !== 'completed';
+
+  function requestDeletion() {
+    if (project.hasSignedContract) {
+      showToast({
+        message: tError('project_has_financial_records'),
+        tone: 'warning',
+      });
+    } else {
+      deletion.open();
+    }
+  }
 
   return (
     <>
@@ -63,7 +78,7 @@ export function ProjectMenu({ project }: { project: Project }) {
             icon: Trash2,
             label: t('deletion.action'),
             isDestructive: true,
-            onPress: deletion.open,
+            onPress: requestDeletion,
           },
         ]}
       />

@@ -1,17 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import Phone from 'lucide-react-native/icons/phone';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { View } from 'react-native';
-import { formatPhone } from '../../../shared/domain/phones';
 import {
   isProjectActionAvailable,
   type Project,
 } from '../../../shared/domain/projects';
-import { useCallPhone } from '../../../shared/hooks/useCallPhone';
 import { useCommonText } from '../../../shared/locales';
+import { ProjectCustomerRow } from '../../../shared/repairs/ProjectCustomerRow';
 import { Avatar } from '../../../shared/ui/Avatar';
 import { Icon } from '../../../shared/ui/Icon';
-import { IconButton } from '../../../shared/ui/IconButton';
 import { ListRow } from '../../../shared/ui/ListRow';
 import { RowGroup } from '../../../shared/ui/RowGroup';
 import { SectionLabel } from '../../../shared/ui/SectionLabel';
@@ -22,8 +19,7 @@ export function ProjectPeople({ project }: { project: Project }) {
   const t = useProjectText();
   const tCommon = useCommonText();
   const navigation = useNavigation();
-  const callPhone = useCallPhone();
-  const { id: projectId, customer } = project;
+  const projectId = project.id;
   const editAction = {
     label: tCommon('edit'),
     accessibilityLabel: t('detail.editTeam'),
@@ -34,24 +30,7 @@ export function ProjectPeople({ project }: { project: Project }) {
     <>
       <SectionLabel title={t('detail.customer')} />
       <RowGroup>
-        <ListRow
-          leading={<Avatar name={customer.name} />}
-          title={customer.name}
-          subtitle={formatPhone(customer.phone)}
-          onPress={() =>
-            navigation.navigate('CustomerDetail', { customerId: customer.id })
-          }
-          action={
-            customer.canViewPhone && (
-              <IconButton
-                icon={Phone}
-                variant="tinted"
-                label={t('detail.call', { name: customer.name })}
-                onPress={() => callPhone(customer.phone)}
-              />
-            )
-          }
-        />
+        <ProjectCustomerRow project={project} />
       </RowGroup>
       <SectionLabel
         title={t('detail.team')}

@@ -8,6 +8,7 @@ import {
 } from '../../../shared/domain/projects';
 import { joinDetails } from '../../../shared/domain/text';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
+import { useIsNarrow } from '../../../shared/hooks/useIsNarrow';
 import { Card } from '../../../shared/ui/Card';
 import { IconTile } from '../../../shared/ui/IconTile';
 import { ListRow } from '../../../shared/ui/ListRow';
@@ -62,8 +63,9 @@ function ConstructionCard({
   const t = useProjectText();
   const navigation = useNavigation();
   const { formatDate } = useCompanyDates();
+  const isNarrow = useIsNarrow();
   const isDone = areAllStagesDone(schedule);
-  const stageDetails = [
+  const stageDetails = joinDetails(
     t('status.stageNumber', {
       number: schedule.currentStageNumber,
       total: schedule.stageCount,
@@ -71,13 +73,19 @@ function ConstructionCard({
     schedule.currentStageState === 'pending'
       ? t('status.starts', { date: formatDate(schedule.currentStageStart) })
       : t('status.ends', { date: formatDate(schedule.currentStageEnd) }),
-  ];
-  const details = isDone
-    ? [t('status.completedOn', { date: formatDate(schedule.forecastEnd) })]
-    : stageDetails;
+  );
+  const completionText = t('status.completedOn', {
+    date: formatDate(project.completedOn ?? schedule.forecastEnd),
+  });
+  const badges = (
+    <View className="mt-1.5 flex-row flex-wrap gap-1.5">
+      <ScheduleBadge schedule={schedule} />
+      <DefectCountBadge status={project.status} />
+    </View>
+  );
   return (
     <Card
-      className="flex-row items-center gap-4"
+      className="gap-1.5"
       onPress={() =>
         navigation.navigate('ProjectDetail', {
           projectId: project.id,
@@ -85,28 +93,24 @@ function ConstructionCard({
         })
       }
     >
-      <ProgressRing
-        size={84}
-        percent={schedule.percent}
-        color={isDone ? 'chart-green' : 'chart-blue'}
-        label={t('status.progress')}
-      />
-      <View className="flex-1 gap-0.5">
-        <Text variant="heading" numberOfLines={2}>
-          {isDone ? t('status.allStagesDone') : schedule.currentStageName}
-        </Text>
-        <View className="flex-row flex-wrap gap-x-2.5">
-          {details.map(detail => (
-            <Text key={detail} variant="metadata" color="muted-foreground">
-              {detail}
-            </Text>
-          ))}
-        </View>
-        <View className="mt-1.5 flex-row flex-wrap gap-1.5">
-          <ScheduleBadge schedule={schedule} />
-          <DefectCountBadge status={project.status} />
+      <View className="flex-row items-center gap-4">
+        <ProgressRing
+          size={isNarrow ? 72 : 84}
+          percent={schedule.percent}
+          color={isDone ? 'chart-green' : 'chart-blue'}
+          label={t('status.progress')}
+        />
+        <View className="flex-1 gap-0.5">
+          <Text variant="heading" numberOfLines={2}>
+            {isDone ? t('status.allStagesDone') : schedule.currentStageName}
+          </Text>
+          <Text variant="metadata" color="muted-foreground">
+            {isDone ? completionText : stageDetails}
+          </Text>
+          {!isNarrow && badges}
         </View>
       </View>
+      {isNarrow && badges}
     </Card>
   );
 }

@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useQuery, useInfiniteQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useSearchText } from '../../../shared/hooks/useSearchText';
 import type { Role } from '../../../shared/infrastructure/api/types';
 import { createQuery } from '../../../shared/infrastructure/query/queryKeys';
 import { useMembership } from '../../../shared/infrastructure/session/useSession';
+import { useConstructionFirst } from '../../../shared/pickers/useConstructionFirst';
 import { getProjectsQuery } from '../../../shared/queries/projects';
 import type { ProjectStage } from '../domain/project';
 
@@ -14,6 +15,7 @@ export interface ProjectListFilter {
 }
 
 const ASSIGNABLE_ROLES: readonly Role[] = ['sales', 'designer', 'pm'];
+const SITE_ROLES: readonly Role[] = ['pm', 'inspector'];
 
 export function useProjectList() {
   const { roles } = useMembership().user;
@@ -34,6 +36,10 @@ export function useProjectList() {
     subscribed,
   });
   const isFiltered = Boolean(filter.stage || searchText);
+  const projects = useConstructionFirst(query.data, {
+    isMine,
+    isEnabled: !isFiltered && roles.every(role => SITE_ROLES.includes(role)),
+  });
 
   function toggleSearch() {
     searchFieldProps.onChangeText('');
@@ -42,6 +48,7 @@ export function useProjectList() {
 
   return {
     query,
+    projects,
     filter,
     setFilter,
     isFiltered,

@@ -50,7 +50,6 @@ export const zh = {
       inspections: '巡检',
     },
     customer: '客户',
-    call: '致电{{name}}',
     team: '项目团队',
     editTeam: '调整团队',
     unassigned: '未指派',

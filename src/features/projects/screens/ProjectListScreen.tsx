@@ -66,6 +66,7 @@ export function ProjectListScreen() {
     >
       <QueryList
         query={list.query}
+        items={list.projects}
         layout="cards"
         isFiltered={list.isFiltered}
         onRefresh={list.refresh}

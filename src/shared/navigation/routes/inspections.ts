@@ -1,7 +1,9 @@
 export type InspectionFormParams = {
   /** Without it, the inspector picks the project. */
   projectId?: string;
-  stageId?: string;
+  /** Null is the whole project. Without it, the active stage is selected. */
+  stageId?: string | null;
+  templateId?: string;
   /** The request that the inspection fulfils. */
   requestId?: string;
   /** A queued inspection to correct. */

@@ -3,6 +3,7 @@ export const en = {
     label: 'Project',
     search: 'Search project or customer',
     empty: 'No projects yet',
+    emptyMessage: 'A project starts when a measured customer is converted.',
   },
   customer: {
     title: 'Choose a customer',

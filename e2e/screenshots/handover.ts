@@ -2,7 +2,6 @@ import type { Page } from '@playwright/test';
 import { drawSignature } from '../support/browser/drawing';
 import { openProject, pressButtons } from '../support/browser/projects';
 import type { Scenario } from '../support/browser/scenarios';
-import { enlargeText } from '../support/browser/states';
 import {
   completeFirstStage,
   createStageDefect,
@@ -73,14 +72,6 @@ export const scenarios: Scenario[] = [
     async steps(page) {
       await openWarranty(page, 'Handover certificate');
       await page.getByRole('img', { name: 'Page 1' }).waitFor();
-    },
-  },
-  {
-    name: 'ticket-large-text',
-    signInAs: 'pm',
-    async steps(page) {
-      await openWarranty(page, 'Wardrobe door');
-      await enlargeText(page);
     },
   },
 ];

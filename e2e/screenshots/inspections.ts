@@ -6,15 +6,14 @@ import { drawSignature, drawStroke } from '../support/browser/drawing';
 import { openProject, pressButtons } from '../support/browser/projects';
 import type { Scenario } from '../support/browser/scenarios';
 import {
+  createMeasuredProject,
+  PROJECT_NAME as MEASURED_PROJECT_NAME,
+} from '../support/budgets';
+import {
   CHECKLIST_NAME,
   createDefect,
   createSite,
 } from '../support/inspections';
-import { enlargeText } from '../support/browser/states';
-import {
-  createMeasuredProject,
-  PROJECT_NAME as MEASURED_PROJECT_NAME,
-} from '../support/budgets';
 
 const PROJECT_NAME = 'Riverside 12-1803';
 const LONG_CHECKLIST_NAME = 'Final acceptance of the whole home';
@@ -207,16 +206,6 @@ export const scenarios: Scenario[] = [
     },
   },
   {
-    name: 'checklist-large-text',
-    signInAs: 'inspector',
-    async steps(page) {
-      await openSetup(page);
-      await pressButtons(page, 'Start inspection');
-      await answerItem(page, FIXED_DEFECT, 'Fail');
-      await enlargeText(page);
-    },
-  },
-  {
     name: 'setup-errors',
     signInAs: 'inspector',
     async steps(page) {
@@ -251,39 +240,6 @@ export const scenarios: Scenario[] = [
       await page.getByLabel('Reason').fill('Recorded for the wrong flat');
       await pressButtons(page, 'Void inspection');
       await page.getByText('This inspection is void').waitFor();
-    },
-  },
-  {
-    name: 'tab-large-text',
-    signInAs: 'inspector',
-    async steps(page) {
-      await openTab(page);
-      await enlargeText(page);
-    },
-  },
-  {
-    name: 'defects-large-text',
-    signInAs: 'pm',
-    async steps(page) {
-      await openDefects(page);
-      await enlargeText(page);
-    },
-  },
-  {
-    name: 'detail-large-text',
-    signInAs: 'inspector',
-    async steps(page) {
-      await openDefects(page, FIXED_DEFECT, 'View inspection');
-      await enlargeText(page);
-    },
-  },
-  {
-    name: 'project-picker-large-text',
-    signInAs: 'inspector',
-    async steps(page) {
-      await openTab(page);
-      await pressButtons(page, 'New inspection', 'Project');
-      await enlargeText(page);
     },
   },
 ];

@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
 import { openProject, pressButtons } from '../support/browser/projects';
-import { completeFirstStage, createStartedJob } from '../support/progress';
 import type { Scenario } from '../support/browser/scenarios';
-import { enlargeText } from '../support/browser/states';
+import { completeFirstStage, createStartedJob } from '../support/progress';
 
 const RIVERSIDE = 'Riverside 12-1803';
 
@@ -88,14 +87,6 @@ export const scenarios: Scenario[] = [
     steps: openProgress('Maple Court 3-502', 'Schedule', 'Record a delay'),
   },
   {
-    name: 'stages-large-text',
-    signInAs: 'pm',
-    async steps(page) {
-      await openProgress(RIVERSIDE)(page);
-      await enlargeText(page);
-    },
-  },
-  {
     name: 'stage-menu',
     signInAs: 'admin',
     steps: openProgress(RIVERSIDE, 'Tiling Planned', 'More actions'),
@@ -134,27 +125,10 @@ export const scenarios: Scenario[] = [
     },
   },
   {
-    name: 'stage-large-text',
-    signInAs: 'pm',
-    async steps(page) {
-      await openProgress(RIVERSIDE, 'Tiling Planned')(page);
-      await enlargeText(page);
-    },
-  },
-  {
-    name: 'schedule-large-text',
-    signInAs: 'pm',
-    async steps(page) {
-      await openProgress(RIVERSIDE, 'Schedule')(page);
-      await enlargeText(page);
-    },
-  },
-  {
-    name: 'schedule-legend-large-text',
+    name: 'schedule-legend',
     signInAs: 'designer',
     async steps(page) {
       await openProgress(RIVERSIDE, 'Schedule')(page);
-      await enlargeText(page);
       await page.getByText('The customer moved').scrollIntoViewIfNeeded();
     },
   },

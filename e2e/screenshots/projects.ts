@@ -6,11 +6,7 @@ import {
   pressButtons,
 } from '../support/browser/projects';
 import type { Scenario } from '../support/browser/scenarios';
-import {
-  enlargeText,
-  refuseRequests,
-  suspendRequests,
-} from '../support/browser/states';
+import { refuseRequests, suspendRequests } from '../support/browser/states';
 import { createMeasuredProject } from '../support/budgets';
 
 const RIVERSIDE = 'Riverside 12-1803';
@@ -146,27 +142,11 @@ export const scenarios: Scenario[] = [
     steps: page => openProject(page, LONG_NAME),
   },
   {
-    name: 'overview-large-text',
-    signInAs: 'pm',
-    async steps(page) {
-      await openProject(page, RIVERSIDE);
-      await enlargeText(page);
-    },
-  },
-  {
     name: 'album-empty',
     signInAs: createExtremeProject,
     async steps(page) {
       await openProject(page, LONG_NAME);
       await pressButtons(page, 'Album');
-    },
-  },
-  {
-    name: 'list-large-text',
-    signInAs: 'pm',
-    async steps(page) {
-      await openProjectList(page);
-      await enlargeText(page);
     },
   },
 ];

@@ -3,9 +3,11 @@ import { listFiles, listSourceFiles } from './listSourceFiles';
 import { loadTexts } from './loadTexts';
 
 const SERVER_CODE_PATTERNS = [
-  // ConflictError("code", …), or super().__init__("code", …) in a subclass.
-  /(?:(?<!Field)Error|__init__)\(\s*"([a-z_]+)"(?!,\s*"[a-z_]+")/g,
-  // The same with a field before the code.
+  // ConflictError("code", …)
+  /(?<!Field)Error\(\s*"([a-z_]+)"/g,
+  // super().__init__("code", …) in a subclass of an error without a field.
+  /__init__\(\s*"([a-z_]+)"(?!,\s*"[a-z_]+")/g,
+  // InvalidFieldError(field, "code", …) and its subclasses.
   /(?:InvalidFieldError|__init__)\(\s*[^,()=]+,\s*"([a-z_]+)"/g,
   /(?:create_field_error|FieldMessage)\(\s*"([a-z_]+)"/g,
 ];

@@ -1,7 +1,8 @@
 import ts from 'typescript';
 
 const CLASS_HOLDER_PATTERN = /(^c|C)lass(Names?|es)?$|CLASS(_NAMES?|ES)?$/;
-const UTILITY_PATTERN = /^(bg|text|border|font|rounded)-[a-z]/;
+const UTILITY_PATTERN =
+  /^-?(bg|text|border|font|rounded|[pm][xytblr]?|gap|(min-|max-)?[wh]|size|items|justify|self|opacity)-[\w[]/;
 
 /** Returns the sub-expressions of `node` that can become its value. */
 function getValueNodes(node: ts.Node): readonly (ts.Node | undefined)[] {
@@ -9,11 +10,17 @@ function getValueNodes(node: ts.Node): readonly (ts.Node | undefined)[] {
     return [node.whenTrue, node.whenFalse];
   }
   if (ts.isBinaryExpression(node)) {
-    const isComparison = /^[!=]==$/.test(node.operatorToken.getText());
-    return isComparison ? [] : [node.right];
+    const operator = node.operatorToken.getText();
+    if (['+', '||', '??'].includes(operator)) {
+      return [node.left, node.right];
+    }
+    return operator === '&&' ? [node.right] : [];
   }
   if (ts.isCallExpression(node)) {
     return node.expression.getText() === 'clsx' ? node.arguments : [];
+  }
+  if (ts.isArrayLiteralExpression(node)) {
+    return node.elements;
   }
   if (ts.isObjectLiteralExpression(node)) {
     return node.properties
@@ -54,6 +61,7 @@ export function findClassNames(fileName: string, sourceText: string): string[] {
     if (
       (ts.isJsxAttribute(node) ||
         ts.isVariableDeclaration(node) ||
+        ts.isBindingElement(node) ||
         ts.isPropertyAssignment(node)) &&
       CLASS_HOLDER_PATTERN.test(node.name.getText())
     ) {
@@ -70,4 +78,34 @@ export function findClassNames(fileName: string, sourceText: string): string[] {
     ts.createSourceFile(fileName, sourceText, ts.ScriptTarget.Latest, true),
   );
   return [...new Set(classNames)];
+}
+
+/** Returns the components of libraries other than React Native that get a class name, which NativeWind ignores. */
+export function findUnstyledComponents(
+  fileName: string,
+  sourceText: string,
+): string[] {
+  const libraryNames = new Set<string>();
+  const componentNames: string[] = [];
+  function visitNode(node: ts.Node) {
+    if (
+      ts.isImportDeclaration(node) &&
+      !/^'(\.|react-native')/.test(node.moduleSpecifier.getText())
+    ) {
+      node.importClause
+        ?.getText()
+        .match(/\w+/g)
+        ?.forEach(name => libraryNames.add(name));
+    } else if (
+      ts.isJsxAttribute(node) &&
+      CLASS_HOLDER_PATTERN.test(node.name.getText())
+    ) {
+      componentNames.push(node.parent.parent.tagName.getText());
+    }
+    ts.forEachChild(node, visitNode);
+  }
+  visitNode(
+    ts.createSourceFile(fileName, sourceText, ts.ScriptTarget.Latest, true),
+  );
+  return componentNames.filter(name => libraryNames.has(name.split('.')[0]));
 }

@@ -34,6 +34,10 @@ export const scenarios: Scenario[] = [
     signInAs: 'sales',
     async steps(page) {
       await suspendRequests(page, /^\/me$/);
+      // Capturing every variant takes longer than the request's timeout.
+      await page.addInitScript(() => {
+        AbortController.prototype.abort = () => undefined;
+      });
       await restartWithoutCache(page);
       await page.getByRole('progressbar').waitFor();
     },

@@ -21,6 +21,7 @@ from mortise.models.customers import Customer, CustomerSource, CustomerStatus
 from mortise.models.media import Media
 from mortise.models.notifications import NotificationKind
 from mortise.models.projects import Project
+from mortise.notifications.cleanup import delete_orphaned_notifications
 from mortise.notifications.service import notify_users
 
 
@@ -74,6 +75,7 @@ def delete_or_archive_customer(customer: Customer) -> None:
         record_activity(ActivityVerb.DELETED, customer, None, subject=customer.name)
         detach_media(Media.customer_id == customer.id)
         delete_record(customer)
+        delete_orphaned_notifications()
     elif customer.archived_at is None:
         apply_changes(customer, {"archived_at": get_current_time()})
         record_activity(ActivityVerb.ARCHIVED, customer, customer)

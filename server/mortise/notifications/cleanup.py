@@ -13,7 +13,7 @@ from mortise.models.designs import Design
 from mortise.models.handovers import WarrantyTicket
 from mortise.models.inspections import Defect, InspectionRequest
 from mortise.models.instalments import Instalment
-from mortise.models.notifications import Notification
+from mortise.models.notifications import Notification, NotificationKind
 from mortise.models.projects import Project
 from mortise.models.stages import Stage
 
@@ -35,7 +35,8 @@ REFERENCED_MODELS = (
 def delete_orphaned_notifications() -> None:
     """Delete the company's notifications whose record no longer exists.
 
-    `ref_id` is no foreign key, so the database does not cascade to them.
+    `ref_id` is no foreign key, so the database does not cascade to them. An unread cancellation
+    stays, because it is how a designer learns that the visit of a deleted customer is off.
     """
     is_orphaned = or_(
         *(
@@ -46,6 +47,7 @@ def delete_orphaned_notifications() -> None:
             for model in REFERENCED_MODELS
         )
     )
-    statement = delete(Notification).where(is_orphaned).returning(Notification.user_id)
+    is_needed = and_(Notification.kind == NotificationKind.VISIT_CANCELLED, ~Notification.read)
+    statement = delete(Notification).where(is_orphaned, ~is_needed).returning(Notification.user_id)
     for user_id in set(db.session.scalars(statement)):
         get_outbox().add_change(get_user_room(user_id), RecordKind.NOTIFICATION)

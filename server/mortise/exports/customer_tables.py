@@ -3,6 +3,7 @@ from sqlalchemy import Numeric, Text, select, true
 from mortise.exports.tables import (
     ExportTable,
     define_column,
+    define_number_column,
     define_wide_column,
     unnest_documents,
 )
@@ -27,7 +28,7 @@ CUSTOMER_TABLE = ExportTable(
     [
         *CUSTOMER_COLUMNS,
         define_wide_column("Address", "地址", Customer.address),
-        define_column("Area (m²)", "面积（m²）", Customer.area_m2),
+        define_number_column("Area (m²)", "面积（m²）", Customer.area_m2),
         define_column("Source", "来源", Customer.source),
         define_column("Budget range", "预算范围", Customer.budget_range),
         define_wide_column("Notes", "备注", Customer.notes),
@@ -77,9 +78,9 @@ ROOM_TABLE = ExportTable(
         *CUSTOMER_COLUMNS,
         define_column("Submitted", "提交时间", Measurement.submitted_at),
         define_column("Room", "房间", _rooms.c.name),
-        define_column("Length (m)", "长（m）", _rooms.c.length_m),
-        define_column("Width (m)", "宽（m）", _rooms.c.width_m),
-        define_column("Height (m)", "高（m）", _rooms.c.height_m),
+        define_number_column("Length (m)", "长（m）", _rooms.c.length_m),
+        define_number_column("Width (m)", "宽（m）", _rooms.c.width_m),
+        define_number_column("Height (m)", "高（m）", _rooms.c.height_m),
     ],
 )
 

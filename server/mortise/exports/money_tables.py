@@ -5,6 +5,7 @@ from mortise.exports.tables import (
     ExportTable,
     define_column,
     define_money_column,
+    define_number_column,
     define_wide_column,
     unnest_documents,
 )
@@ -55,7 +56,7 @@ BUDGET_LINE_TABLE = ExportTable(
         define_column("Category", "类别", _lines.c.category),
         define_wide_column("Item", "项目名称", _lines.c.name),
         define_column("Unit", "单位", _lines.c.unit),
-        define_column("Quantity", "数量", _lines.c.qty),
+        define_number_column("Quantity", "数量", _lines.c.qty),
         define_money_column("Unit price", "单价", _lines.c.unit_price),
         define_money_column("Amount", "金额", _lines.c.amount),
     ],
@@ -138,8 +139,8 @@ PRICE_LIST_TABLE = ExportTable(
         define_column("Unit", "单位", PriceItem.unit),
         define_money_column("Unit price", "单价", PriceItem.unit_price),
         define_wide_column("Workmanship note", "工艺说明", PriceItem.note),
-        define_column("Wastage rate", "损耗率", PriceItem.wastage_rate),
-        define_column("Coverage per unit", "每单位覆盖量", PriceItem.coverage_per_unit),
+        define_number_column("Wastage rate", "损耗率", PriceItem.wastage_rate),
+        define_number_column("Coverage per unit", "每单位覆盖量", PriceItem.coverage_per_unit),
     ],
 )
 

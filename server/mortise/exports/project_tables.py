@@ -7,6 +7,7 @@ from mortise.exports.tables import (
     ExportTable,
     define_column,
     define_money_column,
+    define_number_column,
     define_wide_column,
 )
 from mortise.models.companies import User
@@ -105,7 +106,7 @@ INSPECTION_TABLE = ExportTable(
         *PROJECT_COLUMNS,
         define_column("Time", "时间", Inspection.at),
         define_column("Inspector", "监理", User.display_name),
-        define_column("Score", "得分", Inspection.score),
+        define_number_column("Score", "得分", Inspection.score),
         define_column("Critical item failed", "主控项目不合格", Inspection.has_critical_failure),
         define_column("Voided", "作废时间", Inspection.voided_at),
     ],

@@ -20,13 +20,14 @@ from mortise.spreadsheets.writer import MONEY_FORMAT, CellValue, Column, Sheet
 # Other requests of the worker run only while a batch is being fetched.
 BATCH_ROW_COUNT = 200
 WIDE_COLUMN_WIDTH = 36
+NUMBER_FORMAT = "0.00##"
 
 
 @dataclass(frozen=True)
 class ExportColumn:
     title: Label
     expression: Any
-    width: int = 18
+    width: int = 20
     number_format: str | None = None
 
 
@@ -48,6 +49,10 @@ def define_wide_column(english: str, chinese: str, expression: Any) -> ExportCol
 
 def define_money_column(english: str, chinese: str, expression: Any) -> ExportColumn:
     return ExportColumn(Label(english, chinese), expression, number_format=MONEY_FORMAT)
+
+
+def define_number_column(english: str, chinese: str, expression: Any) -> ExportColumn:
+    return ExportColumn(Label(english, chinese), expression, number_format=NUMBER_FORMAT)
 
 
 def create_sheet(table: ExportTable, company: Company) -> Sheet:

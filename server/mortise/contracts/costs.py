@@ -13,7 +13,7 @@ from mortise.activity.service import record_activity
 from mortise.contracts.payments import require_not_in_future
 from mortise.core.pagination import Page, PageQuery, fetch_page
 from mortise.core.records import add_record, apply_changes, delete_record
-from mortise.media.attachments import attach_media
+from mortise.media.attachments import attach_media, release_media
 from mortise.models.activity import ActivityVerb
 from mortise.models.costs import Cost, CostKind
 from mortise.models.media import MediaVisibility
@@ -42,15 +42,20 @@ def list_costs(project: Project, query: CostQuery) -> Page[Cost]:
 
 
 def record_cost(project: Project, creation: CostCreation) -> Cost:
-    _check_values(project, creation)
+    require_not_in_future(creation["incurred_on"], "incurredOn")
+    _attach_receipt(creation.get("receipt"), creation["id"], project)
     cost = add_record(Cost(**creation, author_id=get_current_user().id))
     record_activity(ActivityVerb.CREATED, cost, project, subject=cost.category, amount=cost.amount)
     return cost
 
 
 def update_cost(cost: Cost, update: Mapping[str, Any]) -> None:
-    _check_values(cost.project, update)
-    if changed_fields := apply_changes(cost, update):
+    require_not_in_future(update["incurred_on"], "incurredOn")
+    _attach_receipt(update.get("receipt"), cost.id, cost.project)
+    changed_fields = apply_changes(cost, update)
+    if "receipt" in changed_fields:
+        release_media(cost.id, [cost.receipt])
+    if changed_fields:
         record_activity(
             ActivityVerb.UPDATED,
             cost,
@@ -65,14 +70,15 @@ def delete_cost(cost: Cost) -> None:
     record_activity(
         ActivityVerb.DELETED, cost, cost.project, subject=cost.category, amount=cost.amount
     )
+    release_media(cost.id)
     delete_record(cost)
 
 
-def _check_values(project: Project, values: Mapping[str, Any]) -> None:
-    require_not_in_future(values["incurred_on"], "incurredOn")
+def _attach_receipt(key: str | None, cost_id: UUID, project: Project) -> None:
     attach_media(
-        [values["receipt"]] if values.get("receipt") else [],
+        [key] if key else [],
         "receipt",
+        record_id=cost_id,
         project_id=project.id,
         visibility=MediaVisibility.COST_VIEWERS,
     )

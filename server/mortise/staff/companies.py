@@ -4,7 +4,8 @@ from datetime import datetime
 from decimal import Decimal
 from typing import NotRequired, TypedDict
 
-from sqlalchemy import select
+from sqlalchemy import event, select
+from sqlalchemy.orm import Session
 
 from mortise.activity.service import record_activity
 from mortise.budgets.recalculation import recalculate_company_drafts
@@ -14,7 +15,7 @@ from mortise.core.localization import Language
 from mortise.core.records import apply_changes, delete_record
 from mortise.live.connections import close_user_sockets
 from mortise.media import storage
-from mortise.media.attachments import attach_media
+from mortise.media.attachments import attach_media, release_media
 from mortise.models.activity import ActivityVerb
 from mortise.models.companies import Company, Invite, User
 from mortise.models.customers import Customer
@@ -36,12 +37,14 @@ class CompanyUpdate(TypedDict):
 
 def update_company(company: Company, update: CompanyUpdate) -> None:
     if logo_key := update.get("logo_key"):
-        attach_media([logo_key], "logo")
+        attach_media([logo_key], "logo", record_id=company.id)
     changed_fields = apply_changes(company, update)
     if changed_fields:
         record_activity(
             ActivityVerb.UPDATED, company, None, subject=company.name, changed_fields=changed_fields
         )
+    if "logo_key" in changed_fields:
+        release_media(company.id, [company.logo_key])
     if "fee_rate" in changed_fields or "tax_rate" in changed_fields:
         recalculate_company_drafts(company)
 
@@ -56,7 +59,7 @@ def can_delete_company(user: User) -> bool:
 
 
 def delete_company(user: User) -> None:
-    """Delete the company of `user` with all its rows and files."""
+    """Delete the company of `user` with all its rows and, after the commit, its files."""
     company = user.company
     # A redemption locks its invite before the company, so the reverse order would deadlock.
     db.session.execute(select(Invite.id).with_for_update())
@@ -68,5 +71,8 @@ def delete_company(user: User) -> None:
     media_keys = db.session.scalars(select(Media.key)).all()
     close_user_sockets(user.id)
     delete_record(company)
-    for key in media_keys:
-        storage.delete_files(key)
+
+    @event.listens_for(db.session(), "after_commit", once=True)
+    def delete_media_files(_: Session) -> None:
+        for key in media_keys:
+            storage.delete_files(key)

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.contracts.job import create_line
+from tests.media.files import is_stored_after
 from tests.support.api import read_body, read_error, read_items
 from tests.support.factories import update_record
 
@@ -93,3 +94,31 @@ def test_receipt_is_not_served_to_the_customer_owner(job):
     job.record_cost(receipt=key)
 
     assert job.team.owner.get(f"/media/{key}").status_code in (403, 404)
+
+
+def test_removed_receipt_expires(job):
+    key = job.team.project_manager.create_media_key()
+    cost = job.record_cost(receipt=key)
+
+    body = job.create_cost_body(updatedAt=cost["updatedAt"], receipt=None)
+    read_body(job.team.admin.patch(f"/costs/{cost['id']}", body))
+
+    assert not is_stored_after(job.team.admin, key, days=31)
+
+
+def test_receipt_outlasts_an_edit_of_the_amount(job):
+    key = job.team.project_manager.create_media_key()
+    cost = job.record_cost(receipt=key)
+
+    body = job.create_cost_body("250", updatedAt=cost["updatedAt"], receipt=key)
+    read_body(job.team.admin.patch(f"/costs/{cost['id']}", body))
+
+    assert is_stored_after(job.team.admin, key, days=31)
+
+
+def test_receipt_of_a_deleted_cost_expires(job):
+    key = job.team.project_manager.create_media_key()
+
+    read_body(job.team.admin.delete(f"/costs/{job.record_cost(receipt=key)['id']}"))
+
+    assert not is_stored_after(job.team.admin, key, days=31)

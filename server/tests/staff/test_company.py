@@ -2,6 +2,7 @@ from uuid import uuid4
 
 import pytest
 
+from tests.media.files import is_stored_after
 from tests.support.api import read_body, read_error, read_field_errors
 from tests.support.factories import MediaFactory
 
@@ -63,6 +64,15 @@ def test_logo_is_visible_to_every_member(team):
 
     assert read_company(team.sales)["logo"]["key"] == key
     assert team.sales.get(f"/media/{key}").status_code == 200
+
+
+def test_removed_logo_expires(team):
+    key = team.admin.create_media_key()
+    company = read_body(update_company(team, logo=key))
+
+    read_body(update_company(team, logo=None, updatedAt=company["updatedAt"]))
+
+    assert not is_stored_after(team.admin, key, days=31)
 
 
 def test_pdf_is_refused_as_a_logo(team):

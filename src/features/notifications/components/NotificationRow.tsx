@@ -3,7 +3,7 @@ import { RECORD_APPEARANCE } from '../../../shared/components/recordAppearance';
 import { joinDetails } from '../../../shared/domain/text';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
 import { IconTile } from '../../../shared/ui/IconTile';
-import { ListRow } from '../../../shared/ui/ListRow';
+import { PressableArea } from '../../../shared/ui/PressableArea';
 import { Text } from '../../../shared/ui/Text';
 import type { Tone } from '../../../shared/ui/theme/tones';
 import type { Notification, NotificationKind } from '../domain/notifications';
@@ -35,27 +35,34 @@ export function NotificationRow({
       : formatRelativeDate(createdAt);
 
   return (
-    <ListRow
-      title={notification.title}
-      titleColor={read ? 'muted-foreground' : 'foreground'}
-      subtitle={notification.body}
+    <PressableArea
+      className="flex-row gap-3 px-4 py-3"
       accessibilityLabel={joinDetails(
         !read && t('inbox.unread'),
         notification.text,
         timeText,
       )}
-      leading={<IconTile icon={icon} tone={TONES_BY_KIND[kind] ?? tone} />}
-      trailing={
-        <>
-          <Text variant="metadata" color="muted-foreground" isTabular>
-            {timeText}
-          </Text>
-          {!read && (
-            <View className="my-1 h-2.5 w-2.5 rounded-full bg-chart-blue" />
-          )}
-        </>
-      }
       onPress={() => openNotification({ notificationId: id, refKind, refId })}
-    />
+    >
+      <IconTile icon={icon} tone={TONES_BY_KIND[kind] ?? tone} />
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row items-center gap-2">
+          <Text weight={read ? 'medium' : 'semibold'} className="flex-1">
+            {notification.title}
+          </Text>
+          {!read && <View className="h-2.5 w-2.5 rounded-full bg-chart-blue" />}
+        </View>
+        <Text
+          variant="metadata"
+          color={read ? 'muted-foreground' : 'foreground'}
+          numberOfLines={3}
+        >
+          {notification.body}
+        </Text>
+        <Text variant="caption" color="muted-foreground" isTabular>
+          {timeText}
+        </Text>
+      </View>
+    </PressableArea>
   );
 }

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { Fragment } from 'react';
 import { QueryScreen } from '../../../shared/components/QueryScreen';
+import { useMembership } from '../../../shared/infrastructure/session/useSession';
 import { RowGroup } from '../../../shared/ui/RowGroup';
 import { Screen } from '../../../shared/ui/Screen';
 import { SectionLabel } from '../../../shared/ui/SectionLabel';
@@ -8,8 +9,8 @@ import { StackHeader } from '../../../shared/ui/StackHeader';
 import { SwitchRow } from '../../../shared/ui/SwitchRow';
 import { DigestSetting } from '../components/DigestSetting';
 import { PermissionNotice } from '../components/PermissionNotice';
+import { listKindGroups } from '../domain/kindGroups';
 import {
-  KIND_GROUPS,
   SETTINGS_QUERY,
   type NotificationKind,
   type NotificationSettings,
@@ -19,6 +20,7 @@ import { useNotificationText } from '../locales';
 
 export function NotificationSettingsScreen() {
   const t = useNotificationText();
+  const { roles } = useMembership().user;
   const query = useQuery(SETTINGS_QUERY);
   return (
     <QueryScreen query={query} title={t('settings.title')} skeleton="list">
@@ -28,7 +30,7 @@ export function NotificationSettingsScreen() {
           {settings.isDigestAvailable && (
             <DigestSetting currentEmail={settings.digestEmail} />
           )}
-          {KIND_GROUPS.map(({ name, kinds }) => (
+          {listKindGroups(roles).map(({ name, kinds }) => (
             <Fragment key={name}>
               <SectionLabel title={t(`groups.${name}`)} />
               <RowGroup>

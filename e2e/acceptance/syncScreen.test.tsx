@@ -59,6 +59,12 @@ describe('a follow-up whose customer was deleted', () => {
     ).toBeOnTheScreen();
   });
 
+  test('offers neither a retry nor an edit', async () => {
+    await screen.findByRole('button', { name: 'Discard' });
+
+    expect(screen.queryByRole('button', { name: /^(Retry|Edit)$/ })).toBeNull();
+  });
+
   test('can move to another customer', async () => {
     const { id } = await createCustomer(admin, 'Liu Fang');
     await pressButton('Move to another customer');

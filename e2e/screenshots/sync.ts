@@ -105,8 +105,10 @@ function createSiteLog(stageId: string): NewWrite {
   );
 }
 
-function createFollowUp(customerId: string): NewWrite {
-  const text = 'Wants an open kitchen and to move in before June.';
+function createFollowUp(
+  customerId: string,
+  text = 'Wants an open kitchen and to move in before June.',
+): NewWrite {
   return createWrite('followUp', { customerId, text }, { subtitle: text });
 }
 
@@ -159,6 +161,9 @@ export const scenarios: Scenario[] = [
       ),
   }),
   defineScenario('failed', createOrphanedWrites),
+  defineScenario('refused', (_admin, site) => [
+    createFollowUp(site.customer.id, 'Wants an open kitchen. '.repeat(250)),
+  ]),
   defineScenario('move-customer', createOrphanedWrites, {
     steps: page => pressButtons(page, 'Move to another customer'),
   }),

@@ -1,7 +1,7 @@
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import { View } from 'react-native';
-import { getErrorMessage } from '../../../shared/errors/errorMessages';
 import { joinDetails } from '../../../shared/domain/text';
+import { getErrorMessage } from '../../../shared/errors/errorMessages';
 import { ApiError } from '../../../shared/infrastructure/api/ApiError';
 import type { Entry } from '../../../shared/infrastructure/sync/queue/records';
 import { Button } from '../../../shared/ui/Button';
@@ -21,12 +21,13 @@ export function FailedEntryCard({ entry, onMove }: Props) {
   const { retryEntry, editEntry, discardItem } = useSyncActions();
   const parentKind = PARENT_KINDS[entry.kind];
   const { status, code = 'unknown', details } = entry.failure ?? {};
-  const reason =
-    code === 'not_found'
-      ? t(`parentDeleted.${parentKind}`)
-      : getErrorMessage(
-          new ApiError(status ?? 0, { code, details, message: code }),
-        );
+  // Without its parent, an entry fails every retry and its form cannot open.
+  const isParentDeleted = code === 'not_found';
+  const reason = isParentDeleted
+    ? t(`parentDeleted.${parentKind}`)
+    : getErrorMessage(
+        new ApiError(status ?? 0, { code, details, message: code }),
+      );
   const name = joinDetails(t(`kinds.${entry.kind}`), entry.title);
 
   return (
@@ -40,18 +41,22 @@ export function FailedEntryCard({ entry, onMove }: Props) {
         />
       )}
       <View className="flex-row flex-wrap gap-3">
-        <Button
-          variant="secondary"
-          className="grow"
-          label={t('retry')}
-          onPress={() => retryEntry(entry)}
-        />
-        <Button
-          variant="secondary"
-          className="grow"
-          label={t('edit')}
-          onPress={() => editEntry(entry)}
-        />
+        {!isParentDeleted && (
+          <>
+            <Button
+              variant="secondary"
+              className="grow"
+              label={t('retry')}
+              onPress={() => retryEntry(entry)}
+            />
+            <Button
+              variant="secondary"
+              className="grow"
+              label={t('edit')}
+              onPress={() => editEntry(entry)}
+            />
+          </>
+        )}
         <Button
           variant="destructive"
           className="grow"

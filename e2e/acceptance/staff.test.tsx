@@ -1,5 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
-import { randomUUID } from 'node:crypto';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import {
   addMember,
@@ -9,8 +8,14 @@ import {
   type Member,
 } from '../support/api';
 import { confirmAction } from '../support/confirmAction';
-import { pressButton, pressTab, pressText } from '../support/interactions';
+import {
+  pressButton,
+  pressTab,
+  pressText,
+  selectOption,
+} from '../support/interactions';
 import { renderApp } from '../support/renderApp';
+import { createCustomer } from '../support/sync/createSite';
 
 async function openStaff(admin: Member) {
   await renderApp({ member: admin });
@@ -18,8 +23,8 @@ async function openStaff(admin: Member) {
   await pressText('Staff and invites');
 }
 
-async function toggleRole(name: string) {
-  await userEvent.press(await screen.findByRole('checkbox', { name }));
+function toggleRole(name: string) {
+  return selectOption(name, 'checkbox');
 }
 
 async function createInvite(admin: Member) {
@@ -109,19 +114,16 @@ test('the last admin is told to appoint another one first', async () => {
   ).toBeOnTheScreen();
 });
 
-test('deactivation hands the customers to the chosen colleague', async () => {
+test('deactivation reassigns the customers to the chosen colleague', async () => {
   const admin = await createCompany();
   const sales = await addMember(admin, ['sales'], 'Li Na');
-  const body = { id: randomUUID(), name: 'Wang Lei', phone: '13800138000' };
-  await unwrap(sales.api.POST('/customers', { body }));
+  await createCustomer(sales, 'Wang Lei');
   await openStaff(admin);
 
   await pressText('Li Na');
   await pressText('Deactivate');
   await pressText('Don’t reassign');
-  await userEvent.press(
-    await screen.findByRole('radio', { name: 'Test Admin' }),
-  );
+  await selectOption('Test Admin');
   await pressButton('Deactivate');
   await confirmAction('Deactivate Li Na?', 'Deactivate');
 
@@ -154,4 +156,24 @@ test('the admin reactivates a user', async () => {
   await pressButton('Reactivate');
 
   expect(await screen.findByText('Li Na can sign in again')).toBeOnTheScreen();
+});
+
+test('the work of a deactivated user can be reassigned until none is left', async () => {
+  const admin = await createCompany();
+  const sales = await addMember(admin, ['sales'], 'Li Na');
+  await createCustomer(sales, 'Wang Lei');
+  await deactivateUser(admin, sales);
+  await openStaff(admin);
+  await pressTab('Deactivated');
+  await pressText('Li Na');
+
+  await pressText('Reassign open work');
+  await pressText('Don’t reassign');
+  await selectOption('Test Admin');
+  await pressButton('Reassign');
+
+  await screen.findByRole('button', { name: 'Reactivate' });
+  await waitFor(() =>
+    expect(screen.queryByText('Reassign open work')).toBeNull(),
+  );
 });

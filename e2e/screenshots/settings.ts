@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
+import { addMember, createCompany, unwrap } from '../support/api';
 import type { Scenario } from '../support/browser/scenarios';
+import { createCustomer, createSite } from '../support/sync/createSite';
 
 /** Opens the Me tab, then presses the last element with each of `texts`. */
 export function openFromMe(...texts: string[]) {
@@ -16,6 +18,21 @@ function createAdminScenario(name: string, ...texts: string[]): Scenario {
 }
 
 const STAFF = 'Staff and invites';
+const LONG_NAME = '欧阳娜塔莎 Natasha Ouyang-Fitzgerald';
+
+async function createCompanyWithUnassignedWork() {
+  const admin = await createCompany();
+  const member = await addMember(admin, ['sales', 'pm'], LONG_NAME);
+  await createCustomer(member, 'Wang Lei');
+  await createSite(admin, member);
+  await unwrap(
+    admin.api.POST('/users/{user_id}/deactivate', {
+      params: { path: { user_id: member.user.id } },
+      body: {},
+    }),
+  );
+  return admin;
+}
 
 export const scenarios: Scenario[] = [
   createAdminScenario('me-admin'),
@@ -48,11 +65,20 @@ export const scenarios: Scenario[] = [
   createAdminScenario('member', STAFF, 'Zhao Yi'),
   createAdminScenario('deactivation', STAFF, 'Zhao Yi', 'Deactivate'),
   createAdminScenario('member-deactivated', STAFF, 'Deactivated', 'Tang Min'),
-  createAdminScenario(
-    'reassignment-empty',
-    STAFF,
-    'Deactivated',
-    'Tang Min',
-    'Reassign open work',
-  ),
+  createAdminScenario('deactivation-no-work', STAFF, 'Qian Hui', 'Deactivate'),
+  {
+    name: 'reassignment',
+    signInAs: createCompanyWithUnassignedWork,
+    steps: openFromMe(STAFF, 'Deactivated', LONG_NAME, 'Reassign open work'),
+  },
+  {
+    name: 'member-long-name',
+    signInAs: createCompanyWithUnassignedWork,
+    steps: openFromMe(STAFF, 'Deactivated', LONG_NAME),
+  },
+  {
+    name: 'deactivated-empty',
+    signInAs: 'new-company',
+    steps: openFromMe(STAFF, 'Deactivated'),
+  },
 ];

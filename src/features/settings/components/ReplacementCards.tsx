@@ -2,9 +2,10 @@ import type { Control } from 'react-hook-form';
 import { Avatar } from '../../../shared/ui/Avatar';
 import { Card } from '../../../shared/ui/Card';
 import { EmptyState } from '../../../shared/ui/EmptyState';
+import { FigureRow } from '../../../shared/ui/FigureRow';
 import { FormSelectField } from '../../../shared/ui/form/FormSelectField';
-import { KeyValueRow } from '../../../shared/ui/KeyValueRow';
 import { Notice } from '../../../shared/ui/Notice';
+import { Text } from '../../../shared/ui/Text';
 import {
   REPLACEMENTS,
   type AssignmentCounts,
@@ -30,9 +31,9 @@ export function ReplacementCards({ colleagues, counts, control }: Props) {
   if (replacements.length === 0) {
     return (
       <EmptyState
-        isCompact
         illustration="done"
         title={t('offboarding.noOpenWork')}
+        message={t('offboarding.noOpenWorkMessage')}
       />
     );
   }
@@ -46,14 +47,16 @@ export function ReplacementCards({ colleagues, counts, control }: Props) {
       }));
     return (
       <Card key={name} className="gap-3">
-        {countNames.map(countName => (
-          <KeyValueRow
-            key={countName}
-            variant="plain"
-            label={t(`offboarding.counts.${countName}`)}
-            value={String(counts[countName])}
-          />
-        ))}
+        <Text role="heading" variant="heading">
+          {t(`offboarding.workTitles.${name}`)}
+        </Text>
+        <FigureRow
+          isInset
+          figures={countNames.map(countName => ({
+            label: t(`offboarding.counts.${countName}`),
+            value: counts[countName],
+          }))}
+        />
         {options.length === 0 ? (
           <Notice tone="neutral" message={t('offboarding.nobody')} />
         ) : (

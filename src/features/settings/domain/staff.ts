@@ -42,8 +42,16 @@ export function getUserQuery(userId: string) {
   return createQuery('/users/{user_id}', { path: { user_id: userId } });
 }
 
+/** Many kinds of record change the counts, so each screen fetches them again. */
 export function getAssignmentsQuery(userId: string) {
-  return createQuery('/users/{user_id}/assignments', {
-    path: { user_id: userId },
-  });
+  return {
+    ...createQuery('/users/{user_id}/assignments', {
+      path: { user_id: userId },
+    }),
+    staleTime: 0,
+  };
+}
+
+export function hasOpenWork(counts: AssignmentCounts | undefined): boolean {
+  return Object.values(counts ?? {}).some(count => count > 0);
 }

@@ -42,6 +42,8 @@ export const en = {
   },
   company: {
     name: 'Company name',
+    nameHint: 'Printed on quotations, statements and reports.',
+    createdOn: 'On Mortise since {{date}}',
     timeZone: 'Time zone',
     timeZoneHint: '“Today”, due dates and reminders follow it.',
     delete: 'Delete company',
@@ -141,8 +143,14 @@ export const en = {
     warningTitle: 'They are signed out at once',
     warning:
       'Work that hasn’t synced stays on their phone. Ask them to open Mortise online first.',
-    openWork: 'Open work',
+    workTitles: {
+      ownerId: 'Sales work',
+      designerId: 'Design work',
+      pmId: 'Site work',
+    },
     noOpenWork: 'No open work to reassign',
+    noOpenWorkMessage:
+      'No customer, visit, project or warranty ticket is waiting for them.',
     keep: 'Don’t reassign',
     nobody: 'Nobody else has this role. You can reassign later.',
     replacements: {
@@ -153,8 +161,8 @@ export const en = {
     counts: {
       customerCount: 'Customers',
       visitCount: 'Booked visits',
-      designedProjectCount: 'Projects as designer',
-      managedProjectCount: 'Projects as manager',
+      designedProjectCount: 'Projects',
+      managedProjectCount: 'Projects',
       warrantyTicketCount: 'Warranty tickets',
     },
     confirmTitle: 'Deactivate {{name}}?',

@@ -40,6 +40,8 @@ export const zh = {
   },
   company: {
     name: '公司名称',
+    nameHint: '印在报价单、结算单和报告上。',
+    createdOn: '{{date}}开始使用榫卯',
     timeZone: '时区',
     timeZoneHint: '“今天”、截止日期和提醒都按此时区计算。',
     delete: '删除公司',
@@ -133,8 +135,13 @@ export const zh = {
   offboarding: {
     warningTitle: '对方会立即退出登录',
     warning: '未同步的记录会留在对方手机上，请先让对方联网打开榫卯。',
-    openWork: '未完成的工作',
+    workTitles: {
+      ownerId: '销售工作',
+      designerId: '设计工作',
+      pmId: '施工工作',
+    },
     noOpenWork: '没有需要交接的工作',
+    noOpenWorkMessage: '名下没有待处理的客户、量房、项目或保修单。',
     keep: '暂不交接',
     nobody: '暂无其他人担任该角色，可稍后交接。',
     replacements: {
@@ -145,8 +152,8 @@ export const zh = {
     counts: {
       customerCount: '客户',
       visitCount: '量房预约',
-      designedProjectCount: '负责设计的项目',
-      managedProjectCount: '负责施工的项目',
+      designedProjectCount: '项目',
+      managedProjectCount: '项目',
       warrantyTicketCount: '保修单',
     },
     confirmTitle: '停用{{name}}？',

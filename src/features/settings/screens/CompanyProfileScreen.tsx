@@ -6,6 +6,7 @@ import { Card } from '../../../shared/ui/Card';
 import { FormSelectField } from '../../../shared/ui/form/FormSelectField';
 import { FormTextField } from '../../../shared/ui/form/FormTextField';
 import { Text } from '../../../shared/ui/Text';
+import { CompanyCard } from '../components/CompanyCard';
 import { profileSchema } from '../domain/companyForms';
 import { useCompanyDeletion } from '../hooks/useCompanyDeletion';
 import { useCompanyForm } from '../hooks/useCompanyForm';
@@ -31,7 +32,13 @@ export function CompanyProfileScreen() {
 
   return (
     <FormScreen title={t('links.CompanyProfile')} onSave={submit}>
-      <FormTextField control={control} name="name" label={t('company.name')} />
+      <CompanyCard />
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('company.name')}
+        hint={t('company.nameHint')}
+      />
       <FormSelectField
         control={control}
         name="timeZone"

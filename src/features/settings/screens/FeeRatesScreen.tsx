@@ -4,17 +4,18 @@ import { FormScreen } from '../../../shared/components/FormScreen';
 import { calculateTotals } from '../../../shared/domain/budgets';
 import { formatMoney } from '../../../shared/domain/decimals';
 import { formatPercentInput } from '../../../shared/forms/rateSchemas';
+import { Card } from '../../../shared/ui/Card';
+import { Figure } from '../../../shared/ui/Figure';
 import { FormNumberField } from '../../../shared/ui/form/FormNumberField';
 import { KeyValueRow } from '../../../shared/ui/KeyValueRow';
 import { Notice } from '../../../shared/ui/Notice';
-import { RowGroup } from '../../../shared/ui/RowGroup';
 import { SectionLabel } from '../../../shared/ui/SectionLabel';
 import { ratesSchema } from '../domain/companyForms';
 import { useCompanyForm } from '../hooks/useCompanyForm';
 import { useSettingsText } from '../locales';
 
 const EXAMPLE_AMOUNTS = ['100000'];
-const EXAMPLE_ROWS = ['subtotal', 'fee', 'tax', 'total'] as const;
+const EXAMPLE_ROWS = ['subtotal', 'fee', 'tax'] as const;
 
 export function FeeRatesScreen() {
   const t = useSettingsText();
@@ -35,16 +36,24 @@ export function FeeRatesScreen() {
       </View>
       <Notice tone="info" message={t('rates.notice')} />
       <SectionLabel title={t('rates.example')} />
-      <RowGroup>
+      <Card className="gap-2">
         {EXAMPLE_ROWS.map(name => (
           <KeyValueRow
             key={name}
-            variant="row"
+            variant="plain"
             label={t(`rates.${name}`)}
             value={totals ? formatMoney(totals[name]) : '—'}
           />
         ))}
-      </RowGroup>
+        <View className="mt-1 border-t border-border pt-3">
+          <Figure
+            align="end"
+            labelPosition="above"
+            label={t('rates.total')}
+            value={totals ? formatMoney(totals.total) : '—'}
+          />
+        </View>
+      </Card>
     </FormScreen>
   );
 }

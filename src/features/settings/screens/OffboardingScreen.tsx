@@ -7,10 +7,14 @@ import { Button } from '../../../shared/ui/Button';
 import { FooterBar } from '../../../shared/ui/FooterBar';
 import { Notice } from '../../../shared/ui/Notice';
 import { Screen } from '../../../shared/ui/Screen';
-import { SectionLabel } from '../../../shared/ui/SectionLabel';
 import { StackHeader } from '../../../shared/ui/StackHeader';
 import { ReplacementCards } from '../components/ReplacementCards';
-import { getAssignmentsQuery, getUserQuery, type User } from '../domain/staff';
+import {
+  getAssignmentsQuery,
+  getUserQuery,
+  hasOpenWork,
+  type User,
+} from '../domain/staff';
 import { useOffboarding } from '../hooks/useOffboarding';
 import { useSettingsText } from '../locales';
 
@@ -26,15 +30,10 @@ export function OffboardingScreen({ route }: ScreenProps<'StaffOffboarding'>) {
 
 function Offboarding({ user }: { user: User }) {
   const t = useSettingsText();
-  const countsQuery = useQuery({
-    ...getAssignmentsQuery(user.id),
-    staleTime: 0,
-  });
+  const countsQuery = useQuery(getAssignmentsQuery(user.id));
   const usersQuery = useQuery(getActiveUsersQuery());
   const { control, canSubmit, submit } = useOffboarding(user);
-  const hasOpenWork = Object.values(countsQuery.data ?? {}).some(
-    count => count > 0,
-  );
+
   return (
     <Screen
       header={
@@ -44,7 +43,7 @@ function Offboarding({ user }: { user: User }) {
         />
       }
       footer={
-        (user.active || hasOpenWork) && (
+        (user.active || hasOpenWork(countsQuery.data)) && (
           <FooterBar>
             <Button
               variant={user.active ? 'destructive' : 'primary'}
@@ -65,7 +64,6 @@ function Offboarding({ user }: { user: User }) {
           message={t('offboarding.warning')}
         />
       )}
-      <SectionLabel title={t('offboarding.openWork')} />
       <QueryContent query={countsQuery} skeleton="cards">
         {counts => (
           <QueryContent query={usersQuery} skeleton="cards">

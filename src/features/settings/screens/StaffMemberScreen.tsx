@@ -5,6 +5,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import UserX from 'lucide-react-native/icons/user-x';
 import { QueryScreen } from '../../../shared/components/QueryScreen';
 import { useCallPhone } from '../../../shared/hooks/useCallPhone';
+import { useMembership } from '../../../shared/infrastructure/session/useSession';
 import type { ScreenProps } from '../../../shared/navigation/types';
 import { Button } from '../../../shared/ui/Button';
 import { FooterBar } from '../../../shared/ui/FooterBar';
@@ -19,7 +20,12 @@ import { StackHeader } from '../../../shared/ui/StackHeader';
 import { StatusBadge } from '../../../shared/ui/StatusBadge';
 import { ProfileCard } from '../components/ProfileCard';
 import { RolesField } from '../components/RolesField';
-import { getUserQuery, type User } from '../domain/staff';
+import {
+  getAssignmentsQuery,
+  getUserQuery,
+  hasOpenWork,
+  type User,
+} from '../domain/staff';
 import { useStaffMember } from '../hooks/useStaffMember';
 import { useSettingsText } from '../locales';
 
@@ -39,6 +45,11 @@ function StaffMember({ user }: { user: User }) {
   const callPhone = useCallPhone();
   const member = useStaffMember(user);
   const { id: userId, active, displayName: name } = user;
+  const isOwnProfile = useMembership().user.id === userId;
+  const countsQuery = useQuery({
+    ...getAssignmentsQuery(userId),
+    enabled: !active,
+  });
   const openOffboarding = () =>
     navigation.navigate('StaffOffboarding', { userId });
 
@@ -75,12 +86,14 @@ function StaffMember({ user }: { user: User }) {
         user={user}
         hasRoleBadges={!active}
         action={
-          <IconButton
-            icon={Phone}
-            variant="tinted"
-            label={t('staff.call', { name })}
-            onPress={() => callPhone(user.phone)}
-          />
+          !isOwnProfile && (
+            <IconButton
+              icon={Phone}
+              variant="tinted"
+              label={t('staff.call', { name })}
+              onPress={() => callPhone(user.phone)}
+            />
+          )
         }
       />
       {active ? (
@@ -107,13 +120,15 @@ function StaffMember({ user }: { user: User }) {
             tone="neutral"
             message={t('staff.inactiveNotice', { name })}
           />
-          <RowGroup>
-            <ListRow
-              title={t('staff.reassign')}
-              leading={<IconTile icon={ArrowRightLeft} tone="info" />}
-              onPress={openOffboarding}
-            />
-          </RowGroup>
+          {hasOpenWork(countsQuery.data) && (
+            <RowGroup>
+              <ListRow
+                title={t('staff.reassign')}
+                leading={<IconTile icon={ArrowRightLeft} tone="info" />}
+                onPress={openOffboarding}
+              />
+            </RowGroup>
+          )}
         </>
       )}
     </Screen>

@@ -21,7 +21,7 @@ def test_change_order_prints_its_lines_and_totals(job):
         "Floor tiles m² -10.00 100.00 -1,000.00",
         "Management fee (8%) -¥64.00",
         "Discount on removed work ¥50.00",
-        "Deducted from the contract ¥839.92",
+        "Price reduction ¥839.92",
         "捌佰叁拾玖元玖角贰分",
     )
 

@@ -6,6 +6,7 @@ import {
   pressButton,
   pressTab,
   pressText,
+  selectOption,
 } from '../support/interactions';
 import { openSignedLedger } from '../support/ledger';
 
@@ -38,7 +39,7 @@ test('a price item is added to a change order at its list price', async () => {
   await pressButton('New change order');
   await fillField('Reason', 'More work');
 
-  await pressButton('From price list');
+  await pressButton('Price list');
   await pressText(item.name);
   await pressButton(/^Add 1/);
   await pressButton('Save draft');
@@ -47,4 +48,29 @@ test('a price item is added to a change order at its list price', async () => {
   expect(
     screen.getByText(`1 ${item.unit} × ${formatMoney(item.unitPrice)}`),
   ).toBeOnTheScreen();
+});
+
+test('the sheet of removed work shows its negative amount before saving', async () => {
+  await openSignedLedger();
+  await pressTab('Changes');
+  await pressButton('New change order');
+  await pressButton('Enter a line');
+
+  await selectOption('Removed work');
+  await fillField('Quantity', '4');
+  await fillField('Unit price', '150');
+
+  expect(await screen.findByText('−¥600.00')).toBeOnTheScreen();
+});
+
+test('a revision shows the amount of the difference before saving', async () => {
+  await openSignedLedger();
+  await pressTab('Changes');
+  await pressButton('New change order');
+  await pressButton('Revise quantity');
+  await pressText('Floor tiles');
+
+  await fillField('New quantity', '102.5');
+
+  expect(await screen.findByText('+¥250.00')).toBeOnTheScreen();
 });

@@ -1,36 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { createCompany, unwrap, type Member } from './api';
-import {
-  approveBudget,
-  createDraft,
-  createLine,
-  submitBudget,
-} from './budgets';
-import { createProject } from './projectRecords';
-
-/**
- * Creates a company whose admin is also its only reviewer, and a project with an approved budget:
- * 100 m² of floor tiles at ¥100, which is ¥11,000.00 after the fee, tax and a ¥124 discount.
- */
-export async function createApprovedJob() {
-  const admin = await createCompany({ roles: ['reviewer'] });
-  const project = await createProject(admin);
-  const line = createLine({
-    name: 'Floor tiles',
-    unitPrice: '100',
-    qty: '100',
-  });
-  const { id, updatedAt } = await createDraft(admin, project.id, [line]);
-  await unwrap(
-    admin.api.PATCH('/budgets/{budget_id}', {
-      params: { path: { budget_id: id } },
-      body: { updatedAt, discount: '124' },
-    }),
-  );
-  await submitBudget(admin, id);
-  await approveBudget(admin, id);
-  return { admin, project };
-}
+import type { Schemas } from '../../src/shared/infrastructure/api/types';
+import { unwrap, type Member } from './api';
 
 export async function signContract({ api }: Member, projectId: string) {
   const id = randomUUID();
@@ -52,4 +22,37 @@ export async function signContract({ api }: Member, projectId: string) {
       },
     }),
   );
+}
+
+export function recordPayment(
+  { api }: Member,
+  projectId: string,
+  fields: Partial<Schemas['PaymentCreation']> = {},
+) {
+  const body = {
+    id: randomUUID(),
+    projectId,
+    amount: '1000',
+    method: 'wechat' as const,
+    paidOn: '2024-03-05',
+    ...fields,
+  };
+  return unwrap(api.POST('/payments', { body }));
+}
+
+export const COST_FIELDS = {
+  kind: 'labour',
+  category: 'Tiling',
+  payee: 'Old Chen',
+  amount: '100',
+  incurredOn: '2024-03-05',
+} as const;
+
+export function recordCost(
+  { api }: Member,
+  projectId: string,
+  fields: Partial<Schemas['CostCreation']> = {},
+) {
+  const body = { ...COST_FIELDS, id: randomUUID(), projectId, ...fields };
+  return unwrap(api.POST('/costs', { body }));
 }

@@ -1,10 +1,11 @@
 import { calculateLineAmount } from '../../../shared/domain/budgets';
 import { formatMoneyChange } from '../../../shared/domain/decimals';
+import { AmountLines } from '../../../shared/money/AmountLines';
 import { isNegative } from '../../../shared/money/amounts';
 import { AmountText } from '../../../shared/money/AmountText';
-import { ListRow } from '../../../shared/ui/ListRow';
+import { PressableArea } from '../../../shared/ui/PressableArea';
 import { RowGroup } from '../../../shared/ui/RowGroup';
-import { describeLine } from '../domain/lineText';
+import { formatPricedQuantity } from '../domain/lineText';
 import type { ChangeLine } from '../domain/types';
 
 interface Props {
@@ -16,17 +17,24 @@ export function ChangeLineRows({ lines, onOpen }: Props) {
   return (
     <RowGroup>
       {lines.map(line => (
-        <ListRow
+        <PressableArea
           key={line.id}
-          title={line.name}
-          subtitle={describeLine(line)}
-          trailing={
-            <AmountText color={isNegative(line.qty) ? 'teal' : undefined}>
-              {formatMoneyChange(calculateLineAmount(line.qty, line.unitPrice))}
-            </AmountText>
-          }
+          className="px-4 py-3"
           onPress={onOpen && (() => onOpen(line))}
-        />
+        >
+          <AmountLines
+            title={line.name}
+            amount={
+              <AmountText color={isNegative(line.qty) ? 'teal' : undefined}>
+                {formatMoneyChange(
+                  calculateLineAmount(line.qty, line.unitPrice),
+                )}
+              </AmountText>
+            }
+            subtitle={line.groupName}
+            detail={formatPricedQuantity(line)}
+          />
+        </PressableArea>
       ))}
     </RowGroup>
   );

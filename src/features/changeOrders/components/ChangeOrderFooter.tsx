@@ -53,7 +53,7 @@ export function ChangeOrderFooter({
         <SigningSheet
           {...signingSheet.props}
           title={t('numbered', { number: version })}
-          statement={t('statement', {
+          statement={t(addedDays > 0 ? 'statement' : 'statementWithoutDays', {
             amount: formatMoneyChange(amount),
             count: addedDays,
           })}

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import {
   formatMoney,
   formatMoneyChange,
@@ -7,6 +8,7 @@ import { isZero } from '../../../shared/money/amounts';
 import { AmountText } from '../../../shared/money/AmountText';
 import { Card } from '../../../shared/ui/Card';
 import { KeyValueRow } from '../../../shared/ui/KeyValueRow';
+import { Text } from '../../../shared/ui/Text';
 import type { ChangeTotals } from '../domain/changeOrders';
 import type { ContractSummary } from '../domain/types';
 import { useChangeOrderText } from '../locales';
@@ -42,11 +44,10 @@ export function ChangeTotalsCard({ totals, rates }: Props) {
           value={formatMoneyChange(totals.returnedDiscount)}
         />
       )}
-      <KeyValueRow
-        variant="plain"
-        label={t('totals.change')}
-        value={<AmountText>{formatMoneyChange(totals.amount)}</AmountText>}
-      />
+      <View className="mt-1 flex-row flex-wrap justify-between gap-x-3 border-t border-border pt-2.5">
+        <Text weight="semibold">{t('totals.change')}</Text>
+        <AmountText>{formatMoneyChange(totals.amount)}</AmountText>
+      </View>
     </Card>
   );
 }

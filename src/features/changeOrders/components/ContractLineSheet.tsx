@@ -3,13 +3,14 @@ import {
   QueryFallback,
   type QueryState,
 } from '../../../shared/components/QueryFallback';
+import { joinDetails } from '../../../shared/domain/text';
 import { useCommonText } from '../../../shared/locales';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { ListRow } from '../../../shared/ui/ListRow';
 import { PagedList } from '../../../shared/ui/PagedList';
 import { SearchField } from '../../../shared/ui/SearchField';
 import { Sheet } from '../../../shared/ui/Sheet';
-import { describeLine } from '../domain/lineText';
+import { formatPricedQuantity } from '../domain/lineText';
 import type { ContractLine } from '../domain/types';
 import { useChangeOrderText } from '../locales';
 
@@ -51,7 +52,7 @@ export function ContractLineSheet({ query, onSelect, onClose }: Props) {
         renderItem={line => (
           <ListRow
             title={line.name}
-            subtitle={describeLine(line)}
+            subtitle={joinDetails(line.groupName, formatPricedQuantity(line))}
             onPress={() => onSelect(line)}
           />
         )}

@@ -1,6 +1,6 @@
 import Big from 'big.js';
+import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { FormSheet } from '../../../shared/components/FormSheet';
 import { formatDecimal } from '../../../shared/domain/decimals';
 import { useNewRecordId } from '../../../shared/forms/useNewRecordId';
 import { useSchemaForm } from '../../../shared/forms/useSchemaForm';
@@ -10,22 +10,23 @@ import { FormUnitField } from '../../../shared/pickers/prices/FormUnitField';
 import { FormNumberField } from '../../../shared/ui/form/FormNumberField';
 import { FormSegmentedControl } from '../../../shared/ui/form/FormSegmentedControl';
 import { FormTextField } from '../../../shared/ui/form/FormTextField';
-import { freeLineSchema, LINE_DIRECTIONS } from '../domain/forms';
+import {
+  applyDirection,
+  freeLinePricingSchema,
+  freeLineSchema,
+  LINE_DIRECTIONS,
+} from '../domain/forms';
 import type { LineEditorProps } from '../domain/types';
 import { useChangeOrderText } from '../locales';
+import { LineSheet } from './LineSheet';
 
 interface Props extends LineEditorProps {
   categories: readonly string[];
 }
 
 /** Added or removed work at a typed price. */
-export function FreeLineSheet({
-  categories,
-  line,
-  onSave,
-  onRemove,
-  onClose,
-}: Props) {
+export function FreeLineSheet({ categories, onSave, ...sheetProps }: Props) {
+  const { line } = sheetProps;
   const t = useChangeOrderText();
   const newId = useNewRecordId();
   const { form, control, createSubmitHandler } = useSchemaForm(freeLineSchema, {
@@ -36,24 +37,24 @@ export function FreeLineSheet({
     qty: line ? formatDecimal(new Big(line.qty).abs()) : '1',
     unitPrice: line ? formatDecimal(line.unitPrice) : '',
   });
+  const pricing = freeLinePricingSchema.safeParse(useWatch({ control })).data;
   const submit = createSubmitHandler(async ({ direction, qty, ...values }) =>
     onSave({
       ...values,
       id: line?.id ?? newId,
       contractLineId: null,
       groupName: '',
-      qty: direction === 'removal' ? `-${qty}` : qty,
+      qty: applyDirection(qty, direction),
     }),
   );
 
   return (
-    <FormSheet
+    <LineSheet
+      {...sheetProps}
       title={t(line ? 'line.editTitle' : 'line.add')}
       isDirty={form.formState.isDirty}
-      submitLabel={t('line.save')}
+      pricing={pricing}
       onSubmit={submit}
-      onDelete={line && (() => onRemove(line))}
-      onClose={onClose}
     >
       <FormSegmentedControl
         control={control}
@@ -86,6 +87,6 @@ export function FreeLineSheet({
         label={t('line.category')}
         suggestions={categories}
       />
-    </FormSheet>
+    </LineSheet>
   );
 }

@@ -1,53 +1,54 @@
 import Big from 'big.js';
-import { FormSheet } from '../../../shared/components/FormSheet';
+import { useWatch } from 'react-hook-form';
 import { formatDecimal, formatMoney } from '../../../shared/domain/decimals';
 import { useNewRecordId } from '../../../shared/forms/useNewRecordId';
 import { useSchemaForm } from '../../../shared/forms/useSchemaForm';
 import { FormNumberField } from '../../../shared/ui/form/FormNumberField';
 import { KeyValueRow } from '../../../shared/ui/KeyValueRow';
 import { createRevisionSchema } from '../domain/forms';
-import type { ContractLine, LineEditorProps } from '../domain/types';
+import type {
+  ChangeLine,
+  ContractLine,
+  LineEditorProps,
+} from '../domain/types';
 import { useChangeOrderText } from '../locales';
+import { LineSheet } from './LineSheet';
 
 interface Props extends LineEditorProps {
   contractLine: ContractLine;
 }
 
 /** Takes the new quantity of a contract line, and saves the difference. */
-export function RevisionSheet({
-  contractLine,
-  line,
-  onSave,
-  onRemove,
-  onClose,
-}: Props) {
+export function RevisionSheet({ contractLine, onSave, ...sheetProps }: Props) {
   const t = useChangeOrderText();
   const newId = useNewRecordId();
+  const { line } = sheetProps;
   const { name, groupName, qty, unit, unitPrice } = contractLine;
-  const { form, control, createSubmitHandler } = useSchemaForm(
-    createRevisionSchema(qty),
-    {
-      newQty: line ? formatDecimal(new Big(qty).plus(line.qty)) : '',
-    },
-  );
-  const submit = createSubmitHandler(async ({ newQty }) =>
-    onSave({
+  const schema = createRevisionSchema(qty);
+  const { form, control, createSubmitHandler } = useSchemaForm(schema, {
+    newQty: line ? formatDecimal(new Big(qty).plus(line.qty)) : '',
+  });
+  const validValues = schema.safeParse(useWatch({ control })).data;
+
+  function createRevision({ newQty }: { newQty: string }): ChangeLine {
+    return {
       ...contractLine,
       id: line?.id ?? newId,
       contractLineId: contractLine.id,
       qty: new Big(newQty).minus(qty).toFixed(),
-    }),
-  );
+    };
+  }
 
   return (
-    <FormSheet
+    <LineSheet
+      {...sheetProps}
       title={name}
       subtitle={groupName}
       isDirty={form.formState.isDirty}
-      submitLabel={t('line.save')}
-      onSubmit={submit}
-      onDelete={line && (() => onRemove(line))}
-      onClose={onClose}
+      pricing={validValues && createRevision(validValues)}
+      onSubmit={createSubmitHandler(async values =>
+        onSave(createRevision(values)),
+      )}
     >
       <KeyValueRow
         variant="plain"
@@ -67,6 +68,6 @@ export function RevisionSheet({
         unit={unit}
         autoFocus
       />
-    </FormSheet>
+    </LineSheet>
   );
 }

@@ -35,6 +35,21 @@ export const freeLineSchema = z.object({
   unitPrice: createDecimalSchema(MONEY_LIMITS),
 });
 
+/** Returns `qty`, negated for removed work. */
+export function applyDirection(
+  qty: string,
+  direction: (typeof LINE_DIRECTIONS)[number],
+): string {
+  return direction === 'removal' ? `-${qty}` : qty;
+}
+
+export const freeLinePricingSchema = freeLineSchema
+  .pick({ direction: true, qty: true, unitPrice: true })
+  .transform(({ direction, qty, unitPrice }) => ({
+    qty: applyDirection(qty, direction),
+    unitPrice,
+  }));
+
 export function createRevisionSchema(contractQty: string) {
   return z.object({
     newQty: createDecimalSchema(QUANTITY_LIMITS).refine(

@@ -16,6 +16,8 @@ export const en = {
   confirm: 'Get customer’s signature',
   statement_one:
     'The customer agrees to a change of {{amount}} in the contract amount and {{count}} added day.',
+  statementWithoutDays:
+    'The customer agrees to a change of {{amount}} in the contract amount. The completion date stays the same.',
   statement_other:
     'The customer agrees to a change of {{amount}} in the contract amount and {{count}} added days.',
   deleteTitle: 'Delete the draft of change order #{{number}}?',
@@ -28,7 +30,7 @@ export const en = {
   line: {
     empty: 'Add the work that changes, or leave this empty to add only days.',
     add: 'Enter a line',
-    fromPriceList: 'From price list',
+    fromPriceList: 'Price list',
     revise: 'Revise a contract line',
     reviseQuantity: 'Revise quantity',
     editTitle: 'Edit line',
@@ -42,6 +44,7 @@ export const en = {
     qty: 'Quantity',
     defaultUnit: 'item',
     unitPrice: 'Unit price',
+    amount: 'Amount',
     contractQty: 'Contract quantity',
     contractPrice: 'Contract price',
     newQty: 'New quantity',

@@ -101,7 +101,7 @@ function ChangeOrderDetail({ changeOrder, onRefresh }: Props) {
     >
       <StatusNotice changeOrder={changeOrder} />
       <Card className="gap-2">
-        <View className="flex-row flex-wrap items-start justify-between gap-x-3">
+        <View className="flex-row flex-wrap-reverse items-end justify-between gap-x-3 gap-y-1">
           <Figure
             size="large"
             labelPosition="above"

@@ -1,8 +1,8 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 import { formatMoney } from '../../../shared/domain/decimals';
+import { AmountProgress } from '../../../shared/money/AmountProgress';
 import {
-  calculatePercent,
   formatUnsignedMoney,
   isNegative,
   isZero,
@@ -10,7 +10,7 @@ import {
 import type { Ledger } from '../../../shared/money/types';
 import { Figure } from '../../../shared/ui/Figure';
 import { Icon } from '../../../shared/ui/Icon';
-import { ProgressBar } from '../../../shared/ui/ProgressBar';
+import { KeyValueRow } from '../../../shared/ui/KeyValueRow';
 import { Text } from '../../../shared/ui/Text';
 import { useContractText } from '../locales';
 
@@ -29,56 +29,55 @@ export function BalanceSummary({ ledger, hasChevron }: Props) {
   return (
     <View className="gap-3">
       <View>
-        <View className="flex-row items-center justify-between">
-          <Text variant="metadata" color="muted-foreground">
-            {t('summary.contractAmount')}
-          </Text>
-          {hasChevron && (
+        {contractAmount ? (
+          <Figure
+            size="large"
+            labelPosition="above"
+            label={t('summary.contractAmount')}
+            value={formatMoney(contractAmount)}
+          />
+        ) : (
+          <>
+            <Text variant="metadata" color="muted-foreground">
+              {t('summary.contractAmount')}
+            </Text>
+            <Text variant="heading">
+              {t(ledger.contract ? 'summary.unsigned' : 'summary.noContract')}
+            </Text>
+          </>
+        )}
+        {hasChevron && (
+          <View className="absolute right-0 top-0">
             <Icon icon={ChevronRight} size={18} color="muted-foreground" />
-          )}
-        </View>
-        <Text
-          variant={contractAmount ? 'title' : 'heading'}
-          isTabular
-          numberOfLines={1}
-          adjustsFontSizeToFit
-        >
-          {contractAmount
-            ? formatMoney(contractAmount)
-            : t(ledger.contract ? 'summary.unsigned' : 'summary.noContract')}
-        </Text>
+          </View>
+        )}
         {note && (
           <Text variant="metadata" color="muted-foreground">
             {note}
           </Text>
         )}
       </View>
-      {contractAmount && (
-        <ProgressBar
-          tone="success"
-          percent={calculatePercent(receivedAmount, contractAmount)}
-          label={t('summary.received')}
+      {contractAmount && balance ? (
+        <AmountProgress
+          part={receivedAmount}
+          whole={contractAmount}
+          partLabel={t('summary.received')}
+          endFigure={{
+            value: formatUnsignedMoney(balance),
+            label: t(isRefundDue ? 'summary.refundDue' : 'summary.outstanding'),
+            color: isRefundDue ? 'warning' : undefined,
+          }}
         />
-      )}
-      {(balance || !isZero(receivedAmount)) && (
-        <View className="flex-row flex-wrap justify-between gap-x-3">
-          <Figure
-            size="small"
-            value={formatMoney(receivedAmount)}
-            label={t('summary.received')}
-          />
-          {balance && (
-            <Figure
-              size="small"
-              align="end"
-              value={formatUnsignedMoney(balance)}
-              color={isRefundDue ? 'warning' : undefined}
-              label={t(
-                isRefundDue ? 'summary.refundDue' : 'summary.outstanding',
-              )}
+      ) : (
+        !isZero(receivedAmount) && (
+          <View className="border-t border-border pt-3">
+            <KeyValueRow
+              variant="plain"
+              label={t('summary.received')}
+              value={formatMoney(receivedAmount)}
             />
-          )}
-        </View>
+          </View>
+        )
       )}
     </View>
   );

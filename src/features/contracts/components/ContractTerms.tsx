@@ -1,3 +1,5 @@
+import Big from 'big.js';
+import { View } from 'react-native';
 import {
   formatMoney,
   formatMoneyChange,
@@ -8,13 +10,16 @@ import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
 import { useCommonText } from '../../../shared/locales';
 import { isZero } from '../../../shared/money/amounts';
 import type { Ledger } from '../../../shared/money/types';
+import { Avatar } from '../../../shared/ui/Avatar';
 import { Card } from '../../../shared/ui/Card';
 import { Figure } from '../../../shared/ui/Figure';
 import { FigureRow } from '../../../shared/ui/FigureRow';
 import { KeyValueRow } from '../../../shared/ui/KeyValueRow';
+import { ListRow } from '../../../shared/ui/ListRow';
 import { RowGroup } from '../../../shared/ui/RowGroup';
 import type { Contract } from '../domain/types';
 import { useContractText } from '../locales';
+import { ContractBadge } from './badges';
 
 interface Props {
   contract: Contract;
@@ -27,33 +32,33 @@ export function ContractTerms({ contract, ledger }: Props) {
   const tCommon = useCommonText();
   const { formatDate } = useCompanyDates();
   const { amount, budgetVersion, discount, durationDays } = contract;
+  const changeAmount = ledger?.changeAmount ?? '0';
   const addedDays = ledger?.addedDays ?? 0;
   return (
     <>
-      <Card className="gap-2">
-        <Figure
-          size="large"
-          labelPosition="above"
-          label={
-            budgetVersion
-              ? t('contract.fromBudget', { version: budgetVersion })
-              : t('contract.onPaper')
-          }
-          value={formatMoney(amount)}
-        />
-        {ledger?.contractAmount && !isZero(ledger.changeAmount) && (
-          <>
+      <Card className="gap-3">
+        <View className="flex-row flex-wrap-reverse items-end justify-between gap-x-3 gap-y-1">
+          <Figure
+            size="large"
+            labelPosition="above"
+            label={t('summary.contractAmount')}
+            value={formatMoney(new Big(amount).plus(changeAmount))}
+          />
+          <ContractBadge state={contract.state} />
+        </View>
+        {!isZero(changeAmount) && (
+          <View className="gap-1">
             <KeyValueRow
-              variant="plain"
+              variant="compact"
+              label={t('contract.originalAmount')}
+              value={formatMoney(amount)}
+            />
+            <KeyValueRow
+              variant="compact"
               label={t('contract.changeOrders')}
-              value={formatMoneyChange(ledger.changeAmount)}
+              value={formatMoneyChange(changeAmount)}
             />
-            <KeyValueRow
-              variant="plain"
-              label={t('summary.contractAmount')}
-              value={formatMoney(ledger.contractAmount)}
-            />
-          </>
+          </View>
         )}
         <FigureRow
           isInset
@@ -74,9 +79,18 @@ export function ContractTerms({ contract, ledger }: Props) {
         />
       </Card>
       <RowGroup>
+        <ListRow
+          leading={<Avatar name={contract.customerName} />}
+          title={contract.customerName}
+          subtitle={t('contract.customer')}
+        />
         <KeyValueRow
-          label={t('contract.customer')}
-          value={contract.customerName}
+          label={t('contract.basis')}
+          value={
+            budgetVersion
+              ? t('contract.budget', { version: budgetVersion })
+              : t('contract.onPaper')
+          }
         />
         <KeyValueRow
           label={t('contract.duration')}

@@ -7,6 +7,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { View } from 'react-native';
 import { formatMoney } from '../../../shared/domain/decimals';
+import { AmountLines } from '../../../shared/money/AmountLines';
 import { calculatePercent, isPositive } from '../../../shared/money/amounts';
 import { AmountText } from '../../../shared/money/AmountText';
 import { Card } from '../../../shared/ui/Card';
@@ -55,23 +56,17 @@ function InstalmentCard({ instalment }: { instalment: InstalmentSummary }) {
   const { id, name, amount, paidAmount, unpaidAmount } = instalment;
   return (
     <Card
-      className="gap-1.5"
+      className="gap-2"
       onPress={() =>
         navigation.navigate('InstalmentDetail', { instalmentId: id })
       }
     >
-      <View className="flex-row flex-wrap gap-x-2">
-        <Text weight="semibold" className="min-w-20 flex-1">
-          {name}
-        </Text>
-        <AmountText>{formatMoney(amount)}</AmountText>
-      </View>
-      <View className="flex-row items-center gap-3">
-        <Text variant="metadata" color="muted-foreground" className="flex-1">
-          {getTriggerText(instalment)}
-        </Text>
-        <InstalmentBadge instalment={instalment} />
-      </View>
+      <AmountLines
+        title={name}
+        amount={<AmountText>{formatMoney(amount)}</AmountText>}
+        subtitle={getTriggerText(instalment)}
+        detail={<InstalmentBadge instalment={instalment} />}
+      />
       {isPositive(paidAmount) && isPositive(unpaidAmount) && (
         <>
           <ProgressBar

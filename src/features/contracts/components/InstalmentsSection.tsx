@@ -66,11 +66,6 @@ function NoContractState({ ledger }: { ledger: Ledger }) {
           : t('ledger.noInstalments.unapproved')
       }
       actions={[
-        approvedBudget &&
-          canChangeTerms(ledger, 'manage_contract') && {
-            label: t('contract.create'),
-            onPress: () => navigation.navigate('ContractForm', { projectId }),
-          },
         canChangeTerms(ledger, 'record_existing_contract') && {
           label: t('contract.recordExisting'),
           variant: 'secondary',

@@ -3,62 +3,91 @@ import Plus from 'lucide-react-native/icons/plus';
 import { canChangeTerms } from '../../../shared/money/permissions';
 import type { Ledger } from '../../../shared/money/types';
 import type { LedgerSection } from '../../../shared/navigation/routes/contracts';
-import { Button } from '../../../shared/ui/Button';
+import { Button, type ButtonProps } from '../../../shared/ui/Button';
 import { FooterBar } from '../../../shared/ui/FooterBar';
 import { getDefaultPaymentKind } from '../domain/payments';
 import { useContractText } from '../locales';
 
-/** The main action of the open section, if the user may do it. */
-export function LedgerFooter({
-  ledger,
-  section,
-}: {
+interface Props {
   ledger: Ledger;
   section: LedgerSection;
-}) {
+}
+
+/** The actions of the open section that the user may do. The last is the primary one. */
+export function LedgerFooter({ ledger, section }: Props) {
   const t = useContractText();
   const navigation = useNavigation();
-  const { projectId, contract, changeOrders, allowedActions } = ledger;
-  const isSigned = contract?.state === 'signed';
+  const { projectId, contract, approvedBudget, changeOrders } = ledger;
 
-  if (section !== 'changeOrders') {
-    return (
-      allowedActions.includes('record_payment') && (
-        <FooterBar>
-          <Button
-            variant={
-              isSigned || section === 'payments' ? 'primary' : 'secondary'
-            }
-            label={t(`payment.record.${getDefaultPaymentKind(ledger)}`)}
-            onPress={() => navigation.navigate('PaymentForm', { projectId })}
-          />
-        </FooterBar>
-      )
-    );
+  function getPaymentButton(): ButtonProps | undefined {
+    if (ledger.allowedActions.includes('record_payment')) {
+      return {
+        label: t(`payment.record.${getDefaultPaymentKind(ledger)}`),
+        onPress: () => navigation.navigate('PaymentForm', { projectId }),
+      };
+    }
   }
-  const draft = changeOrders.find(({ status }) => status === 'draft');
+
+  function getContractButton(): ButtonProps | undefined {
+    if (!canChangeTerms(ledger, 'manage_contract')) {
+      return undefined;
+    }
+    if (contract?.state === 'draft') {
+      return {
+        label: t('contract.review'),
+        onPress: () =>
+          navigation.navigate('ContractDetail', {
+            contractId: contract.id,
+            projectId,
+          }),
+      };
+    }
+    if (!contract && approvedBudget) {
+      return {
+        label: t('contract.create'),
+        onPress: () => navigation.navigate('ContractForm', { projectId }),
+      };
+    }
+  }
+
+  function getChangeOrderButton(): ButtonProps | undefined {
+    if (
+      contract?.state !== 'signed' ||
+      !canChangeTerms(ledger, 'edit_change_orders')
+    ) {
+      return undefined;
+    }
+    const draft = changeOrders.find(({ status }) => status === 'draft');
+    if (draft) {
+      return {
+        label: t('changeOrder.continueDraft'),
+        onPress: () =>
+          navigation.navigate('ChangeOrderDetail', { changeOrderId: draft.id }),
+      };
+    }
+    return {
+      icon: Plus,
+      label: t('changeOrder.create'),
+      onPress: () => navigation.navigate('ChangeOrderForm', { projectId }),
+    };
+  }
+
+  const buttons = {
+    instalments: [getPaymentButton(), getContractButton()],
+    payments: [getPaymentButton()],
+    changeOrders: [getContractButton(), getChangeOrderButton()],
+  }[section].flatMap(button => button ?? []);
+
   return (
-    isSigned &&
-    canChangeTerms(ledger, 'edit_change_orders') && (
+    buttons.length > 0 && (
       <FooterBar>
-        {draft ? (
+        {buttons.map((button, index) => (
           <Button
-            label={t('changeOrder.continueDraft')}
-            onPress={() =>
-              navigation.navigate('ChangeOrderDetail', {
-                changeOrderId: draft.id,
-              })
-            }
+            key={button.label}
+            variant={index === buttons.length - 1 ? 'primary' : 'secondary'}
+            {...button}
           />
-        ) : (
-          <Button
-            icon={Plus}
-            label={t('changeOrder.create')}
-            onPress={() =>
-              navigation.navigate('ChangeOrderForm', { projectId })
-            }
-          />
-        )}
+        ))}
       </FooterBar>
     )
   );

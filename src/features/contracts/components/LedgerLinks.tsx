@@ -11,7 +11,7 @@ import { ListRow } from '../../../shared/ui/ListRow';
 import { RowGroup } from '../../../shared/ui/RowGroup';
 import { useContractText } from '../locales';
 
-/** Links to the contract, the statement and the costs. Before signing there are only costs. */
+/** Links to the contract, the statement and the costs, where they exist and the user may see them. */
 export function LedgerLinks({
   ledger: { projectId, contract, allowedActions },
 }: {
@@ -20,8 +20,6 @@ export function LedgerLinks({
   const t = useContractText();
   const navigation = useNavigation();
   const openDocument = useOpenDocument();
-  const canManageCosts = allowedActions.includes('manage_costs');
-  const openCosts = () => navigation.navigate('Costs', { projectId });
 
   function openStatement() {
     return openDocument(t('ledger.statementTitle'), api =>
@@ -31,43 +29,47 @@ export function LedgerLinks({
     );
   }
 
-  if (contract?.state !== 'signed') {
+  const links = [
+    contract && {
+      icon: FilePenLine,
+      label: t('contract.title'),
+      onPress: () =>
+        navigation.navigate('ContractDetail', {
+          contractId: contract.id,
+          projectId,
+        }),
+    },
+    contract?.state === 'signed' && {
+      icon: FileText,
+      label: t('ledger.statement'),
+      onPress: openStatement,
+    },
+    allowedActions.includes('manage_costs') && {
+      icon: Wallet,
+      label: t('ledger.costs'),
+      onPress: () => navigation.navigate('Costs', { projectId }),
+    },
+  ].flatMap(link => link || []);
+
+  if (links.length === 1) {
+    const [{ icon, label, onPress }] = links;
     return (
-      canManageCosts && (
-        <RowGroup>
-          <ListRow
-            leading={<Icon icon={Wallet} color="info" />}
-            title={t('ledger.costs')}
-            onPress={openCosts}
-          />
-        </RowGroup>
-      )
+      <RowGroup>
+        <ListRow
+          leading={<Icon icon={icon} color="info" />}
+          title={label}
+          onPress={onPress}
+        />
+      </RowGroup>
     );
   }
   return (
-    <View className="flex-row gap-2">
-      <ActionTile
-        icon={FilePenLine}
-        label={t('contract.title')}
-        onPress={() =>
-          navigation.navigate('ContractDetail', {
-            contractId: contract.id,
-            projectId,
-          })
-        }
-      />
-      <ActionTile
-        icon={FileText}
-        label={t('ledger.statement')}
-        onPress={openStatement}
-      />
-      {canManageCosts && (
-        <ActionTile
-          icon={Wallet}
-          label={t('ledger.costs')}
-          onPress={openCosts}
-        />
-      )}
-    </View>
+    links.length > 0 && (
+      <View className="flex-row gap-2">
+        {links.map(link => (
+          <ActionTile key={link.label} {...link} />
+        ))}
+      </View>
+    )
   );
 }

@@ -1,19 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
-import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import { formatMoney } from '../../../shared/domain/decimals';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
 import { AmountText } from '../../../shared/money/AmountText';
 import { useMoneyText } from '../../../shared/money/locales';
 import type { Ledger } from '../../../shared/money/types';
 import { EmptyState } from '../../../shared/ui/EmptyState';
-import { IconTile } from '../../../shared/ui/IconTile';
 import { ListRow } from '../../../shared/ui/ListRow';
 import { RowGroup } from '../../../shared/ui/RowGroup';
 import { StatusBadge } from '../../../shared/ui/StatusBadge';
 import { Text } from '../../../shared/ui/Text';
 import type { PaymentSummary } from '../domain/types';
 import { useContractText } from '../locales';
+import { PaymentIcon } from './PaymentIcon';
 
 export function PaymentsSection({ ledger: { payments } }: { ledger: Ledger }) {
   const t = useContractText();
@@ -42,18 +40,11 @@ function PaymentRow({ payment }: { payment: PaymentSummary }) {
   const navigation = useNavigation();
   const { formatRelativeDate } = useCompanyDates();
   const isVoided = payment.voidedAt !== null;
-  const isRefund = payment.kind === 'refund';
-  const tone = isRefund ? 'warning' : 'success';
   return (
     <ListRow
       title={t(`payment.kinds.${payment.kind}`)}
       subtitle={t(`payment.methods.${payment.method}`)}
-      leading={
-        <IconTile
-          icon={isRefund ? ArrowUpRight : ArrowDownLeft}
-          tone={isVoided ? 'neutral' : tone}
-        />
-      }
+      leading={<PaymentIcon payment={payment} />}
       trailing={
         <>
           <AmountText isVoided={isVoided}>

@@ -1,6 +1,5 @@
-import Big from 'big.js';
 import { z } from 'zod';
-import { parseDecimal, sumDecimals } from '../../../shared/domain/decimals';
+import { parseDecimal } from '../../../shared/domain/decimals';
 import {
   createDecimalSchema,
   createIntegerSchema,
@@ -24,7 +23,6 @@ export const PAYMENT_METHODS = [
   'other',
 ] as const;
 export const TRIGGERS = ['date', 'stage_start', 'stage_completion'] as const;
-export const MAX_SCHEDULE_ITEM_COUNT = 12;
 
 const MAX_DAY_COUNT = 1000;
 const DAY_LIMITS = { decimalCount: 0, min: '0', max: String(MAX_DAY_COUNT) };
@@ -61,7 +59,7 @@ export const triggerSchema = z
   });
 
 /** Only the field that the trigger uses is validated, because the other is hidden. */
-const scheduleItemSchema = z
+export const scheduleItemSchema = z
   .object({
     name: nameSchema,
     percentage: createDecimalSchema({
@@ -91,10 +89,3 @@ const scheduleItemSchema = z
       daysAfterSigning: Number(parseDecimal(item.daysAfterSigning)),
     };
   });
-
-export const scheduleSchema = z.object({ items: z.array(scheduleItemSchema) });
-
-/** Sums the typed percentages, leaving out those that are not numbers yet. */
-export function sumPercentages(items: readonly { percentage: string }[]): Big {
-  return sumDecimals(items.map(item => parseDecimal(item.percentage) ?? 0));
-}

@@ -1,70 +1,66 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
-import { useFieldArray, useWatch } from 'react-hook-form';
-import { formatDecimal } from '../../../shared/domain/decimals';
+import { useState } from 'react';
+import { sumDecimals } from '../../../shared/domain/decimals';
+import { useErrorToast } from '../../../shared/errors/useErrorToast';
 import { useBaseVersion } from '../../../shared/forms/useBaseVersion';
-import { useSchemaForm } from '../../../shared/forms/useSchemaForm';
 import { useApiWrite } from '../../../shared/infrastructure/query/useApiWrite';
-import { getStageTemplatesQuery } from '../../../shared/queries/catalog';
+import { useCommonText } from '../../../shared/locales';
 import { useDiscardGuard } from '../../../shared/ui/useDiscardGuard';
-import { scheduleSchema, sumPercentages } from '../domain/forms';
-import type { InstalmentSchedule } from '../domain/types';
+import { useToast } from '../../../shared/ui/useToast';
+import type { InstalmentSchedule, ScheduleItem } from '../domain/types';
+
+const MAX_ITEM_COUNT = 12;
 
 export function useScheduleForm(schedule: InstalmentSchedule) {
+  const tCommon = useCommonText();
   const navigation = useNavigation();
   const write = useApiWrite();
+  const showToast = useToast();
+  const showError = useErrorToast();
+  const [initialItems] = useState(schedule.items);
+  const [items, setItems] = useState(initialItems);
   const sendEdit = useBaseVersion(schedule);
-  const { data: templates } = useQuery(getStageTemplatesQuery());
-  const { form, control, createSubmitHandler } = useSchemaForm(scheduleSchema, {
-    items: schedule.items.map(item => ({
-      ...item,
-      percentage: formatDecimal(item.percentage),
-      daysAfterSigning: String(item.daysAfterSigning),
-    })),
-  });
-  const { allowLeave } = useDiscardGuard(form.formState.isDirty);
-  const { fields, append, remove } = useFieldArray({ control, name: 'items' });
-  const percentageSum = sumPercentages(useWatch({ control, name: 'items' }));
+  const { allowLeave } = useDiscardGuard(items !== initialItems);
+  const percentageSum = sumDecimals(items.map(item => item.percentage));
 
-  const stageNames = new Set([
-    ...(templates?.items.flatMap(({ items }) =>
-      items.map(({ name }) => name),
-    ) ?? []),
-    ...schedule.items.map(({ stageName }) => stageName).filter(Boolean),
-  ]);
-
-  function addItem() {
+  /** Returns the item at `index`, or past the end a new one with the remaining percentage. */
+  function getItem(index: number): ScheduleItem {
     const remainder = percentageSum.neg().plus(100);
-    append({
-      name: '',
-      percentage: remainder.gt(0) ? formatDecimal(remainder) : '',
-      trigger: 'stage_completion',
-      daysAfterSigning: '0',
-      stageName: '',
-    });
+    return (
+      items[index] ?? {
+        name: '',
+        percentage: remainder.gt(0) ? remainder.toFixed() : '',
+        trigger: 'stage_completion',
+        daysAfterSigning: 0,
+        stageName: '',
+      }
+    );
   }
 
-  const submit = createSubmitHandler(async ({ items }) => {
-    await sendEdit(schedule, { items }, edit =>
-      write(['instalment_schedule'], api =>
-        api.PATCH('/instalment-schedule', {
-          body: edit,
-        }),
-      ),
-    );
-    allowLeave();
-    navigation.goBack();
-  });
+  async function saveSchedule() {
+    try {
+      await sendEdit(schedule, { items }, body =>
+        write(['instalment_schedule'], api =>
+          api.PATCH('/instalment-schedule', { body }),
+        ),
+      );
+      showToast({ message: tCommon('saved'), tone: 'success' });
+      allowLeave();
+      navigation.goBack();
+    } catch (error) {
+      showError(error);
+    }
+  }
 
   return {
-    control,
-    fields,
-    stageNames: [...stageNames],
+    items,
     percentageSum,
-    addItem,
-    removeItem: remove,
-    submit,
+    canAddItem: items.length < MAX_ITEM_COUNT,
+    getItem,
+    setItem: (index: number, item: ScheduleItem) =>
+      setItems([...items.slice(0, index), item, ...items.slice(index + 1)]),
+    removeItem: (index: number) =>
+      setItems(items.filter((_, otherIndex) => otherIndex !== index)),
+    saveSchedule,
   };
 }
-
-export type ScheduleControl = ReturnType<typeof useScheduleForm>['control'];

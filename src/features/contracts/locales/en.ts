@@ -2,7 +2,6 @@ export const en = {
   fields: {
     date: 'Date',
     days: 'days',
-    note: 'Note',
     stage: 'Stage',
   },
   summary: {
@@ -15,10 +14,11 @@ export const en = {
     dueNow: '{{amount}} due now',
     increased: 'Includes {{amount}} in change orders',
     reduced: 'After {{amount}} taken off by change orders',
-    awaitingSignature: 'A draft for {{amount}} is waiting to be signed',
+    awaitingSignature:
+      'Nothing falls due until the draft for {{amount}} is signed',
     typedAmount: 'Entered on the project, with no signed contract',
     budgetApproved: 'Budget v{{version}} is approved and ready to sign',
-    budgetMissing: 'It can be created once a budget is approved',
+    budgetMissing: 'No budget is approved yet',
   },
   ledger: {
     title: 'Contract and payments',
@@ -29,15 +29,13 @@ export const en = {
     },
     statement: 'Statement',
     statementTitle: 'Settlement statement',
-    unsigned: 'Nothing falls due until the customer signs the contract.',
-    openContract: 'Open contract',
     cancelled:
       'This project is cancelled, so nothing falls due. Payments, refunds and costs can still be recorded.',
     voidedContracts: 'Voided contracts',
     noInstalments: {
       title: 'Instalments come with the contract',
       approved: 'Budget v{{version}} is approved at {{amount}}.',
-      unapproved: 'Get a budget approved first. A deposit can be recorded now.',
+      unapproved: 'The contract is created from an approved budget.',
     },
     noPayments: {
       title: 'No payments yet',
@@ -63,8 +61,11 @@ export const en = {
     saveExisting: 'Record as signed',
     existingHint:
       'For a job that was signed on paper. Once recorded, it can only be voided.',
+    originalAmount: 'Original amount',
     fromBudget: 'Amount payable of budget v{{version}}',
-    onPaper: 'Amount of the paper contract',
+    basis: 'Based on',
+    budget: 'Budget v{{version}}',
+    onPaper: 'Paper contract',
     customer: 'Customer',
     signingDate: 'Signing date',
     signedOn: 'Signed {{date}}',
@@ -79,6 +80,7 @@ export const en = {
       signed: 'Signed',
       voided: 'Voided',
     },
+    review: 'Review and sign',
     sign: 'Sign contract',
     statement:
       '{{name}} agrees to the contract for {{amount}}, with a duration of {{days}} days.',
@@ -139,7 +141,11 @@ export const en = {
     afterSigning: 'After signing',
     daysAfterSigning: 'Days after signing',
     addItem: 'Add instalment',
-    removeItem: 'Remove instalment {{number}}',
+    dueOnSigning: 'On signing',
+    dueAfterSigning_one: '{{count}} day after signing',
+    dueAfterSigning_other: '{{count}} days after signing',
+    saveItem: 'Done',
+    hint: 'Each instalment is a share of the contract amount. The last one absorbs rounding.',
     total: 'Total',
     wrongTotal: 'Must total 100%',
   },
@@ -176,9 +182,7 @@ export const en = {
     },
     voucher: 'Voucher',
     optionalVoucher: 'Voucher (optional)',
-    refunded: 'Refunded',
-    recordedBy: 'Recorded by',
-    recordedAt: 'Recorded',
+    recordedAt: 'Recorded: {{time}}',
     immutable: 'Entries can’t be edited. An admin can void a wrong one.',
     void: 'Void entry',
     voidMessage: 'It stays in the list with your reason, and no longer counts.',

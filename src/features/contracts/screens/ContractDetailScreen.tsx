@@ -19,7 +19,6 @@ import { Screen } from '../../../shared/ui/Screen';
 import { SectionLabel } from '../../../shared/ui/SectionLabel';
 import { StackHeader } from '../../../shared/ui/StackHeader';
 import { Text } from '../../../shared/ui/Text';
-import { ContractBadge } from '../components/badges';
 import { ContractTerms } from '../components/ContractTerms';
 import { InstalmentTimeline } from '../components/InstalmentTimeline';
 import { getContractQuery } from '../domain/queries';
@@ -72,7 +71,6 @@ function ContractDetail({
         <StackHeader
           title={t('contract.title')}
           subtitle={projectName}
-          trailing={<ContractBadge state={state} />}
           actions={
             <RecordMenu
               title={t('contract.named', { name: projectName })}

@@ -16,7 +16,10 @@ import { FormDateField } from '../../../shared/ui/form/FormDateField';
 import { FormNumberField } from '../../../shared/ui/form/FormNumberField';
 import { Notice } from '../../../shared/ui/Notice';
 import { Screen } from '../../../shared/ui/Screen';
+import { SectionLabel } from '../../../shared/ui/SectionLabel';
 import { StackHeader } from '../../../shared/ui/StackHeader';
+import { ScheduleRows } from '../components/ScheduleRows';
+import { SCHEDULE_QUERY } from '../domain/queries';
 import { useContractForm } from '../hooks/useContractForm';
 import { useContractText } from '../locales';
 
@@ -44,6 +47,7 @@ function ContractForm({ title, ledger, isExisting }: Props) {
   const t = useContractText();
   const tMoney = useMoneyText();
   const { formatDate } = useCompanyDates();
+  const { data: schedule } = useQuery(SCHEDULE_QUERY);
   const { projectId, projectName, approvedBudget } = ledger;
   const { control, submit, completionDate } = useContractForm(
     projectId,
@@ -112,6 +116,12 @@ function ContractForm({ title, ledger, isExisting }: Props) {
           hint={tMoney('signing.privacy')}
           maxCount={MAX_AGREEMENT_PHOTO_COUNT}
         />
+      )}
+      {schedule && (
+        <>
+          <SectionLabel title={t('ledger.sections.instalments')} />
+          <ScheduleRows items={schedule.items} />
+        </>
       )}
     </Screen>
   );

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import Wallet from 'lucide-react-native/icons/wallet';
-import { View } from 'react-native';
 import { QueryScreen } from '../../../shared/components/QueryScreen';
 import { formatMoney } from '../../../shared/domain/decimals';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
-import { calculatePercent, isPositive } from '../../../shared/money/amounts';
+import { AmountProgress } from '../../../shared/money/AmountProgress';
+import { isPositive } from '../../../shared/money/amounts';
 import { canChangeTerms } from '../../../shared/money/permissions';
 import type { ScreenProps } from '../../../shared/navigation/types';
 import { Button } from '../../../shared/ui/Button';
@@ -16,12 +15,12 @@ import { FooterBar } from '../../../shared/ui/FooterBar';
 import { IconTile } from '../../../shared/ui/IconTile';
 import { ListRow } from '../../../shared/ui/ListRow';
 import { Notice } from '../../../shared/ui/Notice';
-import { ProgressBar } from '../../../shared/ui/ProgressBar';
 import { RowGroup } from '../../../shared/ui/RowGroup';
 import { Screen } from '../../../shared/ui/Screen';
 import { StackHeader } from '../../../shared/ui/StackHeader';
 import { Text } from '../../../shared/ui/Text';
 import { InstalmentBadge } from '../components/badges';
+import { LedgerLinkRow } from '../components/LedgerLinkRow';
 import { TriggerSheet } from '../components/TriggerSheet';
 import { getInstalmentQuery } from '../domain/queries';
 import type { Instalment } from '../domain/types';
@@ -98,24 +97,15 @@ function InstalmentDetail({ instalment }: { instalment: Instalment }) {
             })}
           </Text>
         )}
-        <ProgressBar
-          tone="success"
-          percent={calculatePercent(paidAmount, amount)}
-          label={t('instalment.paid')}
+        <AmountProgress
+          part={paidAmount}
+          whole={amount}
+          partLabel={t('instalment.paid')}
+          endFigure={{
+            value: formatMoney(unpaidAmount),
+            label: t('instalment.unpaid'),
+          }}
         />
-        <View className="flex-row flex-wrap justify-between gap-x-3">
-          <Figure
-            size="small"
-            value={formatMoney(paidAmount)}
-            label={t('instalment.paid')}
-          />
-          <Figure
-            size="small"
-            align="end"
-            value={formatMoney(unpaidAmount)}
-            label={t('instalment.unpaid')}
-          />
-        </View>
       </Card>
       <RowGroup>
         {canEdit && (
@@ -125,13 +115,7 @@ function InstalmentDetail({ instalment }: { instalment: Instalment }) {
             onPress={triggerSheet.open}
           />
         )}
-        <ListRow
-          leading={<IconTile icon={Wallet} tone="info" />}
-          title={t('ledger.title')}
-          onPress={() =>
-            navigation.navigate('Ledger', { projectId }, { pop: true })
-          }
-        />
+        <LedgerLinkRow projectId={projectId} />
       </RowGroup>
       <Text variant="metadata" color="muted-foreground">
         {t('instalment.settlementOrder')}

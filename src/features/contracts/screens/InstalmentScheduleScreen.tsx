@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
 import { QueryScreen } from '../../../shared/components/QueryScreen';
 import { formatDecimal } from '../../../shared/domain/decimals';
 import { useCommonText } from '../../../shared/locales';
@@ -8,8 +9,9 @@ import { Figure } from '../../../shared/ui/Figure';
 import { FooterBar } from '../../../shared/ui/FooterBar';
 import { Screen } from '../../../shared/ui/Screen';
 import { StackHeader } from '../../../shared/ui/StackHeader';
-import { ScheduleItemCard } from '../components/ScheduleItemCard';
-import { MAX_SCHEDULE_ITEM_COUNT } from '../domain/forms';
+import { Text } from '../../../shared/ui/Text';
+import { ScheduleItemSheet } from '../components/ScheduleItemSheet';
+import { ScheduleRows } from '../components/ScheduleRows';
 import { SCHEDULE_QUERY } from '../domain/queries';
 import type { InstalmentSchedule } from '../domain/types';
 import { useScheduleForm } from '../hooks/useScheduleForm';
@@ -19,7 +21,7 @@ export function InstalmentScheduleScreen() {
   const t = useContractText();
   const query = useQuery(SCHEDULE_QUERY);
   return (
-    <QueryScreen query={query} title={t('schedule.title')} skeleton="cards">
+    <QueryScreen query={query} title={t('schedule.title')} skeleton="list">
       {schedule => <ScheduleForm schedule={schedule} />}
     </QueryScreen>
   );
@@ -29,15 +31,37 @@ function ScheduleForm({ schedule }: { schedule: InstalmentSchedule }) {
   const t = useContractText();
   const tCommon = useCommonText();
   const {
-    control,
-    fields,
-    stageNames,
+    items,
     percentageSum,
-    addItem,
+    canAddItem,
+    getItem,
+    setItem,
     removeItem,
-    submit,
+    saveSchedule,
   } = useScheduleForm(schedule);
+  const [openIndex, setOpenIndex] = useState<number>();
+  const closeSheet = () => setOpenIndex(undefined);
   const isComplete = percentageSum.eq(100);
+
+  function renderSheet(index: number) {
+    const canRemove = items.length > 1 && index < items.length;
+    function removeOpenItem() {
+      removeItem(index);
+      closeSheet();
+    }
+    return (
+      <ScheduleItemSheet
+        title={t('schedule.item', { number: index + 1 })}
+        item={getItem(index)}
+        onSave={item => {
+          setItem(index, item);
+          closeSheet();
+        }}
+        onRemove={canRemove ? removeOpenItem : undefined}
+        onClose={closeSheet}
+      />
+    );
+  }
 
   return (
     <Screen
@@ -61,28 +85,24 @@ function ScheduleForm({ schedule }: { schedule: InstalmentSchedule }) {
           <Button
             label={tCommon('save')}
             isDisabled={!isComplete}
-            onPress={submit}
+            onPress={saveSchedule}
           />
         </FooterBar>
       }
     >
-      {fields.map(({ id }, index) => (
-        <ScheduleItemCard
-          key={id}
-          control={control}
-          index={index}
-          stageNames={stageNames}
-          onRemove={fields.length > 1 ? () => removeItem(index) : undefined}
-        />
-      ))}
-      {fields.length < MAX_SCHEDULE_ITEM_COUNT && (
+      <ScheduleRows items={items} onOpen={setOpenIndex} />
+      {canAddItem && (
         <Button
           variant="secondary"
           icon={Plus}
           label={t('schedule.addItem')}
-          onPress={addItem}
+          onPress={() => setOpenIndex(items.length)}
         />
       )}
+      <Text variant="metadata" color="muted-foreground">
+        {t('schedule.hint')}
+      </Text>
+      {openIndex !== undefined && renderSheet(openIndex)}
     </Screen>
   );
 }

@@ -1,9 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import Signature from 'lucide-react-native/icons/signature';
 import { View } from 'react-native';
 import { QueryScreen } from '../../../shared/components/QueryScreen';
-import type { Ledger } from '../../../shared/money/types';
 import type { ScreenProps } from '../../../shared/navigation/types';
 import { getLedgerQuery } from '../../../shared/queries/contracts';
 import { Card } from '../../../shared/ui/Card';
@@ -45,7 +42,9 @@ export function LedgerScreen({ route, navigation }: ScreenProps<'Ledger'>) {
           footer={<LedgerFooter ledger={ledger} section={section} />}
           onRefresh={query.refetch}
         >
-          <LedgerNotice ledger={ledger} />
+          {ledger.projectStage === 'cancelled' && (
+            <Notice tone="neutral" message={t('ledger.cancelled')} />
+          )}
           <Card>
             <BalanceSummary ledger={ledger} />
           </Card>
@@ -64,31 +63,5 @@ export function LedgerScreen({ route, navigation }: ScreenProps<'Ledger'>) {
         </Screen>
       )}
     </QueryScreen>
-  );
-}
-
-function LedgerNotice({ ledger }: { ledger: Ledger }) {
-  const t = useContractText();
-  const navigation = useNavigation();
-  const { projectId, projectStage, contract } = ledger;
-  if (projectStage === 'cancelled') {
-    return <Notice tone="neutral" message={t('ledger.cancelled')} />;
-  }
-  return (
-    contract?.state === 'draft' && (
-      <Notice
-        tone="warning"
-        icon={Signature}
-        message={t('ledger.unsigned')}
-        action={{
-          label: t('ledger.openContract'),
-          onPress: () =>
-            navigation.navigate('ContractDetail', {
-              contractId: contract.id,
-              projectId,
-            }),
-        }}
-      />
-    )
   );
 }

@@ -1,20 +1,24 @@
 import { useQuery } from '@tanstack/react-query';
 import { QueryScreen } from '../../../shared/components/QueryScreen';
 import { formatMoney } from '../../../shared/domain/decimals';
+import { joinDetails } from '../../../shared/domain/text';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
 import { useApiWrite } from '../../../shared/infrastructure/query/useApiWrite';
 import { PhotoGallery } from '../../../shared/media/PhotoGallery';
 import { RecordMenu } from '../../../shared/money/RecordMenu';
 import { VoidNotice } from '../../../shared/money/VoidNotice';
 import type { ScreenProps } from '../../../shared/navigation/types';
+import { Avatar } from '../../../shared/ui/Avatar';
 import { Card } from '../../../shared/ui/Card';
 import { Figure } from '../../../shared/ui/Figure';
-import { KeyValueRow } from '../../../shared/ui/KeyValueRow';
+import { ListRow } from '../../../shared/ui/ListRow';
 import { RowGroup } from '../../../shared/ui/RowGroup';
 import { Screen } from '../../../shared/ui/Screen';
 import { SectionLabel } from '../../../shared/ui/SectionLabel';
 import { StackHeader } from '../../../shared/ui/StackHeader';
 import { Text } from '../../../shared/ui/Text';
+import { LedgerLinkRow } from '../components/LedgerLinkRow';
+import { PaymentIcon } from '../components/PaymentIcon';
 import { getPaymentQuery } from '../domain/queries';
 import type { Payment } from '../domain/types';
 import { useContractText } from '../locales';
@@ -67,40 +71,42 @@ function PaymentDetail({ payment }: { payment: Payment }) {
       }
     >
       <VoidNotice record={payment} />
-      <Card>
+      <Card className="items-center gap-2 py-6">
+        <PaymentIcon payment={payment} />
         <Figure
           size="large"
-          labelPosition="above"
-          label={t(kind === 'refund' ? 'payment.refunded' : 'summary.received')}
-          value={formatMoney(payment.amount)}
+          align="center"
+          value={formatMoney(payment.signedAmount)}
+          label={joinDetails(
+            t(`payment.methods.${payment.method}`),
+            formatDate(payment.paidOn),
+          )}
           color={voidedAt ? 'muted-foreground' : undefined}
         />
+        {note !== '' && (
+          <Text selectable className="text-center">
+            {note}
+          </Text>
+        )}
       </Card>
-      <RowGroup>
-        <KeyValueRow
-          label={t('fields.date')}
-          value={formatDate(payment.paidOn)}
-        />
-        <KeyValueRow
-          label={t('payment.method')}
-          value={t(`payment.methods.${payment.method}`)}
-        />
-        <KeyValueRow
-          label={t('payment.recordedBy')}
-          value={payment.author.displayName}
-        />
-        <KeyValueRow
-          label={t('payment.recordedAt')}
-          value={formatDateTime(payment.createdAt)}
-        />
-        {note !== '' && <KeyValueRow label={t('fields.note')} value={note} />}
-      </RowGroup>
       {voucher && (
         <>
           <SectionLabel title={t('payment.voucher')} />
-          <PhotoGallery photos={[voucher]} />
+          <Card>
+            <PhotoGallery photos={[voucher]} size="medium" />
+          </Card>
         </>
       )}
+      <RowGroup>
+        <ListRow
+          leading={<Avatar name={payment.author.displayName} />}
+          title={payment.author.displayName}
+          subtitle={t('payment.recordedAt', {
+            time: formatDateTime(payment.createdAt),
+          })}
+        />
+        <LedgerLinkRow projectId={payment.projectId} section="payments" />
+      </RowGroup>
       {!voidedAt && (
         <Text variant="metadata" color="muted-foreground">
           {t('payment.immutable')}

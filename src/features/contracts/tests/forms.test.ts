@@ -1,4 +1,4 @@
-import { scheduleSchema } from '../domain/forms';
+import { scheduleItemSchema } from '../domain/forms';
 
 const ITEM = {
   name: 'Start',
@@ -9,22 +9,18 @@ const ITEM = {
 };
 
 function listInvalidFields(changes: Partial<typeof ITEM>) {
-  const { error } = scheduleSchema.safeParse({
-    items: [{ ...ITEM, ...changes }],
-  });
+  const { error } = scheduleItemSchema.safeParse({ ...ITEM, ...changes });
   return error?.issues.map(({ path }) => path.join('.')) ?? [];
 }
 
 test('a date trigger needs whole days', () => {
   expect(listInvalidFields({ daysAfterSigning: '1.5' })).toEqual([
-    'items.0.daysAfterSigning',
+    'daysAfterSigning',
   ]);
 });
 
 test('a stage trigger needs a stage', () => {
-  expect(listInvalidFields({ trigger: 'stage_start' })).toEqual([
-    'items.0.stageName',
-  ]);
+  expect(listInvalidFields({ trigger: 'stage_start' })).toEqual(['stageName']);
 });
 
 test('a stage trigger ignores the hidden days field', () => {

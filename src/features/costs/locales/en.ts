@@ -13,11 +13,15 @@ export const en = {
   margin: 'Margin so far',
   total: 'Total cost',
   noMargin: 'The margin shows once the project has a contract amount.',
-  byCategory: 'Cost against budget',
+  sections: { entries: 'Entries', categories: 'Against budget' },
+  noCategories: {
+    title: 'Nothing to compare yet',
+    message:
+      'Categories appear once a budget is approved or a cost is recorded.',
+  },
   uncategorised: 'No category',
   budget: 'Budget {{amount}}',
   overBudget: '{{amount}} over',
-  entries: 'Entries',
   empty: {
     title: 'No costs yet',
     message:

@@ -13,11 +13,14 @@ export const zh = {
   margin: '当前毛利',
   total: '成本合计',
   noMargin: '项目有合同金额后显示毛利。',
-  byCategory: '实际成本与预算',
+  sections: { entries: '成本明细', categories: '对比预算' },
+  noCategories: {
+    title: '暂无可对比的数据',
+    message: '预算审核通过或登记成本后，这里会按分类对比。',
+  },
   uncategorised: '未分类',
   budget: '预算 {{amount}}',
   overBudget: '超出 {{amount}}',
-  entries: '成本明细',
   empty: {
     title: '还没有成本记录',
     message: '支付材料费、人工费后随手登记。仅管理员和项目经理可见。',

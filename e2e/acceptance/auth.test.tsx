@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import {
@@ -22,8 +22,9 @@ test('acceptance check 1: a new admin creates a company with no tasks or custome
   const { user } = await renderApp();
   const phone = createRandomPhone();
   await requestCode(phone);
-  await fillField('Sign-in code', await fetchSignInCode(phone));
-  await pressButton('Sign in');
+  // The last digit signs in and unmounts the field, which `fillField` would then blur.
+  const code = await fetchSignInCode(phone);
+  fireEvent.changeText(screen.getByLabelText('Sign-in code'), code);
 
   await user.press(await screen.findByText('New company'));
   await fillField('Your name', 'Zhang Wei');
@@ -59,12 +60,23 @@ test('acceptance check 11: a used invite code is refused', async () => {
 
 test('a wrong sign-in code shows its error', async () => {
   await renderApp();
-  await requestCode(createRandomPhone());
+  const phone = createRandomPhone();
+  await requestCode(phone);
+  const code = await fetchSignInCode(phone);
 
-  await fillField('Sign-in code', 'abcdef');
-  await pressButton('Sign in');
+  await fillField('Sign-in code', code === '000000' ? '111111' : '000000');
 
   expect(await screen.findByText('Code invalid or expired')).toBeOnTheScreen();
+});
+
+test('an incomplete sign-in code shows its error', async () => {
+  await renderApp();
+  await requestCode(createRandomPhone());
+
+  await fillField('Sign-in code', '123');
+  await pressButton('Sign in');
+
+  expect(await screen.findByText('Enter the 6-digit code')).toBeOnTheScreen();
 });
 
 test('an address with no Mortise server shows its error', async () => {

@@ -3,13 +3,13 @@ import { BackHandler, View } from 'react-native';
 import { formatPhone } from '../../../shared/domain/phones';
 import { Button } from '../../../shared/ui/Button';
 import { FooterBar } from '../../../shared/ui/FooterBar';
-import { FormTextField } from '../../../shared/ui/form/FormTextField';
 import { Screen } from '../../../shared/ui/Screen';
 import { Text } from '../../../shared/ui/Text';
 import { useCodeForm } from '../hooks/useCodeForm';
 import type { CodeRequest } from '../hooks/useCodeRequest';
 import { useAuthText } from '../locales';
 import { AuthHeading } from './AuthHeading';
+import { CodeField } from './CodeField';
 
 interface Props {
   request: CodeRequest;
@@ -19,10 +19,8 @@ interface Props {
 
 export function CodeStep({ request, onCodeRequested, onBack }: Props) {
   const t = useAuthText();
-  const { control, submit, resendSeconds, resendCode } = useCodeForm(
-    request,
-    onCodeRequested,
-  );
+  const { codeFieldProps, submit, isSubmitting, resendSeconds, resendCode } =
+    useCodeForm(request, onCodeRequested);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener(
@@ -39,26 +37,21 @@ export function CodeStep({ request, onCodeRequested, onBack }: Props) {
     <Screen
       footer={
         <FooterBar>
-          <Button label={t('code.submit')} onPress={submit} />
+          <Button
+            label={t('code.submit')}
+            isLoading={isSubmitting}
+            onPress={submit}
+          />
         </FooterBar>
       }
     >
       <AuthHeading
         title={t('code.title')}
         message={t(`code.${request.delivery}`, {
-          phone: formatPhone(request.phone),
+          phone: formatPhone(request.phone).replace(/ /g, '\u00A0'),
         })}
       />
-      <FormTextField
-        control={control}
-        name="code"
-        label={t('code.label')}
-        keyboardType="number-pad"
-        autoComplete="one-time-code"
-        autoFocus
-        isEmphasized
-        onSubmitEditing={submit}
-      />
+      <CodeField label={t('code.label')} {...codeFieldProps} />
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Button variant="text" label={t('code.changePhone')} onPress={onBack} />
         {request.delivery === 'gateway' &&

@@ -7,7 +7,7 @@ import { Screen } from '../../../shared/ui/Screen';
 import { Text } from '../../../shared/ui/Text';
 import { usePhoneForm, type PhoneFormOptions } from '../hooks/usePhoneForm';
 import { useAuthText } from '../locales';
-import { AuthHeading } from './AuthHeading';
+import { WelcomeHeading } from './WelcomeHeading';
 
 export function PhoneStep({
   hasSessionExpired,
@@ -24,7 +24,7 @@ export function PhoneStep({
         </FooterBar>
       }
     >
-      <AuthHeading title={t('productName')} message={t('tagline')} />
+      <WelcomeHeading />
       {hasSessionExpired && (
         <Notice tone="warning" message={t('sessionExpired')} />
       )}
@@ -35,6 +35,7 @@ export function PhoneStep({
         placeholder={t('phonePlaceholder')}
         keyboardType="phone-pad"
         autoComplete="tel"
+        onSubmitEditing={isServerEditable ? undefined : submit}
         isEmphasized
       />
       {isServerEditable ? (
@@ -46,6 +47,7 @@ export function PhoneStep({
           keyboardType="url"
           autoCapitalize="none"
           autoCorrect={false}
+          onSubmitEditing={submit}
         />
       ) : (
         <View className="flex-row items-center justify-between gap-3">

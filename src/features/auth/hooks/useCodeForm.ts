@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useController } from 'react-hook-form';
 import { z } from 'zod';
 import { useErrorToast } from '../../../shared/errors/useErrorToast';
 import { useSchemaForm } from '../../../shared/forms/useSchemaForm';
@@ -6,7 +7,11 @@ import { unwrapResult } from '../../../shared/infrastructure/api/ApiError';
 import { createPublicApi } from '../../../shared/infrastructure/api/createPublicApi';
 import { getSessionStore } from '../../../shared/infrastructure/session/SessionStore';
 import { useDeviceServices } from '../../../shared/ports/DeviceServices';
-import { createCodeSchema } from '../domain/codes';
+import {
+  CODE_LENGTH,
+  createCodeSchema,
+  extractCodeDigits,
+} from '../domain/codes';
 import { useAuthText } from '../locales';
 import { useCodeRequest, type CodeRequest } from './useCodeRequest';
 
@@ -19,7 +24,7 @@ export function useCodeForm(
   const requestCode = useCodeRequest();
   const showError = useErrorToast();
   const { serverUrl, phone } = request;
-  const { control, createSubmitHandler } = useSchemaForm(
+  const { form, control, createSubmitHandler } = useSchemaForm(
     z.object({ code: createCodeSchema(t('code.invalid')) }),
     { code: '' },
     { invalid_code: 'code' },
@@ -34,9 +39,27 @@ export function useCodeForm(
     await getSessionStore(services).signIn(serverUrl, tokens);
   });
 
+  const { field, fieldState } = useController({ control, name: 'code' });
+  const { isSubmitting } = form.formState;
+
+  /** The last digit submits the code. */
+  function changeCode(text: string) {
+    const code = extractCodeDigits(text);
+    const isChanged = code !== field.value;
+    field.onChange(code);
+    if (isChanged && code.length === CODE_LENGTH && !isSubmitting) {
+      void submit();
+    }
+  }
+
   return {
-    control,
+    codeFieldProps: {
+      value: field.value,
+      error: fieldState.error?.message,
+      onChangeText: changeCode,
+    },
     submit,
+    isSubmitting,
     resendSeconds: useRemainingSeconds(request.resendAt),
     resendCode: () =>
       requestCode(serverUrl, phone).then(onCodeRequested, showError),

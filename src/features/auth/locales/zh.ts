@@ -17,7 +17,7 @@ export const zh = {
   },
   code: {
     title: '输入验证码',
-    gateway: '已发送至 {{phone}}，10 分钟内有效。',
+    gateway: '已发送至 {{phone}}。\n验证码 10 分钟内有效。',
     administrator: '请向管理员索取 {{phone}} 的 6 位验证码。',
     label: '验证码',
     invalid: '请输入 6 位验证码',

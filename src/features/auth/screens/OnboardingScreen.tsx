@@ -39,6 +39,7 @@ export function OnboardingScreen() {
       <AuthHeading
         title={t('onboarding.title')}
         message={t('onboarding.message')}
+        action={{ label: t('onboarding.signOut'), onPress: session.signOut }}
       />
       <SegmentedControl
         options={MODES.map(value => ({
@@ -62,6 +63,7 @@ export function OnboardingScreen() {
           hint={t('onboarding.inviteHint')}
           autoCapitalize="characters"
           autoCorrect={false}
+          onSubmitEditing={submit}
           isEmphasized
         />
       ) : (
@@ -84,11 +86,6 @@ export function OnboardingScreen() {
           />
         </>
       )}
-      <Button
-        variant="text"
-        label={t('onboarding.signOut')}
-        onPress={session.signOut}
-      />
     </Screen>
   );
 }

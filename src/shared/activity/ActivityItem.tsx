@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { RECORD_APPEARANCE } from '../components/recordAppearance';
 import { joinDetails } from '../domain/text';
 import { useCompanyDates } from '../hooks/useCompanyDates';
 import { PressableArea } from '../ui/PressableArea';
@@ -22,14 +21,14 @@ interface Props {
 export function ActivityItem({ entry, isLast, trailing, onPress }: Props) {
   const t = useActivityText();
   const { formatRelativeDate } = useCompanyDates();
-  const { title, details } = useActivityDescription(entry);
+  const { appearance, title, details } = useActivityDescription(entry);
   const text = entry.followUp?.text ?? entry.note;
   const nextAt = entry.followUp?.nextAt;
 
   return (
     <PressableArea onPress={onPress}>
       <TimelineItem
-        {...RECORD_APPEARANCE[entry.refKind]}
+        {...appearance}
         title={title}
         subtitle={joinDetails(
           details,

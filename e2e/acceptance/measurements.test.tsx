@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { randomUUID } from 'node:crypto';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { addMember, createCompany, unwrap, type Member } from '../support/api';
+import { bookOwnVisit, createCustomer } from '../support/customers';
 import {
   fillField,
   pressButton,
@@ -19,12 +19,7 @@ let customerId: string;
 
 beforeEach(async () => {
   designer = await createCompany({ roles: ['designer'] });
-  customerId = randomUUID();
-  await unwrap(
-    designer.api.POST('/customers', {
-      body: { id: customerId, name: 'Wang Lei', phone: '13800138000' },
-    }),
-  );
+  customerId = (await createCustomer(designer)).id;
 });
 
 async function openCustomer(
@@ -89,16 +84,7 @@ test('acceptance check 3: a room of 4 × 3.5 × 2.8 with one door shows floor 14
 });
 
 test('submitting marks the booked visit as done', async () => {
-  const visit = await unwrap(
-    designer.api.POST('/appointments', {
-      body: {
-        id: randomUUID(),
-        customerId,
-        designerId: designer.user.id,
-        at: new Date().toISOString(),
-      },
-    }),
-  );
+  const visit = await bookOwnVisit(designer, customerId);
   await measureRoom();
 
   await pressButton('All rooms');
@@ -111,6 +97,33 @@ test('submitting marks the booked visit as done', async () => {
       designer.api.GET('/appointments/{appointment_id}', { params }),
     ),
   ).toMatchObject({ state: 'done' });
+});
+
+test('a visit whose measurement was submitted offline opens it', async () => {
+  await bookOwnVisit(designer, customerId);
+  const { services } = await measureRoom();
+  services.network.setOnline(false);
+  await pressButton('All rooms');
+  await pressButton('Submit');
+
+  await pressButton(/^Today \d/);
+  await pressButton('Open measurement');
+
+  expect(await screen.findByText('4.00 × 3.50 m')).toBeOnTheScreen();
+});
+
+test('a visit with a saved draft continues it', async () => {
+  const visit = await bookOwnVisit(designer, customerId);
+  await createMeasurement(designer, customerId, {
+    appointmentId: visit.id,
+    isSubmitted: false,
+  });
+  await renderApp({ member: designer });
+
+  await pressText('Measure for Wang Lei');
+  await pressButton('Continue measuring');
+
+  expect(await screen.findByText('4.00 × 3.50 m')).toBeOnTheScreen();
 });
 
 test('a measurement with a room photo is submitted offline and syncs later', async () => {

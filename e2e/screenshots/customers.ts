@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+import { createCompany, unwrap } from '../support/api';
 import { pressButtons } from '../support/browser/projects';
 import type { Scenario } from '../support/browser/scenarios';
-import {
-  enlargeText,
-  refuseRequests,
-  suspendRequests,
-} from '../support/browser/states';
+import { refuseRequests, suspendRequests } from '../support/browser/states';
+import { createCustomer } from '../support/customers';
+import { createMeasurement } from '../support/measurements';
 
 function openList(page: Page) {
   return page.getByRole('tab', { name: 'Customers' }).click();
@@ -32,6 +32,31 @@ async function openUncachedCustomer(page: Page) {
   await openList(page);
   await page.getByPlaceholder('Search name').fill('Ding Lan');
   await pressButtons(page, 'Ding Lan');
+}
+
+async function openVisitForm(page: Page) {
+  await openCustomer(page, 'Wu Qian', 'Book visit', 'Designer');
+  await page.getByRole('radio', { name: 'Zhao Yi' }).click();
+}
+
+async function createFirstCustomer() {
+  const admin = await createCompany();
+  await createCustomer(admin);
+  return admin;
+}
+
+async function archiveCustomer() {
+  const admin = await createCompany();
+  const { id } = await createCustomer(admin);
+  const params = { path: { customer_id: id } };
+  await createMeasurement(admin, id);
+  await unwrap(
+    admin.api.POST('/projects', {
+      body: { id: randomUUID(), customerId: id, name: 'Riverside 12-1803' },
+    }),
+  );
+  await unwrap(admin.api.DELETE('/customers/{customer_id}', { params }));
+  return admin;
 }
 
 export const scenarios: Scenario[] = [
@@ -69,15 +94,65 @@ export const scenarios: Scenario[] = [
   {
     name: 'follow-up',
     signInAs: 'sales',
-    steps: page => openCustomer(page, 'Wang Lei', 'Follow-up'),
+    async steps(page) {
+      await openCustomer(page, 'Wang Lei', 'Follow-up');
+      await page.getByRole('radio', { name: 'In 3 days' }).click();
+    },
+  },
+  {
+    name: 'detail-new',
+    signInAs: createFirstCustomer,
+    steps: page => openCustomer(page, 'Wang Lei'),
+  },
+  {
+    name: 'detail-with-project',
+    signInAs: 'admin',
+    steps: page => openCustomer(page, 'Sun Hao'),
+  },
+  {
+    name: 'detail-lost',
+    signInAs: 'sales',
+    steps: page => openCustomer(page, 'He Bin'),
+  },
+  {
+    name: 'detail-archived',
+    signInAs: archiveCustomer,
+    async steps(page) {
+      await openList(page);
+      await page.getByText('Archived').click();
+      await pressButtons(page, 'Wang Lei');
+    },
+  },
+  {
+    name: 'status',
+    signInAs: 'sales',
+    steps: page => openCustomer(page, 'Chen Jing', 'Status'),
+  },
+  {
+    name: 'lost-reason',
+    signInAs: 'sales',
+    async steps(page) {
+      await openCustomer(page, 'Chen Jing', 'Status');
+      await page.getByRole('radio', { name: 'Lost' }).click();
+    },
+  },
+  {
+    name: 'visit-owner',
+    signInAs: 'sales',
+    steps: page => openCustomer(page, 'Chen Jing', '10:30'),
+  },
+  {
+    name: 'book-visit-overlap',
+    signInAs: 'sales',
+    async steps(page) {
+      await openVisitForm(page);
+      await page.getByRole('radio', { name: '1 visit' }).first().click();
+    },
   },
   {
     name: 'book-visit',
     signInAs: 'sales',
-    async steps(page) {
-      await openCustomer(page, 'Wu Qian', 'Book visit', 'Designer');
-      await page.getByRole('radio', { name: 'Zhao Yi' }).click();
-    },
+    steps: openVisitForm,
   },
   {
     name: 'visit',
@@ -131,22 +206,6 @@ export const scenarios: Scenario[] = [
     async steps(page) {
       await openCustomer(page, 'Chen Jing');
       await page.context().setOffline(true);
-    },
-  },
-  {
-    name: 'list-large-text',
-    signInAs: 'sales',
-    async steps(page) {
-      await openList(page);
-      await enlargeText(page);
-    },
-  },
-  {
-    name: 'detail-large-text',
-    signInAs: 'sales',
-    async steps(page) {
-      await openCustomer(page, 'Wang Lei');
-      await enlargeText(page);
     },
   },
   {

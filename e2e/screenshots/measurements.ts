@@ -1,6 +1,11 @@
 import type { Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+import { createCompany, unwrap } from '../support/api';
 import { openProject, pressButtons } from '../support/browser/projects';
 import type { Scenario } from '../support/browser/scenarios';
+import { suspendRequests } from '../support/browser/states';
+import { createCustomer } from '../support/customers';
+import { createMeasurement } from '../support/measurements';
 
 async function openMeasurement(page: Page, ...buttonNames: string[]) {
   await openProject(page, 'Orchid Garden 4-1101');
@@ -20,6 +25,19 @@ async function fillNewRoom(page: Page, valuesByLabel: Record<string, string>) {
   for (const [label, value] of Object.entries(valuesByLabel)) {
     await page.getByRole('textbox', { name: label, exact: true }).fill(value);
   }
+}
+
+async function createProjectWithLaterMeasurement() {
+  const admin = await createCompany();
+  const { id: customerId } = await createCustomer(admin);
+  await createMeasurement(admin, customerId);
+  await unwrap(
+    admin.api.POST('/projects', {
+      body: { id: randomUUID(), customerId, name: 'Riverside 12-1803' },
+    }),
+  );
+  await createMeasurement(admin, customerId);
+  return admin;
 }
 
 export const scenarios: Scenario[] = [
@@ -95,6 +113,37 @@ export const scenarios: Scenario[] = [
       await openProject(page, 'Lakeview 2-601');
       await page.getByText('6 rooms').scrollIntoViewIfNeeded();
     },
+  },
+  {
+    name: 'link',
+    signInAs: createProjectWithLaterMeasurement,
+    async steps(page) {
+      await openProject(page, 'Riverside 12-1803');
+      await pressButtons(page, 'Link a measurement');
+      await page.getByText('New measurement').waitFor();
+    },
+  },
+  {
+    name: 'link-loading',
+    signInAs: createProjectWithLaterMeasurement,
+    async steps(page) {
+      await openProject(page, 'Riverside 12-1803');
+      await page.getByText('1 room').waitFor();
+      await suspendRequests(page, /^\/(measurements|appointments)$/);
+      await pressButtons(page, 'Link a measurement');
+    },
+  },
+  {
+    name: 'unfinished-exit',
+    signInAs: 'designer',
+    steps: page =>
+      startMeasurement(
+        page,
+        'Add room',
+        'Measure this room',
+        'All rooms',
+        'Back',
+      ),
   },
   {
     name: 'sheet',

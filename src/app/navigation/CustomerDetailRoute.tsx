@@ -1,18 +1,19 @@
+import { usePrefetchQuery } from '@tanstack/react-query';
 import {
-  usePrefetchInfiniteQuery,
-  usePrefetchQuery,
-} from '@tanstack/react-query';
-import { CustomerDetailScreen } from '../../features/customers';
-import { MeasurementsSection } from '../../features/measurements';
+  CustomerDetailScreen,
+  VisitDetailScreen,
+} from '../../features/customers';
+import {
+  MeasurementsSection,
+  VisitMeasurementFooter,
+} from '../../features/measurements';
 import { CustomerProjectsSection } from '../../features/projects';
 import type { Feature, ScreenProps } from '../../shared/navigation/types';
 import { getCustomerMeasurementsQuery } from '../../shared/queries/measurements';
-import { getCustomerProjectsQuery } from '../../shared/queries/projects';
 
 function CustomerDetailRoute({ route }: ScreenProps<'CustomerDetail'>) {
   const { customerId } = route.params;
-  // The sections mount only once the customer has loaded, which would delay their requests.
-  usePrefetchInfiniteQuery(getCustomerProjectsQuery(customerId));
+  // The section mounts only once the customer has loaded, which would delay its request.
   usePrefetchQuery(getCustomerMeasurementsQuery(customerId));
   return (
     <CustomerDetailScreen
@@ -27,6 +28,18 @@ function CustomerDetailRoute({ route }: ScreenProps<'CustomerDetail'>) {
   );
 }
 
+function VisitDetailRoute({ route }: ScreenProps<'VisitDetail'>) {
+  return (
+    <VisitDetailScreen
+      appointmentId={route.params.appointmentId}
+      renderFooter={visit => <VisitMeasurementFooter visit={visit} />}
+    />
+  );
+}
+
 export const customerDetailFeature: Feature = {
-  screens: { CustomerDetail: CustomerDetailRoute },
+  screens: {
+    CustomerDetail: CustomerDetailRoute,
+    VisitDetail: VisitDetailRoute,
+  },
 };

@@ -3,10 +3,10 @@ import { CustomerFormScreen } from './screens/CustomerFormScreen';
 import { CustomerListScreen } from './screens/CustomerListScreen';
 import { FollowUpFormScreen } from './screens/FollowUpFormScreen';
 import { ReassignmentScreen } from './screens/ReassignmentScreen';
-import { VisitDetailScreen } from './screens/VisitDetailScreen';
 import { VisitFormScreen } from './screens/VisitFormScreen';
 
 export { CustomerDetailScreen } from './screens/CustomerDetailScreen';
+export { VisitDetailScreen } from './screens/VisitDetailScreen';
 
 export const customersFeature: Feature = {
   tab: { name: 'customers', component: CustomerListScreen },
@@ -14,7 +14,6 @@ export const customersFeature: Feature = {
     CustomerForm: CustomerFormScreen,
     CustomerReassignment: ReassignmentScreen,
     FollowUpForm: FollowUpFormScreen,
-    VisitDetail: VisitDetailScreen,
     VisitForm: VisitFormScreen,
   },
 };

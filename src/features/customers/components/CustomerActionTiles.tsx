@@ -4,12 +4,14 @@ import Flag from 'lucide-react-native/icons/flag';
 import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
 import Phone from 'lucide-react-native/icons/phone';
 import { View } from 'react-native';
+import { CUSTOMER_STATUS_TONES } from '../../../shared/components/statusBadges';
 import { getErrorMessage } from '../../../shared/errors/errorMessages';
 import { useErrorToast } from '../../../shared/errors/useErrorToast';
 import { useCallPhone } from '../../../shared/hooks/useCallPhone';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { useCommonText } from '../../../shared/locales';
 import { ActionTile } from '../../../shared/ui/ActionTile';
+import { IconTile } from '../../../shared/ui/IconTile';
 import { PromptSheet } from '../../../shared/ui/PromptSheet';
 import { SelectSheet } from '../../../shared/ui/SelectSheet';
 import {
@@ -75,6 +77,8 @@ export function CustomerActionTiles({ customer }: { customer: Customer }) {
         options={CUSTOMER_STATUSES.map(value => ({
           value,
           label: tCommon(`customerStatuses.${value}`),
+          description: t(`status.descriptions.${value}`),
+          leading: <IconTile icon={Flag} tone={CUSTOMER_STATUS_TONES[value]} />,
         }))}
         value={customer.status}
         onChange={selectStatus}
@@ -82,7 +86,11 @@ export function CustomerActionTiles({ customer }: { customer: Customer }) {
       <PromptSheet
         {...lostSheet.props}
         title={t('status.lostTitle')}
+        message={
+          customer.nextVisitAt ? t('status.lostCancelsVisit') : undefined
+        }
         label={t('status.lostReason')}
+        placeholder={t('status.lostPlaceholder')}
         submitLabel={t('status.lostTitle')}
         onSubmit={reason => changeStatus('lost', reason)}
         getErrorMessage={getErrorMessage}

@@ -1,4 +1,3 @@
-import MapPin from 'lucide-react-native/icons/map-pin';
 import { View } from 'react-native';
 import { CustomerStatusBadge } from '../../../shared/components/statusBadges';
 import { formatArea } from '../../../shared/domain/decimals';
@@ -8,23 +7,41 @@ import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
 import { useCommonText } from '../../../shared/locales';
 import { Avatar } from '../../../shared/ui/Avatar';
 import { Card } from '../../../shared/ui/Card';
+import type { FigureProps } from '../../../shared/ui/Figure';
 import { FigureRow } from '../../../shared/ui/FigureRow';
-import { Icon } from '../../../shared/ui/Icon';
 import { Text } from '../../../shared/ui/Text';
-import type { Customer } from '../domain/customer';
+import { getNextCallAt, type Customer } from '../domain/customer';
 import { useCustomerText } from '../locales';
+import { AddressLine } from './AddressLine';
 
 export function CustomerCard({ customer }: { customer: Customer }) {
   const t = useCustomerText();
   const tCommon = useCommonText();
-  const { formatRelativeDate } = useCompanyDates();
-  const { name, address, areaM2, nextFollowUpAt, notes } = customer;
+  const { today, getDate, formatRelativeDate } = useCompanyDates();
+  const { name, address, areaM2, budgetRange, notes } = customer;
+  const nextCallAt = getNextCallAt(customer);
+
+  const figures: FigureProps[] = [];
+  if (areaM2) {
+    figures.push({ label: t('fields.area'), value: formatArea(areaM2) });
+  }
+  if (budgetRange) {
+    figures.push({ label: t('detail.budget'), value: budgetRange });
+  }
+  if (nextCallAt) {
+    const isOverdue = getDate(nextCallAt) < today;
+    figures.push({
+      label: t(isOverdue ? 'detail.overdueCall' : 'detail.nextCall'),
+      value: formatRelativeDate(nextCallAt),
+      color: isOverdue ? 'destructive' : undefined,
+    });
+  }
 
   return (
     <Card className="gap-3">
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row items-start gap-3">
         <Avatar name={name} size="large" />
-        <View className="flex-1 gap-0.5">
+        <View className="flex-1 gap-1 self-center">
           <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
             <Text role="heading" variant="figure" className="shrink">
               {name}
@@ -39,31 +56,10 @@ export function CustomerCard({ customer }: { customer: Customer }) {
           </Text>
         </View>
       </View>
-      {Boolean(address) && (
-        <View className="flex-row items-center gap-1.5">
-          <Icon icon={MapPin} size={16} color="muted-foreground" />
-          <Text
-            variant="metadata"
-            color="muted-foreground"
-            className="flex-1"
-            selectable
-          >
-            {address}
-          </Text>
-        </View>
+      <AddressLine text={address} />
+      {figures.length > 0 && (
+        <FigureRow isInset size="small" figures={figures} />
       )}
-      <FigureRow
-        isInset
-        size="small"
-        figures={[
-          { label: t('fields.area'), value: areaM2 ? formatArea(areaM2) : '—' },
-          { label: t('detail.budget'), value: customer.budgetRange || '—' },
-          {
-            label: t('detail.nextCall'),
-            value: nextFollowUpAt ? formatRelativeDate(nextFollowUpAt) : '—',
-          },
-        ]}
-      />
       {Boolean(notes) && <Text selectable>{notes}</Text>}
     </Card>
   );

@@ -1,62 +1,78 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { View } from 'react-native';
 import { CustomerStatusBadge } from '../../../shared/components/statusBadges';
 import { formatArea } from '../../../shared/domain/decimals';
 import { formatPhone } from '../../../shared/domain/phones';
 import { joinDetails } from '../../../shared/domain/text';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
-import type { Schemas } from '../../../shared/infrastructure/api/types';
+import { useIsNarrowScreen } from '../../../shared/hooks/useIsNarrowScreen';
 import { Avatar } from '../../../shared/ui/Avatar';
-import { ListRow } from '../../../shared/ui/ListRow';
+import { PressableArea } from '../../../shared/ui/PressableArea';
 import { Text } from '../../../shared/ui/Text';
+import { getNextCallAt, type CustomerSummary } from '../domain/customer';
 import { useCustomerText } from '../locales';
 
+/** Each of the two lines has its own right column, so the badge takes no width from the phone. */
 export const CustomerRow = memo(
-  ({ customer }: { customer: Schemas['CustomerSummary'] }) => {
-    const t = useCustomerText();
+  ({ customer }: { customer: CustomerSummary }) => {
     const navigation = useNavigation();
-    const { today, getDate, formatRelativeDate, formatTime } =
-      useCompanyDates();
-    const { nextVisitAt, nextFollowUpAt } = customer;
-
-    function describeNextStep(): string {
-      if (nextVisitAt) {
-        const isToday = getDate(nextVisitAt) === today;
-        return t('list.visitAt', {
-          time: isToday
-            ? formatTime(nextVisitAt)
-            : formatRelativeDate(nextVisitAt),
-        });
-      }
-      const isCallDue =
-        nextFollowUpAt &&
-        getDate(nextFollowUpAt) <= today &&
-        customer.status !== 'lost';
-      return isCallDue
-        ? t('list.callToday')
-        : formatRelativeDate(customer.updatedAt);
-    }
-
+    const isNarrowScreen = useIsNarrowScreen();
+    const { id: customerId, name, areaM2 } = customer;
     return (
-      <ListRow
-        title={customer.name}
-        subtitle={joinDetails(
-          formatPhone(customer.phone),
-          customer.areaM2 && formatArea(customer.areaM2),
-        )}
-        leading={<Avatar name={customer.name} />}
-        trailing={
-          <>
-            <CustomerStatusBadge status={customer.status} />
-            <Text variant="metadata" color="muted-foreground">
-              {describeNextStep()}
+      <PressableArea
+        className="flex-row items-center gap-3 px-4 py-3"
+        onPress={() => navigation.navigate('CustomerDetail', { customerId })}
+      >
+        <Avatar name={name} />
+        <View className="flex-1 gap-0.5">
+          <View className="flex-row items-center gap-2">
+            <Text weight="semibold" numberOfLines={2} className="flex-1">
+              {name}
             </Text>
-          </>
-        }
-        onPress={() =>
-          navigation.navigate('CustomerDetail', { customerId: customer.id })
-        }
-      />
+            <CustomerStatusBadge status={customer.status} />
+          </View>
+          <View className="flex-row flex-wrap justify-between gap-x-2">
+            <Text variant="metadata" color="muted-foreground">
+              {joinDetails(
+                formatPhone(customer.phone),
+                !isNarrowScreen && areaM2 && formatArea(areaM2),
+              )}
+            </Text>
+            <ScheduleText customer={customer} />
+          </View>
+        </View>
+      </PressableArea>
     );
   },
 );
+
+/** The next visit, a due call, or else the date of the last change. */
+function ScheduleText({ customer }: { customer: CustomerSummary }) {
+  const t = useCustomerText();
+  const { today, getDate, formatRelativeDate, formatTime } = useCompanyDates();
+  const { nextVisitAt } = customer;
+  const nextCallAt = getNextCallAt(customer);
+
+  if (nextVisitAt) {
+    const isToday = getDate(nextVisitAt) === today;
+    const format = isToday ? formatTime : formatRelativeDate;
+    return (
+      <Text variant="metadata" weight="medium">
+        {t('list.visitAt', { time: format(nextVisitAt) })}
+      </Text>
+    );
+  }
+  if (nextCallAt && getDate(nextCallAt) <= today) {
+    return (
+      <Text variant="metadata" weight="medium">
+        {t('list.callToday')}
+      </Text>
+    );
+  }
+  return (
+    <Text variant="metadata" color="muted-foreground">
+      {formatRelativeDate(customer.updatedAt)}
+    </Text>
+  );
+}

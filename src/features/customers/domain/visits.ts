@@ -5,7 +5,7 @@ export type Visit = Schemas['Appointment'];
 /** A measurement and the travel to the next one. */
 const VISIT_DURATION_MS = 2 * 60 * 60 * 1000;
 
-export function findClashingVisit<Item extends { at: string }>(
+export function findOverlappingVisit<Item extends { at: string }>(
   visits: readonly Item[],
   at: string,
 ): Item | undefined {

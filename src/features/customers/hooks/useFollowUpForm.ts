@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { addDaysToDate, createInstant } from '../../../shared/domain/dates';
+import { createInstant } from '../../../shared/domain/dates';
 import { requiredNoteSchema } from '../../../shared/forms/fieldSchemas';
 import { useNewRecordId } from '../../../shared/forms/useNewRecordId';
 import { useSchemaForm } from '../../../shared/forms/useSchemaForm';
@@ -30,11 +31,11 @@ export function useFollowUpForm({
   const { today, timeZone, getDate } = useCompanyDates();
   const { data: customer } = useQuery(getCustomerQuery(customerId));
   const newId = useNewRecordId();
-  const refusedBody = useQueuedWrite('followUp', followUpId ?? newId)?.body;
+  const queuedBody = useQueuedWrite('followUp', followUpId ?? newId)?.body;
   const { form, control, createSubmitHandler } = useSchemaForm(followUpSchema, {
     id: followUpId ?? newId,
-    text: refusedBody?.text ?? '',
-    nextDate: refusedBody?.nextAt ? getDate(refusedBody.nextAt) : null,
+    text: queuedBody?.text ?? '',
+    nextDate: queuedBody?.nextAt ? getDate(queuedBody.nextAt) : null,
   });
   const { clearDraft } = useFormDraft(
     `followUp/${followUpId ?? customerId}`,
@@ -68,9 +69,8 @@ export function useFollowUpForm({
     submit,
     today,
     customerName: customer?.name,
-    setReminderDays: (dayCount: number) =>
-      form.setValue('nextDate', addDaysToDate(today, dayCount), {
-        shouldDirty: true,
-      }),
+    nextDate: useWatch({ control, name: 'nextDate' }),
+    setNextDate: (date: string) =>
+      form.setValue('nextDate', date, { shouldDirty: true }),
   };
 }

@@ -9,13 +9,13 @@ import { useConfirmation } from '../../../shared/ui/useConfirmation';
 import { useToast } from '../../../shared/ui/useToast';
 import { useCustomerText } from '../locales';
 
-export function useReassignment(initialOwnerId: string | null) {
+export function useReassignment() {
   const t = useCustomerText();
   const write = useApiWrite();
   const confirm = useConfirmation();
   const showToast = useToast();
   const showError = useErrorToast();
-  const [currentOwnerId, setCurrentOwnerId] = useState(initialOwnerId);
+  const [currentOwnerId, setCurrentOwnerId] = useState<string | null>(null);
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const { searchFieldProps, searchText } = useSearchText();
   const query = useInfiniteQuery(

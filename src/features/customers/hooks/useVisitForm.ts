@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { addDaysToDate, createInstant } from '../../../shared/domain/dates';
@@ -10,8 +11,9 @@ import { useSchemaForm } from '../../../shared/forms/useSchemaForm';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
 import { useApiWrite } from '../../../shared/infrastructure/query/useApiWrite';
 import { getBookedVisitsQuery } from '../../../shared/queries/customers';
+import { getActiveUsersQuery } from '../../../shared/queries/staff';
 import { useDiscardGuard } from '../../../shared/ui/useDiscardGuard';
-import { findClashingVisit, type Visit } from '../domain/visits';
+import { findOverlappingVisit, type Visit } from '../domain/visits';
 
 const DEFAULT_TIME = '10:00';
 
@@ -40,13 +42,24 @@ export function useVisitForm(customerId: string, visit?: Visit) {
     name: ['designerId', 'date', 'time'],
   });
   const at = createInstant(date, time, timeZone);
-  const sameDayQuery = useQuery({
-    ...getBookedVisitsQuery({ designerId: designerId ?? undefined, date }),
+  const designerVisitsQuery = useQuery({
+    ...getBookedVisitsQuery({ designerId: designerId ?? undefined }),
     enabled: designerId !== null,
   });
-  const otherVisits = sameDayQuery.data?.items.filter(
-    other => other.id !== visit?.id,
+  const designerVisits = designerVisitsQuery.data?.items.filter(
+    ({ id: visitId }) => visitId !== visit?.id,
   );
+  const sameDayVisits = designerVisits?.filter(
+    otherVisit => getDate(otherVisit.at) === date,
+  );
+
+  const designers = useQuery(getActiveUsersQuery('designer')).data?.items;
+  const onlyDesignerId = designers?.length === 1 ? designers[0].id : undefined;
+  useEffect(() => {
+    if (onlyDesignerId && designerId === null) {
+      form.resetField('designerId', { defaultValue: onlyDesignerId });
+    }
+  }, [form, designerId, onlyDesignerId]);
 
   const submit = createSubmitHandler(async values => {
     const fields = { designerId: values.designerId, at };
@@ -71,7 +84,11 @@ export function useVisitForm(customerId: string, visit?: Visit) {
   return {
     control,
     submit,
-    otherVisits,
-    clashingVisit: otherVisits && findClashingVisit(otherVisits, at),
+    date,
+    setDate: (newDate: string) =>
+      form.setValue('date', newDate, { shouldDirty: true }),
+    designerVisits,
+    sameDayVisits,
+    overlappingVisit: sameDayVisits && findOverlappingVisit(sameDayVisits, at),
   };
 }

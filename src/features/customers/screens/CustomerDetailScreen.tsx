@@ -4,8 +4,6 @@ import { ActivityItem } from '../../../shared/activity/ActivityItem';
 import { QueryList } from '../../../shared/components/QueryList';
 import { QueryScreen } from '../../../shared/components/QueryScreen';
 import { SyncStatusBadge } from '../../../shared/infrastructure/sync/SyncStatusBadge';
-import { Button } from '../../../shared/ui/Button';
-import { FooterBar } from '../../../shared/ui/FooterBar';
 import { Notice } from '../../../shared/ui/Notice';
 import { Screen } from '../../../shared/ui/Screen';
 import { SectionLabel } from '../../../shared/ui/SectionLabel';
@@ -13,8 +11,9 @@ import { StackHeader } from '../../../shared/ui/StackHeader';
 import { CustomerActionTiles } from '../components/CustomerActionTiles';
 import { CustomerCard } from '../components/CustomerCard';
 import { CustomerMenu } from '../components/CustomerMenu';
+import { NextStepFooter } from '../components/NextStepFooter';
 import { VisitRows } from '../components/VisitRows';
-import { isConvertible, type Customer } from '../domain/customer';
+import type { Customer } from '../domain/customer';
 import { useCustomerActions } from '../hooks/useCustomerActions';
 import { useCustomerDetail } from '../hooks/useCustomerDetail';
 import { useCustomerText } from '../locales';
@@ -47,8 +46,8 @@ interface DetailProps {
 
 function CustomerDetail({ customer, detail, children }: DetailProps) {
   const t = useCustomerText();
-  const { convertToProject, restoreCustomer } = useCustomerActions(customer);
-  const { timeline, visits, refresh } = detail;
+  const { restoreCustomer } = useCustomerActions(customer);
+  const { timeline, visits, nextStep, refresh } = detail;
   const { allowedActions, archivedAt } = customer;
   const restoreAction = {
     label: t('detail.restore'),
@@ -66,16 +65,7 @@ function CustomerDetail({ customer, detail, children }: DetailProps) {
         />
       }
       footer={
-        allowedActions.includes('convert') &&
-        !archivedAt && (
-          <FooterBar>
-            <Button
-              label={t('detail.convert')}
-              variant={isConvertible(customer) ? 'primary' : 'secondary'}
-              onPress={convertToProject}
-            />
-          </FooterBar>
-        )
+        nextStep && <NextStepFooter customer={customer} step={nextStep} />
       }
     >
       <QueryList

@@ -11,6 +11,7 @@ import {
 } from '../../../shared/infrastructure/session/useSession';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { FilterChips } from '../../../shared/ui/FilterChips';
+import { IconButton } from '../../../shared/ui/IconButton';
 import { QuickActionButton } from '../../../shared/ui/QuickActionButton';
 import { Screen } from '../../../shared/ui/Screen';
 import { SearchField } from '../../../shared/ui/SearchField';
@@ -45,6 +46,14 @@ export function CustomerListScreen() {
     label: t('list.reassign'),
     onPress: () => navigation.navigate('CustomerReassignment'),
   };
+  const headerAction = canReassign ? (
+    <ActionMenu
+      title={t('list.title')}
+      actions={[importAction, reassignAction]}
+    />
+  ) : (
+    <IconButton variant="outlined" {...importAction} />
+  );
 
   return (
     <Screen
@@ -58,14 +67,7 @@ export function CustomerListScreen() {
                 ? t('list.count', { count: list.totalCount })
                 : company.name
             }
-            trailing={
-              hasActions && (
-                <ActionMenu
-                  title={t('list.title')}
-                  actions={[importAction, canReassign && reassignAction]}
-                />
-              )
-            }
+            trailing={hasActions && headerAction}
           />
           {!list.hasNoCustomers && (
             <View className="gap-2 px-5 pb-1">

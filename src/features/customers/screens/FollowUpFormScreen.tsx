@@ -1,20 +1,21 @@
-import { View } from 'react-native';
+import { addDaysToDate } from '../../../shared/domain/dates';
 import { useCommonText } from '../../../shared/locales';
 import type { ScreenProps } from '../../../shared/navigation/types';
 import { Button } from '../../../shared/ui/Button';
-import { Chip } from '../../../shared/ui/Chip';
 import { FooterBar } from '../../../shared/ui/FooterBar';
 import { FormDateField } from '../../../shared/ui/form/FormDateField';
 import { FormTextField } from '../../../shared/ui/form/FormTextField';
 import { Screen } from '../../../shared/ui/Screen';
+import { SegmentedControl } from '../../../shared/ui/SegmentedControl';
 import { StackHeader } from '../../../shared/ui/StackHeader';
+import { RecentFollowUps } from '../components/RecentFollowUps';
 import { useFollowUpForm } from '../hooks/useFollowUpForm';
 import { useCustomerText } from '../locales';
 
 export function FollowUpFormScreen({ route }: ScreenProps<'FollowUpForm'>) {
   const t = useCustomerText();
   const tCommon = useCommonText();
-  const { control, submit, today, customerName, setReminderDays } =
+  const { control, submit, today, customerName, nextDate, setNextDate } =
     useFollowUpForm(route.params);
   return (
     <Screen
@@ -43,23 +44,17 @@ export function FollowUpFormScreen({ route }: ScreenProps<'FollowUpForm'>) {
         minDate={today}
         isClearable
       />
-      <View className="flex-row flex-wrap gap-x-2">
-        <Chip
-          role="button"
-          label={tCommon('tomorrow')}
-          onPress={() => setReminderDays(1)}
-        />
-        <Chip
-          role="button"
-          label={t('followUp.inThreeDays')}
-          onPress={() => setReminderDays(3)}
-        />
-        <Chip
-          role="button"
-          label={t('followUp.nextWeek')}
-          onPress={() => setReminderDays(7)}
-        />
-      </View>
+      <SegmentedControl
+        accessibilityLabel={t('followUp.shortcuts')}
+        options={[
+          { value: addDaysToDate(today, 1), label: tCommon('tomorrow') },
+          { value: addDaysToDate(today, 3), label: t('followUp.inThreeDays') },
+          { value: addDaysToDate(today, 7), label: t('followUp.nextWeek') },
+        ]}
+        value={nextDate}
+        onChange={setNextDate}
+      />
+      <RecentFollowUps customerId={route.params.customerId} />
     </Screen>
   );
 }

@@ -3,7 +3,6 @@ import { QueryList } from '../../../shared/components/QueryList';
 import { joinDetails } from '../../../shared/domain/text';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { useCommonText } from '../../../shared/locales';
-import type { ScreenProps } from '../../../shared/navigation/types';
 import { Avatar } from '../../../shared/ui/Avatar';
 import { Button } from '../../../shared/ui/Button';
 import { CheckboxRow } from '../../../shared/ui/CheckboxRow';
@@ -18,14 +17,16 @@ import { StackHeader } from '../../../shared/ui/StackHeader';
 import { useReassignment } from '../hooks/useReassignment';
 import { useCustomerText } from '../locales';
 
-export function ReassignmentScreen({
-  route,
-}: ScreenProps<'CustomerReassignment'>) {
+export function ReassignmentScreen() {
   const t = useCustomerText();
   const tCommon = useCommonText();
-  const reassignment = useReassignment(route.params?.ownerId ?? null);
+  const reassignment = useReassignment();
   const ownerSheet = useDisclosure();
-  const { query, ownerOptions, selectedIds, setSelectedIds } = reassignment;
+  const { query, selectedIds, setSelectedIds } = reassignment;
+  const ownerOptions = reassignment.ownerOptions.map(option => ({
+    ...option,
+    leading: <Avatar name={option.label} />,
+  }));
   const hasSelection = selectedIds.length > 0;
   const selectionAction = hasSelection
     ? { label: t('reassignment.clear'), onPress: () => setSelectedIds([]) }

@@ -2,23 +2,24 @@ import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import Ruler from 'lucide-react-native/icons/ruler';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { QueryScreen } from '../../../shared/components/QueryScreen';
+import { RECORD_APPEARANCE } from '../../../shared/components/recordAppearance';
 import { formatArea } from '../../../shared/domain/decimals';
 import { joinDetails } from '../../../shared/domain/text';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
-import type { ScreenProps } from '../../../shared/navigation/types';
 import { getVisitQuery } from '../../../shared/queries/customers';
 import { ActionTile } from '../../../shared/ui/ActionTile';
-import { Button } from '../../../shared/ui/Button';
 import { Card } from '../../../shared/ui/Card';
-import { FooterBar } from '../../../shared/ui/FooterBar';
+import { IconTile } from '../../../shared/ui/IconTile';
 import { Screen } from '../../../shared/ui/Screen';
 import { SectionLabel } from '../../../shared/ui/SectionLabel';
 import { StackHeader } from '../../../shared/ui/StackHeader';
 import { StatusBadge } from '../../../shared/ui/StatusBadge';
 import { Text } from '../../../shared/ui/Text';
+import { AddressLine } from '../components/AddressLine';
+import { RecentFollowUps } from '../components/RecentFollowUps';
 import { VisitPeople } from '../components/VisitPeople';
 import type { Visit } from '../domain/visits';
 import { useVisitCancellation } from '../hooks/useVisitCancellation';
@@ -30,23 +31,29 @@ const STATE_TONES = {
   cancelled: 'neutral',
 } as const;
 
-export function VisitDetailScreen({ route }: ScreenProps<'VisitDetail'>) {
+interface Props {
+  appointmentId: string;
+  /** Another feature's button for the visit's measurement. */
+  renderFooter: (visit: Visit) => ReactNode;
+}
+
+export function VisitDetailScreen({ appointmentId, renderFooter }: Props) {
   const t = useCustomerText();
-  const query = useQuery(getVisitQuery(route.params.appointmentId));
+  const query = useQuery(getVisitQuery(appointmentId));
   return (
     <QueryScreen query={query} title={t('visit.title')}>
-      {visit => <VisitDetail visit={visit} />}
+      {visit => <VisitDetail visit={visit} footer={renderFooter(visit)} />}
     </QueryScreen>
   );
 }
 
-function VisitDetail({ visit }: { visit: Visit }) {
+function VisitDetail({ visit, footer }: { visit: Visit; footer: ReactNode }) {
   const t = useCustomerText();
   const navigation = useNavigation();
   const { formatTime, formatWeekdayDate } = useCompanyDates();
   const cancelVisit = useVisitCancellation(visit);
   const { customer, state } = visit;
-  const actions = state === 'booked' ? visit.allowedActions : [];
+  const canEdit = state === 'booked' && visit.allowedActions.includes('edit');
   const params = { customerId: customer.id, appointmentId: visit.id };
 
   return (
@@ -63,33 +70,26 @@ function VisitDetail({ visit }: { visit: Visit }) {
           }
         />
       }
-      footer={
-        actions.includes('measure') && (
-          <FooterBar>
-            <Button
-              icon={Ruler}
-              label={t('visit.measure')}
-              onPress={() => navigation.navigate('Measurement', params)}
-            />
-          </FooterBar>
-        )
-      }
+      footer={footer}
     >
-      <Card className="gap-1">
-        <Text variant="metadata" color="muted-foreground">
-          {formatWeekdayDate(visit.at)}
-        </Text>
-        <Text variant="title" isTabular>
-          {formatTime(visit.at)}
-        </Text>
-        <Text selectable>
-          {joinDetails(
+      <Card className="gap-3">
+        <View className="flex-row items-center gap-3">
+          <IconTile {...RECORD_APPEARANCE.appointment} />
+          <View className="flex-1">
+            <Text variant="figure" isTabular>
+              {formatTime(visit.at)}
+            </Text>
+            <Text>{formatWeekdayDate(visit.at)}</Text>
+          </View>
+        </View>
+        <AddressLine
+          text={joinDetails(
             customer.address,
             customer.areaM2 && formatArea(customer.areaM2),
           )}
-        </Text>
+        />
       </Card>
-      {actions.includes('edit') && (
+      {canEdit && (
         <View className="flex-row gap-2">
           <ActionTile
             icon={CalendarClock}
@@ -105,6 +105,7 @@ function VisitDetail({ visit }: { visit: Visit }) {
       )}
       <SectionLabel title={t('visit.people')} />
       <VisitPeople visit={visit} />
+      <RecentFollowUps customerId={customer.id} />
     </Screen>
   );
 }

@@ -19,6 +19,7 @@ import { Notice } from '../../../shared/ui/Notice';
 import { Screen } from '../../../shared/ui/Screen';
 import { SectionLabel } from '../../../shared/ui/SectionLabel';
 import { StackHeader } from '../../../shared/ui/StackHeader';
+import { DayStrip } from '../components/DayStrip';
 import { VisitRows } from '../components/VisitRows';
 import type { Visit } from '../domain/visits';
 import { useVisitForm } from '../hooks/useVisitForm';
@@ -55,10 +56,15 @@ function VisitForm({
   const tCommon = useCommonText();
   const { today, formatTime } = useCompanyDates();
   const { data: customer } = useQuery(getCustomerQuery(customerId));
-  const { control, submit, otherVisits, clashingVisit } = useVisitForm(
-    customerId,
-    visit,
-  );
+  const {
+    control,
+    submit,
+    date,
+    setDate,
+    designerVisits,
+    sameDayVisits,
+    overlappingVisit,
+  } = useVisitForm(customerId, visit);
 
   return (
     <Screen
@@ -78,6 +84,7 @@ function VisitForm({
       }
     >
       <FormStaffField control={control} name="designerId" role="designer" />
+      <DayStrip value={date} onChange={setDate} visits={designerVisits ?? []} />
       <View className="flex-row gap-3">
         <FormDateField
           control={control}
@@ -93,21 +100,21 @@ function VisitForm({
           className="flex-[2]"
         />
       </View>
-      {clashingVisit && (
+      {overlappingVisit && (
         <Notice
           tone="warning"
-          message={t('visit.clash', {
-            designer: clashingVisit.designer.displayName,
-            time: formatTime(clashingVisit.at),
+          message={t('visit.overlap', {
+            designer: overlappingVisit.designer.displayName,
+            time: formatTime(overlappingVisit.at),
           })}
         />
       )}
-      {otherVisits && (
+      {sameDayVisits && (
         <>
           <SectionLabel title={t('visit.sameDay')} />
-          {otherVisits.length > 0 ? (
+          {sameDayVisits.length > 0 ? (
             <VisitRows
-              visits={otherVisits}
+              visits={sameDayVisits}
               getSubtitle={other =>
                 joinDetails(other.customer.name, other.customer.address)
               }

@@ -1,12 +1,8 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileText from 'lucide-react-native/icons/file-text';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import { ActionMenu } from '../../../shared/components/ActionMenu';
 import { joinDetails } from '../../../shared/domain/text';
-import { useDisclosure } from '../../../shared/hooks/useDisclosure';
-import { useCommonText } from '../../../shared/locales';
-import { ActionSheet } from '../../../shared/ui/ActionSheet';
-import { IconButton } from '../../../shared/ui/IconButton';
 import { StackHeader } from '../../../shared/ui/StackHeader';
 import type { useMeasurementActions } from '../hooks/useMeasurementActions';
 import type { MeasurementEditor } from '../hooks/useMeasurementEditor';
@@ -19,45 +15,41 @@ interface Props {
 
 export function MeasurementHeader({ editor, actions }: Props) {
   const t = useMeasurementText();
-  const tCommon = useCommonText();
-  const menu = useDisclosure();
-  const { customer, isDirty } = editor;
+  const { customer, canEdit, isDirty, measurement } = editor;
+  // Otherwise the footer offers the sheet, or there is nothing to print.
+  const hasSheetAction =
+    canEdit &&
+    !isDirty &&
+    !measurement.isSubmitted &&
+    measurement.rooms.length > 0;
   return (
-    <>
-      <StackHeader
-        title={t('title')}
-        subtitle={joinDetails(customer?.name, isDirty && t('savedOnPhone'))}
-        actions={
-          <IconButton
-            icon={Ellipsis}
-            label={tCommon('moreActions')}
-            onPress={menu.open}
-          />
-        }
-      />
-      <ActionSheet
-        {...menu.props}
-        title={t('title')}
-        actions={[
-          {
-            icon: FileText,
-            label: t('editor.sheet'),
-            onPress: actions.openSheet,
-          },
-          isDirty && {
-            icon: Undo2,
-            label: t('editor.discard'),
-            isDestructive: true,
-            onPress: actions.confirmDiscard,
-          },
-          actions.canDelete && {
-            icon: Trash2,
-            label: t('editor.delete'),
-            isDestructive: true,
-            onPress: actions.confirmDeletion,
-          },
-        ]}
-      />
-    </>
+    <StackHeader
+      title={t('title')}
+      subtitle={joinDetails(customer?.name, isDirty && t('savedOnPhone'))}
+      actions={
+        <ActionMenu
+          title={t('title')}
+          actions={[
+            hasSheetAction && {
+              icon: FileText,
+              label: t('editor.sheet'),
+              onPress: actions.openSheet,
+            },
+            isDirty && {
+              icon: Undo2,
+              label: t('editor.discard'),
+              isDestructive: true,
+              onPress: actions.confirmDiscard,
+            },
+            actions.canDelete && {
+              icon: Trash2,
+              label: t('editor.delete'),
+              isDestructive: true,
+              onPress: actions.confirmDeletion,
+            },
+          ]}
+        />
+      }
+    />
   );
 }

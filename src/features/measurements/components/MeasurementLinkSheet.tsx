@@ -5,7 +5,7 @@ import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
 import { ActionSheet } from '../../../shared/ui/ActionSheet';
 import { useCustomerMeasurements } from '../hooks/useCustomerMeasurements';
 import { useMeasurementStart } from '../hooks/useMeasurementStart';
-import { useMeasurementSummary } from '../hooks/useMeasurementSummary';
+import { useRoomSummarizer } from '../hooks/useRoomSummarizer';
 import { useMeasurementText } from '../locales';
 
 interface Props {
@@ -18,7 +18,7 @@ interface Props {
 export function MeasurementLinkSheet({ customerId, onSelect, onClose }: Props) {
   const t = useMeasurementText();
   const { formatDateTime } = useCompanyDates();
-  const summarizeRooms = useMeasurementSummary();
+  const summarizeRooms = useRoomSummarizer();
   const { query, measurements } = useCustomerMeasurements(customerId);
   const { canMeasure, isLoading, startMeasurement } =
     useMeasurementStart(customerId);

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import type { Photo } from '../../../shared/media/photo';
 import { PhotoField } from '../../../shared/media/PhotoField';
 import { PhotoGallery } from '../../../shared/media/PhotoGallery';
+import { SectionLabel } from '../../../shared/ui/SectionLabel';
 
 interface Props {
   label: string;
@@ -12,18 +13,27 @@ interface Props {
   onChange: ((changes: { photos: Photo[] }) => void) | undefined;
 }
 
+/** Renders nothing for a read-only measurement without photos. */
 export const MeasurementPhotos = memo(
   ({ label, photos, remainingCount, onChange }: Props) => {
-    return onChange ? (
-      <PhotoField
-        label={label}
-        isLabelHidden
-        photos={photos}
-        maxCount={photos.length + remainingCount}
-        onChange={newPhotos => onChange({ photos: newPhotos })}
-      />
-    ) : (
-      <PhotoGallery photos={photos} size="medium" />
+    if (!onChange && photos.length === 0) {
+      return null;
+    }
+    return (
+      <>
+        <SectionLabel title={label} />
+        {onChange ? (
+          <PhotoField
+            label={label}
+            isLabelHidden
+            photos={photos}
+            maxCount={photos.length + remainingCount}
+            onChange={newPhotos => onChange({ photos: newPhotos })}
+          />
+        ) : (
+          <PhotoGallery photos={photos} size="medium" />
+        )}
+      </>
     );
   },
 );

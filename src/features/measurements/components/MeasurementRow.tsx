@@ -11,7 +11,7 @@ import {
   type Measurement,
 } from '../domain/measurement';
 import { useHasDraft } from '../hooks/useHasDraft';
-import { useMeasurementSummary } from '../hooks/useMeasurementSummary';
+import { useRoomSummarizer } from '../hooks/useRoomSummarizer';
 import { useMeasurementText } from '../locales';
 import { MeasurementBadge } from './MeasurementBadge';
 
@@ -23,7 +23,7 @@ interface Props {
 export function MeasurementRow({ measurement, onPress }: Props) {
   const t = useMeasurementText();
   const { formatRelativeDate } = useCompanyDates();
-  const summarizeRooms = useMeasurementSummary();
+  const summarizeRooms = useRoomSummarizer();
   const hasDraft = useHasDraft(getDraftKey(measurement.id));
   const { isSubmitted, syncStatus } = measurement;
   const photoCount = countPhotos(measurement);
@@ -32,8 +32,8 @@ export function MeasurementRow({ measurement, onPress }: Props) {
     if (hasDraft) {
       return <StatusBadge label={t('states.unfinished')} tone="warning" />;
     }
-    const isSettled = isSubmitted && syncStatus === 'synced';
-    return isSettled ? null : (
+    const isSubmittedAndSynced = isSubmitted && syncStatus === 'synced';
+    return isSubmittedAndSynced ? null : (
       <MeasurementBadge isSubmitted={isSubmitted} syncStatus={syncStatus} />
     );
   }

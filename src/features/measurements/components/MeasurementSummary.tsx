@@ -40,23 +40,27 @@ export function MeasurementSummary({ editor }: { editor: MeasurementEditor }) {
       )}
       {rooms.length > 0 && (
         <Card className="gap-3">
-          <View className="gap-0.5">
-            <View className="flex-row items-start gap-3">
-              <Text variant="heading" className="flex-1">
-                {customer?.address || t('editor.wholeHome')}
+          <View className="gap-1">
+            <Text variant="heading">
+              {customer?.address || t('editor.wholeHome')}
+            </Text>
+            <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+              <Text
+                variant="metadata"
+                color="muted-foreground"
+                className="shrink"
+              >
+                {joinDetails(
+                  t('roomCount', { count: rooms.length }),
+                  measurement.serverRecord?.author.displayName,
+                  formatRelativeDate(measurement.createdAt),
+                )}
               </Text>
               <MeasurementBadge
                 isSubmitted={measurement.isSubmitted}
                 syncStatus={syncStatus}
               />
             </View>
-            <Text variant="metadata" color="muted-foreground">
-              {joinDetails(
-                t('roomCount', { count: rooms.length }),
-                measurement.serverRecord?.author.displayName,
-                formatRelativeDate(measurement.createdAt),
-              )}
-            </Text>
           </View>
           <View className="border-t border-border pt-3">
             <RoomFigures figures={sumFigures(rooms)} />

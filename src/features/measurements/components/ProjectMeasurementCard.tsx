@@ -16,13 +16,18 @@ export function ProjectMeasurementCard({
   project: Schemas['Project'];
 }) {
   const t = useMeasurementText();
-  const menu = useDisclosure();
-  const { query, linked, canLink, openMeasurement, linkMeasurement } =
-    useProjectMeasurement(project);
+  const linkSheet = useDisclosure();
+  const {
+    query,
+    linkedMeasurement,
+    canLink,
+    openMeasurement,
+    linkMeasurement,
+  } = useProjectMeasurement(project);
   const changeAction = {
-    label: t(linked ? 'project.change' : 'project.link'),
+    label: t(linkedMeasurement ? 'project.change' : 'project.link'),
     accessibilityLabel: t('project.linkTitle'),
-    onPress: menu.open,
+    onPress: linkSheet.open,
   };
 
   return (
@@ -33,22 +38,22 @@ export function ProjectMeasurementCard({
       />
       {!query.data && <QueryFallback query={query} />}
       {query.data && (
-        <Card hasPadding={!linked}>
-          {linked ? (
+        <Card hasPadding={!linkedMeasurement}>
+          {linkedMeasurement ? (
             <MeasurementRow
-              measurement={linked}
-              onPress={() => openMeasurement(linked)}
+              measurement={linkedMeasurement}
+              onPress={() => openMeasurement(linkedMeasurement)}
             />
           ) : (
             <Text color="muted-foreground">{t('project.none')}</Text>
           )}
         </Card>
       )}
-      {menu.props.isOpen && (
+      {linkSheet.props.isOpen && (
         <MeasurementLinkSheet
           customerId={project.customer.id}
           onSelect={linkMeasurement}
-          onClose={menu.props.onClose}
+          onClose={linkSheet.props.onClose}
         />
       )}
     </>

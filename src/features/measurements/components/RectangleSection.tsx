@@ -1,6 +1,7 @@
 import type Big from 'big.js';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { roundToHundredths } from '../../../shared/domain/decimals';
 import { useCommonText } from '../../../shared/locales';
 import { Icon } from '../../../shared/ui/Icon';
@@ -67,10 +68,12 @@ export function RectangleSection<Kind extends string>({
         className="min-h-11 flex-row items-center gap-2 px-4 py-2"
       >
         <Icon icon={icon} color="muted-foreground" />
-        <Text weight="semibold">{label}</Text>
-        <Text variant="metadata" color="muted-foreground" className="flex-1">
-          {formatDimensions(rectangle.firstSideM, rectangle.secondSideM)}
-        </Text>
+        <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
+          <Text weight="semibold">{label}</Text>
+          <Text variant="metadata" color="muted-foreground">
+            {formatDimensions(rectangle.firstSideM, rectangle.secondSideM)}
+          </Text>
+        </View>
         <Text variant="metadata" color="muted-foreground">
           {`${areaChange.lt(0) ? '−' : '+'}${roundToHundredths(
             areaChange.abs(),

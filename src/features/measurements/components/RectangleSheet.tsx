@@ -1,14 +1,11 @@
 import { View } from 'react-native';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
+import { FormSheet } from '../../../shared/components/FormSheet';
 import { useSchemaForm } from '../../../shared/forms/useSchemaForm';
-import { useCommonText } from '../../../shared/locales';
-import { Button } from '../../../shared/ui/Button';
 import { FormNumberField } from '../../../shared/ui/form/FormNumberField';
 import type { IconComponent } from '../../../shared/ui/Icon';
 import { SegmentedControl } from '../../../shared/ui/SegmentedControl';
-import { Sheet } from '../../../shared/ui/Sheet';
-import { useConfirmDiscard } from '../../../shared/ui/useConfirmDiscard';
 import { createLengthSchema, formatLength } from '../domain/lengths';
 import { useMeasurementText } from '../locales';
 
@@ -49,7 +46,6 @@ export function RectangleSheet<Kind extends string>({
   onClose,
 }: Props<Kind>) {
   const t = useMeasurementText();
-  const tCommon = useCommonText();
   const { form, control, createSubmitHandler } = useSchemaForm(
     z.object({
       kind: z.string(),
@@ -63,29 +59,19 @@ export function RectangleSheet<Kind extends string>({
     },
   );
   const kindField = useController({ control, name: 'kind' }).field;
-  const confirmDiscard = useConfirmDiscard(form.formState.isDirty);
   // The segmented control sets only the values of `kinds`.
   const submit = createSubmitHandler(async values =>
     onSave(values as Rectangle<Kind>),
   );
 
   return (
-    <Sheet
-      isOpen
-      onClose={async () => (await confirmDiscard()) && onClose()}
+    <FormSheet
       title={title}
-      footer={
-        <>
-          {rectangle && (
-            <Button
-              label={tCommon('delete')}
-              variant="destructive"
-              onPress={onDelete}
-            />
-          )}
-          <Button label={t('room.done')} onPress={submit} />
-        </>
-      }
+      isDirty={form.formState.isDirty}
+      submitLabel={t('room.done')}
+      onSubmit={submit}
+      onDelete={rectangle && onDelete}
+      onClose={onClose}
     >
       <SegmentedControl
         options={kinds}
@@ -113,6 +99,6 @@ export function RectangleSheet<Kind extends string>({
           className="flex-1"
         />
       </View>
-    </Sheet>
+    </FormSheet>
   );
 }

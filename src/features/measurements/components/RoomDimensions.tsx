@@ -14,10 +14,10 @@ interface Props {
   room: RoomDraft;
   /** Undefined for a read-only room. */
   onChange: RoomChangeHandler | undefined;
-  isChecked: boolean;
+  isValidated: boolean;
 }
 
-export function RoomDimensions({ room, onChange, isChecked }: Props) {
+export function RoomDimensions({ room, onChange, isValidated }: Props) {
   const t = useMeasurementText();
   if (!onChange) {
     const figures = DIMENSION_NAMES.map(name => ({
@@ -34,7 +34,7 @@ export function RoomDimensions({ room, onChange, isChecked }: Props) {
           name={name}
           text={room[name]}
           onChange={onChange}
-          isRequired={isChecked}
+          isRequired={isValidated}
         />
       ))}
     </View>

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
-import { Figure } from '../../../shared/ui/Figure';
+import { useIsNarrowScreen } from '../../../shared/hooks/useIsNarrowScreen';
+import { Text } from '../../../shared/ui/Text';
 import type { LiveFigures } from '../domain/roomEvaluation';
 import { useMeasurementText } from '../locales';
 
@@ -8,6 +9,7 @@ const FIGURE_NAMES = ['floor', 'wall', 'perimeter'] as const;
 /** Equal columns, so that the figures keep their position while they change. */
 export function RoomFigures({ figures }: { figures: LiveFigures }) {
   const t = useMeasurementText();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <View className="flex-row">
       {FIGURE_NAMES.map(name => {
@@ -19,9 +21,24 @@ export function RoomFigures({ figures }: { figures: LiveFigures }) {
             accessible
             role="group"
             aria-label={`${label} ${value}`}
-            className="flex-1"
+            className="flex-1 items-center"
           >
-            <Figure align="center" label={label} value={value} />
+            <Text
+              variant={isNarrowScreen ? 'heading' : 'figure'}
+              weight="bold"
+              isTabular
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
+              {value}
+            </Text>
+            <Text
+              variant={isNarrowScreen ? 'caption' : 'metadata'}
+              color="muted-foreground"
+              className="text-center"
+            >
+              {label}
+            </Text>
           </View>
         );
       })}

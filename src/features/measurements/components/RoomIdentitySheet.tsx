@@ -1,12 +1,11 @@
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
+import { FormSheet } from '../../../shared/components/FormSheet';
 import { nameSchema } from '../../../shared/forms/fieldSchemas';
 import { useSchemaForm } from '../../../shared/forms/useSchemaForm';
 import { useCommonText } from '../../../shared/locales';
-import { Button } from '../../../shared/ui/Button';
 import { ChoiceChips } from '../../../shared/ui/ChoiceChips';
 import { FormTextField } from '../../../shared/ui/form/FormTextField';
-import { Sheet } from '../../../shared/ui/Sheet';
 import { ROOM_TYPES, type RoomType } from '../domain/measurement';
 import { createUnusedName, type RoomIdentity } from '../domain/roomDraft';
 import { useMeasurementText } from '../locales';
@@ -57,13 +56,11 @@ function OpenIdentitySheet({ room, rooms, onSave, onClose }: Props) {
   }
 
   return (
-    <Sheet
-      isOpen
-      onClose={onClose}
+    <FormSheet
       title={t(room ? 'room.rename' : 'room.newTitle')}
-      footer={
-        <Button label={t(room ? 'room.done' : 'room.start')} onPress={submit} />
-      }
+      submitLabel={t(room ? 'room.done' : 'room.start')}
+      onSubmit={submit}
+      onClose={onClose}
     >
       <ChoiceChips
         label={t('fields.type')}
@@ -81,6 +78,6 @@ function OpenIdentitySheet({ room, rooms, onSave, onClose }: Props) {
         onSubmitEditing={submit}
         selectTextOnFocus
       />
-    </Sheet>
+    </FormSheet>
   );
 }

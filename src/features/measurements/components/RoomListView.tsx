@@ -95,16 +95,13 @@ export function RoomListView({ editor }: { editor: MeasurementEditor }) {
           />
         }
         footer={
-          (photos.length > 0 || (canEdit && hasRooms)) && (
-            <>
-              <SectionLabel title={t('editor.photos')} />
-              <MeasurementPhotos
-                label={t('editor.photos')}
-                photos={photos}
-                remainingCount={editor.remainingPhotoCount}
-                onChange={canEdit ? editor.updatePhotos : undefined}
-              />
-            </>
+          (hasRooms || photos.length > 0) && (
+            <MeasurementPhotos
+              label={t('editor.photos')}
+              photos={photos}
+              remainingCount={editor.remainingPhotoCount}
+              onChange={canEdit ? editor.updatePhotos : undefined}
+            />
           )
         }
       />

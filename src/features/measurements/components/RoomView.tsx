@@ -75,7 +75,7 @@ export function RoomView({
       <RoomDimensions
         room={room}
         onChange={onChange}
-        isChecked={editor.checkedRoomId === room.id}
+        isValidated={editor.validatedRoomId === room.id}
       />
       <OpeningsSection
         openings={room.openings}

@@ -11,7 +11,10 @@ import {
   type Measurement,
 } from '../domain/measurement';
 
-/** A customer's measurements, newest first, with those that are still on the phone. `queryOptions` can narrow the server's part. */
+/**
+ * Returns a customer's measurements, newest first, including queued ones.
+ * `queryOptions` can filter those that come from the server.
+ */
 export function useCustomerMeasurements(
   customerId: string,
   queryOptions = getCustomerMeasurementsQuery(customerId),

@@ -34,7 +34,7 @@ export function useEditorExit({
   const isLeaveAllowedRef = useRef(false);
 
   /** Complete changes are queued, and incomplete ones stay on the phone. Resolves with whether to leave. */
-  async function settleChanges(): Promise<boolean> {
+  async function persistChanges(): Promise<boolean> {
     const isNeverSaved =
       !measurement.updatedAt && measurement.rooms.length === 0;
     if (isNeverSaved && draft.rooms.length + draft.photos.length === 0) {
@@ -71,7 +71,7 @@ export function useEditorExit({
       } else if (
         isLeaveAllowedRef.current ||
         !hasChanges ||
-        (await settleChanges())
+        (await persistChanges())
       ) {
         navigation.dispatch(action);
       }

@@ -27,7 +27,7 @@ export function useMeasurementEditor(
   const { customer, queueMeasurement } = useMeasurementSave(measurement);
   const [openRoomId, openRoom] = useState<string | null>(null);
   /** The room whose blank fields show their errors, after a refused save. */
-  const [checkedRoomId, setCheckedRoomId] = useState<string | null>(null);
+  const [validatedRoomId, setValidatedRoomId] = useState<string | null>(null);
 
   const { draft, isDirty, clearDraft } = draftControls;
   const isProjectCancelled =
@@ -37,7 +37,7 @@ export function useMeasurementEditor(
 
   function showIncompleteRoom() {
     const roomId = findIncompleteRoom(draft.rooms)?.id ?? null;
-    setCheckedRoomId(roomId);
+    setValidatedRoomId(roomId);
     openRoom(roomId);
   }
 
@@ -90,7 +90,7 @@ export function useMeasurementEditor(
     canEdit,
     isProjectCancelled,
     currentRoom,
-    checkedRoomId,
+    validatedRoomId,
     remainingPhotoCount: MAX_PHOTO_COUNT - countPhotos(draft),
     openRoom,
     leaveEditor,

@@ -4,13 +4,13 @@ import { getCustomerQuery } from '../../../shared/queries/customers';
 import type { Measurement, Room } from '../domain/measurement';
 import { useMeasurementText } from '../locales';
 import type { MeasurementDraft } from './useMeasurementDraft';
-import { useMeasurementSummary } from './useMeasurementSummary';
+import { useRoomSummarizer } from './useRoomSummarizer';
 
 /** Returns the customer, and a function that queues the whole measurement. */
 export function useMeasurementSave(measurement: Measurement) {
   const t = useMeasurementText();
   const enqueueWrite = useEnqueueWrite();
-  const summarizeRooms = useMeasurementSummary();
+  const summarizeRooms = useRoomSummarizer();
   const { customerId, appointmentId, serverRecord } = measurement;
   const customerQuery = useQuery({
     ...getCustomerQuery(customerId),

@@ -15,13 +15,13 @@ export function useProjectMeasurement(project: Schemas['Project']) {
     project.customer.id,
     getProjectMeasurementsQuery(project.id),
   );
-  const linked = measurements.find(
+  const linkedMeasurement = measurements.find(
     ({ serverRecord }) => serverRecord?.projectId === project.id,
   );
 
   async function linkMeasurement(measurementId: string) {
     const isConfirmed =
-      !linked ||
+      !linkedMeasurement ||
       (await confirm({
         title: t('project.replaceTitle'),
         message: t('project.replaceMessage'),
@@ -39,7 +39,7 @@ export function useProjectMeasurement(project: Schemas['Project']) {
 
   return {
     query,
-    linked,
+    linkedMeasurement,
     canLink:
       project.allowedActions.includes('link_measurement') &&
       project.stage !== 'cancelled',

@@ -11,13 +11,13 @@ export function useResumedMeasurementId(
   const { measurements } = useCustomerMeasurements(customerId);
   const hasNewDraft = useHasDraft(getNewDraftKey(customerId));
   const [resumedId, setResumedId] = useState<string>();
-  const unsubmitted = measurements.find(
+  const unsubmittedMeasurement = measurements.find(
     measurement =>
       !measurement.isSubmitted && measurement.appointmentId === appointmentId,
   );
   // The id is kept once found, because submission removes the measurement from the candidates.
-  if (unsubmitted && !resumedId && !hasNewDraft) {
-    setResumedId(unsubmitted.id);
+  if (unsubmittedMeasurement && !resumedId && !hasNewDraft) {
+    setResumedId(unsubmittedMeasurement.id);
   }
   return resumedId;
 }

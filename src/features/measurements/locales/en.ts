@@ -1,7 +1,7 @@
 export const en = {
   title: 'Measurement',
   area: '{{area}} m²',
-  savedOnPhone: 'Saved on this phone',
+  savedOnPhone: 'Saved on phone',
   roomCount_one: '{{count}} room',
   roomCount_other: '{{count}} rooms',
   photoCount_one: '{{count}} photo',
@@ -101,6 +101,7 @@ export const en = {
     continue: 'Continue measuring',
     continueHint: 'Unfinished, and only on this phone',
   },
+  visit: { start: 'Start measuring', open: 'Open measurement' },
   project: {
     none: 'No measurement is linked to this project.',
     link: 'Link',

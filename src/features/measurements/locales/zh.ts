@@ -19,7 +19,7 @@ export const zh = {
     photos: '房屋照片',
     wholeHome: '全屋',
     emptyTitle: '还没有房间',
-    emptyMessage: '逐间录入尺寸，面积即时算出，没有信号也能用。',
+    emptyMessage: '录入尺寸即得面积，离线也能用。',
     saveDraft: '保存草稿',
     saveChanges: '保存修改',
     submit: '提交',
@@ -95,6 +95,7 @@ export const zh = {
     continue: '继续量房',
     continueHint: '尚未完成，仅保存在本机',
   },
+  visit: { start: '开始量房', open: '查看量房记录' },
   project: {
     none: '该项目还没有关联量房记录。',
     link: '关联',

@@ -4,7 +4,7 @@ import type { Room } from '../domain/measurement';
 import { useMeasurementText } from '../locales';
 
 /** Returns a function that gives text such as `6 rooms · 78.42 m²`. */
-export function useMeasurementSummary(): (rooms: readonly Room[]) => string {
+export function useRoomSummarizer(): (rooms: readonly Room[]) => string {
   const t = useMeasurementText();
   return rooms =>
     joinDetails(

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { Scenario } from '../support/browser/scenarios';
+import { suspendRequests } from '../support/browser/states';
 
 async function openReports(page: Page, scrollTarget = 'Signed value') {
   await page.getByRole('button', { name: 'Reports' }).click();
@@ -20,7 +21,27 @@ export const scenarios: Scenario[] = [
     signInAs: 'admin',
     steps: page => openReports(page, 'Stages on time'),
   },
-  { name: 'empty', signInAs: 'new-company', steps: page => openReports(page) },
+  {
+    name: 'empty',
+    signInAs: 'new-company',
+    steps: page => openReports(page, 'Nothing in this period'),
+  },
+  {
+    name: 'custom-period',
+    signInAs: 'admin',
+    async steps(page) {
+      await openReports(page);
+      await page.getByText('Custom', { exact: true }).click();
+    },
+  },
+  {
+    name: 'loading',
+    signInAs: 'admin',
+    async steps(page) {
+      await suspendRequests(page, /^\/reports\/summary$/);
+      await page.getByRole('button', { name: 'Reports' }).click();
+    },
+  },
   {
     name: 'records',
     signInAs: 'admin',

@@ -30,21 +30,23 @@ export function BarRow({
       accessibilityLabel={joinDetails(label, value, detail)}
       onPress={onPress}
     >
-      <View className="flex-row items-baseline gap-2">
-        <Text className="flex-1">{label}</Text>
-        <Text weight="semibold" isTabular>
-          {value}
-        </Text>
-        {detail !== undefined && (
-          <Text
-            variant="metadata"
-            color="muted-foreground"
-            isTabular
-            className="min-w-9 text-right"
-          >
-            {detail}
+      <View className="flex-row flex-wrap items-baseline gap-x-2">
+        <Text className="shrink">{label}</Text>
+        <View className="grow flex-row items-baseline justify-end gap-2">
+          <Text weight="semibold" isTabular>
+            {value}
           </Text>
-        )}
+          {detail !== undefined && (
+            <Text
+              variant="metadata"
+              color="muted-foreground"
+              isTabular
+              className="min-w-9 text-right"
+            >
+              {detail}
+            </Text>
+          )}
+        </View>
       </View>
       <View aria-hidden>
         <ProgressBar label={label} percent={percent} tone={tone} />

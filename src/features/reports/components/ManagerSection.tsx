@@ -1,4 +1,6 @@
+import { View } from 'react-native';
 import type { Schemas } from '../../../shared/infrastructure/api/types';
+import { Avatar } from '../../../shared/ui/Avatar';
 import { Card } from '../../../shared/ui/Card';
 import { SectionLabel } from '../../../shared/ui/SectionLabel';
 import { Text } from '../../../shared/ui/Text';
@@ -23,7 +25,12 @@ export function ManagerSection({ managers, openRecords }: Props) {
       {managers.map(
         ({ user, stageCount, onTimeCount, inspectionCount, averageScore }) => (
           <Card key={user.id}>
-            <Text variant="heading">{user.displayName}</Text>
+            <View className="flex-row items-center gap-2.5 pb-1">
+              <Avatar name={user.displayName} size="small" />
+              <Text variant="heading" className="flex-1">
+                {user.displayName}
+              </Text>
+            </View>
             <BarRow
               label={t('metrics.stages')}
               value={`${onTimeCount} / ${stageCount}`}

@@ -23,7 +23,11 @@ export function MoneySection({
         label={t('metrics.signed_value')}
         amount={signed.amount}
         caption={t('contractCount', { count: signed.count })}
-        onPress={() => openRecords({ metric: 'signed_value' })}
+        onPress={
+          signed.count > 0
+            ? () => openRecords({ metric: 'signed_value' })
+            : undefined
+        }
       >
         {hasChart && signed.count > 0 && (
           <MonthChart months={signed.months} color="chart-blue" />
@@ -33,7 +37,11 @@ export function MoneySection({
         label={t('metrics.received')}
         amount={received.amount}
         caption={t('paymentCount', { count: received.count })}
-        onPress={() => openRecords({ metric: 'received' })}
+        onPress={
+          received.count > 0
+            ? () => openRecords({ metric: 'received' })
+            : undefined
+        }
       >
         {hasChart && received.count > 0 && (
           <MonthChart months={received.months} color="chart-green" />
@@ -44,7 +52,11 @@ export function MoneySection({
         amount={overdue.amount}
         caption={t('overdueCount', { count: overdue.count })}
         color={overdue.count > 0 ? 'destructive' : undefined}
-        onPress={() => openRecords({ metric: 'overdue' })}
+        onPress={
+          overdue.count > 0
+            ? () => openRecords({ metric: 'overdue' })
+            : undefined
+        }
       />
     </>
   );

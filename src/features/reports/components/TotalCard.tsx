@@ -12,7 +12,8 @@ interface Props {
   amount: string;
   caption: string;
   color?: TextColor;
-  onPress: () => void;
+  /** Undefined for a total without records. */
+  onPress: (() => void) | undefined;
   children?: ReactNode;
 }
 
@@ -38,7 +39,7 @@ export function TotalCard({
             {caption}
           </Text>
         </View>
-        <Icon icon={ChevronRight} color="muted-foreground" />
+        {onPress && <Icon icon={ChevronRight} color="muted-foreground" />}
       </View>
       {children}
     </Card>

@@ -10,9 +10,9 @@ export interface Period {
 }
 
 export const PERIOD_PRESETS = [
+  'sixMonths',
   'thisMonth',
   'lastMonth',
-  'sixMonths',
   'thisYear',
 ] as const;
 export type PeriodPreset = (typeof PERIOD_PRESETS)[number];

@@ -46,5 +46,7 @@ export const en = {
   daysLate_one: '{{count}} day late',
   daysLate_other: '{{count}} days late',
   nothingInPeriod: 'Nothing in this period',
+  emptyMessage:
+    'Leads, contracts and payments add up here. Try a longer period.',
   chooseAnotherPeriod: 'Go back and choose another period.',
 };

@@ -1,13 +1,16 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { QueryList } from '../../../shared/components/QueryList';
+import { RECORD_APPEARANCE } from '../../../shared/components/recordAppearance';
 import { formatMoney } from '../../../shared/domain/decimals';
 import { joinDetails } from '../../../shared/domain/text';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
+import { useIsNarrowScreen } from '../../../shared/hooks/useIsNarrowScreen';
 import { createPagedQuery } from '../../../shared/infrastructure/query/queryKeys';
 import { getRecordRoute } from '../../../shared/navigation/getRecordRoute';
 import type { ScreenProps } from '../../../shared/navigation/types';
 import { useOpenRoute } from '../../../shared/navigation/useOpenRoute';
 import { EmptyState } from '../../../shared/ui/EmptyState';
+import { IconTile } from '../../../shared/ui/IconTile';
 import { ListRow } from '../../../shared/ui/ListRow';
 import { Screen } from '../../../shared/ui/Screen';
 import { StackHeader } from '../../../shared/ui/StackHeader';
@@ -19,6 +22,7 @@ export function ReportRecordsScreen({ route }: ScreenProps<'ReportRecords'>) {
   const t = useReportText();
   const openRoute = useOpenRoute();
   const { formatDate, formatDateRange } = useCompanyDates();
+  const isNarrowScreen = useIsNarrowScreen();
   const { filter, subject } = route.params;
   const { metric, startDate, endDate } = filter;
   const query = useInfiniteQuery(
@@ -68,6 +72,9 @@ export function ReportRecordsScreen({ route }: ScreenProps<'ReportRecords'>) {
           <ListRow
             title={title}
             subtitle={joinDetails(formatDate(date), subtitle)}
+            leading={
+              !isNarrowScreen && <IconTile {...RECORD_APPEARANCE[refKind]} />
+            }
             trailing={value === null ? undefined : renderValue(value)}
             onPress={() => openRoute(getRecordRoute(refKind, id))}
           />

@@ -5,10 +5,7 @@ import { DateField } from '../../../shared/ui/DateField';
 import { FilterChips } from '../../../shared/ui/FilterChips';
 import { Screen } from '../../../shared/ui/Screen';
 import { StackHeader } from '../../../shared/ui/StackHeader';
-import { FunnelSection } from '../components/FunnelSection';
-import { ManagerSection } from '../components/ManagerSection';
-import { MarginSection } from '../components/MarginSection';
-import { MoneySection } from '../components/MoneySection';
+import { ReportSections } from '../components/ReportSections';
 import { PERIOD_PRESETS } from '../domain/periods';
 import { useReports } from '../hooks/useReports';
 import { useReportText } from '../locales';
@@ -67,15 +64,7 @@ export function ReportsScreen() {
       )}
       <QueryContent query={query} skeleton="cards" isCompact={false}>
         {summary => (
-          <>
-            <MoneySection summary={summary} openRecords={openRecords} />
-            <FunnelSection funnel={summary.funnel} openRecords={openRecords} />
-            <MarginSection margin={summary.margin} openRecords={openRecords} />
-            <ManagerSection
-              managers={summary.managers}
-              openRecords={openRecords}
-            />
-          </>
+          <ReportSections summary={summary} openRecords={openRecords} />
         )}
       </QueryContent>
     </Screen>

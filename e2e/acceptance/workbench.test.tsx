@@ -16,6 +16,25 @@ test('a first step opens its screen for the founder', async () => {
   expect(await screen.findByText('New customer')).toBeOnTheScreen();
 });
 
+test('the first steps lead on to a recorded customer', async () => {
+  const admin = await createCompany();
+  await createMeasuredCustomer(admin);
+  await renderApp({ member: admin });
+
+  await pressText('Start your first project');
+
+  expect(await screen.findByText('Convert to project')).toBeOnTheScreen();
+});
+
+test('several quick actions are offered in a sheet', async () => {
+  await renderApp({ member: await createCompany() });
+
+  await pressButton('Quick actions');
+  await pressButton('Add customer');
+
+  expect(await screen.findByText('New customer')).toBeOnTheScreen();
+});
+
 test('the first steps end with the first project', async () => {
   const admin = await createCompany();
   await createProject(admin);
@@ -31,7 +50,6 @@ test('“Measure a home” opens a measurement of the chosen customer', async ()
   await createMeasuredCustomer(admin);
   await renderApp({ member: await addMember(admin, ['designer']) });
 
-  await pressButton('Quick actions');
   await pressButton('Measure a home');
   await pressText('Sun Hao');
 
@@ -57,7 +75,6 @@ test('“Post a site log” opens a log for the current stage of the chosen site
   );
   await renderApp({ member: manager });
 
-  await pressButton('Quick actions');
   await pressButton('Post a site log');
   await pressText('Sun Hao · Tiling');
 

@@ -1,6 +1,5 @@
 import { pressButtons } from '../support/browser/projects';
 import type { Scenario } from '../support/browser/scenarios';
-import { enlargeText } from '../support/browser/states';
 
 const ROLES = [
   'admin',
@@ -22,12 +21,11 @@ export const scenarios: Scenario[] = [
   {
     name: 'choose-customer',
     signInAs: 'designer',
-    steps: page => pressButtons(page, 'Quick actions', 'Measure a home'),
+    steps: page => pressButtons(page, 'Measure a home'),
   },
   {
     name: 'choose-site',
     signInAs: 'pm',
-    steps: page => pressButtons(page, 'Quick actions', 'Post a site log'),
+    steps: page => pressButtons(page, 'Post a site log'),
   },
-  { name: 'large-text', signInAs: 'pm', steps: enlargeText },
 ];

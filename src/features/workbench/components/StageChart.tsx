@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Rect } from 'react-native-svg';
+import { useIsNarrowScreen } from '../../../shared/hooks/useIsNarrowScreen';
 import type { Schemas } from '../../../shared/infrastructure/api/types';
 import { useCommonText } from '../../../shared/locales';
 import { Card } from '../../../shared/ui/Card';
@@ -27,6 +28,7 @@ export function StageChart({ counts, onPress }: Props) {
   const t = useWorkbenchText();
   const tCommon = useCommonText();
   const colors = useThemeColors();
+  const isNarrowScreen = useIsNarrowScreen();
   const [barWidth, setBarWidth] = useState(0);
   const sumCounts = (endIndex: number) =>
     SEGMENTS.slice(0, endIndex).reduce(
@@ -41,7 +43,7 @@ export function StageChart({ counts, onPress }: Props) {
 
   return (
     <Card className="gap-3" onPress={onPress}>
-      <View className="flex-row items-center justify-between gap-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Text weight="semibold" className="shrink">
           {t('chart.title')}
         </Text>
@@ -66,9 +68,16 @@ export function StageChart({ counts, onPress }: Props) {
           ))}
         </Svg>
       </View>
-      <View className="flex-row flex-wrap justify-between gap-1">
+      <View className="flex-row flex-wrap justify-between gap-y-1">
         {SEGMENTS.map(({ stage, color }) => (
-          <View key={stage}>
+          <View
+            key={stage}
+            className={
+              isNarrowScreen
+                ? 'w-1/2 flex-row flex-wrap items-center gap-x-1'
+                : 'pr-1'
+            }
+          >
             <View className="flex-row items-center gap-1.5">
               <Svg aria-hidden width={8} height={8}>
                 <Circle cx={4} cy={4} r={4} fill={colors[color]} />

@@ -2,7 +2,6 @@ import Phone from 'lucide-react-native/icons/phone';
 import { RECORD_APPEARANCE } from '../../../shared/components/recordAppearance';
 import { countDaysBetween } from '../../../shared/domain/dates';
 import { formatMoney } from '../../../shared/domain/decimals';
-import { joinDetails } from '../../../shared/domain/text';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
 import { useCommonText } from '../../../shared/locales';
 import { getRecordRoute } from '../../../shared/navigation/getRecordRoute';
@@ -18,7 +17,8 @@ export function TaskRow({ task }: { task: Task }) {
   const t = useWorkbenchText();
   const tCommon = useCommonText();
   const openRoute = useOpenRoute();
-  const { today, formatRelativeDate, formatTime } = useCompanyDates();
+  const { today, formatDate, formatRelativeDate, formatTime } =
+    useCompanyDates();
   const { dueOn, at } = task;
   const overdueDayCount = dueOn ? countDaysBetween(dueOn, today) : 0;
   const { icon, tone } =
@@ -35,19 +35,18 @@ export function TaskRow({ task }: { task: Task }) {
         />
       );
     }
-    const dateText =
-      dueOn && dueOn !== today ? formatRelativeDate(dueOn) : undefined;
+    const laterDate = dueOn !== today && dueOn;
     if (!at) {
-      return dateText;
+      return laterDate && t('dueOn', { date: formatDate(laterDate) });
     }
     return (
       <>
         <Text weight="semibold" isTabular>
           {formatTime(at)}
         </Text>
-        {dateText && (
+        {laterDate && (
           <Text variant="metadata" color="muted-foreground">
-            {dateText}
+            {formatRelativeDate(laterDate)}
           </Text>
         )}
       </>
@@ -57,10 +56,7 @@ export function TaskRow({ task }: { task: Task }) {
   return (
     <ListRow
       title={t(`tasks.${task.kind}`, { subject: task.subject })}
-      subtitle={joinDetails(
-        task.context,
-        task.amount && formatMoney(task.amount),
-      )}
+      subtitle={task.context ?? undefined}
       leading={
         <IconTile
           icon={icon}
@@ -69,6 +65,12 @@ export function TaskRow({ task }: { task: Task }) {
       }
       trailing={renderDueDate()}
       onPress={() => openRoute(getRecordRoute(task.refKind, task.refId))}
-    />
+    >
+      {task.amount !== null && (
+        <Text variant="metadata" weight="semibold" isTabular>
+          {formatMoney(task.amount)}
+        </Text>
+      )}
+    </ListRow>
   );
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useIsNarrowScreen } from '../../../shared/hooks/useIsNarrowScreen';
 import type { Schemas } from '../../../shared/infrastructure/api/types';
 import { useIsAllowed } from '../../../shared/infrastructure/session/useSession';
 import { Card } from '../../../shared/ui/Card';
@@ -17,6 +18,8 @@ export function WorkbenchContent({
   const navigation = useNavigation();
   const { tasks, openCount, overdueCount, reviewCount, projectCounts } =
     workbench;
+  const isNarrowScreen = useIsNarrowScreen();
+  const canReview = useIsAllowed('review');
   const hasFirstSteps =
     useIsAllowed('manage_company') &&
     Object.values(projectCounts).every(count => count === 0);
@@ -26,13 +29,18 @@ export function WorkbenchContent({
       <Card>
         <FigureRow
           figures={[
-            { label: t('counts.open'), value: openCount },
+            {
+              label: t(isNarrowScreen ? 'counts.openShort' : 'counts.open'),
+              value: openCount,
+            },
             {
               label: t('counts.overdue'),
               value: overdueCount,
               color: overdueCount > 0 ? 'destructive' : undefined,
             },
-            { label: t('counts.review'), value: reviewCount },
+            canReview
+              ? { label: t('counts.review'), value: reviewCount }
+              : { label: t('groups.today'), value: openCount - overdueCount },
           ]}
         />
       </Card>

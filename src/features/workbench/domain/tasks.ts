@@ -6,7 +6,7 @@ export const TASK_GROUPS = ['overdue', 'today', 'upcoming'] as const;
 
 /** Uses the phone's date, so that a cached list regroups on a day with no signal. */
 export function getTaskGroup(
-  { kind, dueOn }: Task,
+  { kind, dueOn }: Pick<Task, 'kind' | 'dueOn'>,
   today: string,
 ): (typeof TASK_GROUPS)[number] {
   if (dueOn && dueOn < today) {

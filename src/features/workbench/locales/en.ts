@@ -1,6 +1,11 @@
 export const en = {
   title: 'Workbench',
-  counts: { open: 'Open tasks', overdue: 'Overdue', review: 'To review' },
+  counts: {
+    open: 'Open tasks',
+    openShort: 'Open',
+    overdue: 'Overdue',
+    review: 'To review',
+  },
   chart: { title: 'Projects by stage', total: '{{count}} in total' },
   groups: { overdue: 'Overdue', today: 'Today', upcoming: 'Coming up' },
   empty: {
@@ -8,6 +13,7 @@ export const en = {
     message:
       'Calls, visits, reviews and site work appear here when they are due.',
   },
+  dueOn: 'Due {{date}}',
   hiddenTasks_one: '{{count}} more task appears as you finish these.',
   hiddenTasks_other: '{{count}} more tasks appear as you finish these.',
   tasks: {
@@ -41,6 +47,10 @@ export const en = {
   firstSteps: {
     title: 'First steps',
     lead: { title: 'Record a lead', hint: 'A name and a phone are enough' },
+    project: {
+      title: 'Start your first project',
+      hint: 'Measure for {{name}}, then convert',
+    },
     team: { title: 'Bring in your team', hint: 'Send each colleague a code' },
     prices: {
       title: 'Check your prices',

@@ -1,12 +1,18 @@
 export const zh = {
   title: '工作台',
-  counts: { open: '待办', overdue: '已逾期', review: '待审核' },
+  counts: {
+    open: '待办',
+    openShort: '待办',
+    overdue: '已逾期',
+    review: '待审核',
+  },
   chart: { title: '项目阶段分布', total: '共 {{count}} 个' },
   groups: { overdue: '已逾期', today: '今天', upcoming: '接下来' },
   empty: {
     title: '今天没有待办',
     message: '到期的跟进、量房、审核和工地事项会显示在这里。',
   },
+  dueOn: '{{date}}到期',
   hiddenTasks_other: '处理完这些后，还有 {{count}} 项待办。',
   tasks: {
     follow_up: '跟进 {{subject}}',
@@ -39,6 +45,7 @@ export const zh = {
   firstSteps: {
     title: '从这里开始',
     lead: { title: '登记客户', hint: '有姓名和电话就可以' },
+    project: { title: '创建第一个项目', hint: '为 {{name}} 量房，再转为项目' },
     team: { title: '邀请同事加入', hint: '给每位同事发一个邀请码' },
     prices: { title: '核对价格表', hint: '修改预置价格，或导入现有表格' },
     documents: { title: '设置报价单', hint: '添加公司标志和报价条款' },

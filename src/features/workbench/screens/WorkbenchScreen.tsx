@@ -8,12 +8,11 @@ import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
 import { useIsAllowed } from '../../../shared/infrastructure/session/useSession';
 import { WORKBENCH_QUERY } from '../../../shared/queries/workbench';
-import { ActionSheet } from '../../../shared/ui/ActionSheet';
 import { IconButton } from '../../../shared/ui/IconButton';
-import { QuickActionButton } from '../../../shared/ui/QuickActionButton';
 import { Screen } from '../../../shared/ui/Screen';
 import { TabHeader } from '../../../shared/ui/TabHeader';
 import { MeasurementStartSheet } from '../components/MeasurementStartSheet';
+import { QuickActions } from '../components/QuickActions';
 import { SiteLogStartSheet } from '../components/SiteLogStartSheet';
 import { WorkbenchContent } from '../components/WorkbenchContent';
 import { useQuickActions } from '../hooks/useQuickActions';
@@ -31,7 +30,6 @@ export function WorkbenchScreen() {
     pickCustomer: customerSheet.open,
     pickSite: siteSheet.open,
   });
-  const quickActionSheet = useDisclosure();
 
   return (
     <Screen
@@ -55,23 +53,13 @@ export function WorkbenchScreen() {
         />
       }
       quickAction={
-        quickActions.length > 0 && (
-          <QuickActionButton
-            label={t('quickActions.title')}
-            onPress={quickActionSheet.open}
-          />
-        )
+        quickActions.length > 0 && <QuickActions actions={quickActions} />
       }
       onRefresh={() => query.refetch()}
     >
       <QueryContent query={query} skeleton="detail" isCompact={false}>
         {workbench => <WorkbenchContent workbench={workbench} />}
       </QueryContent>
-      <ActionSheet
-        {...quickActionSheet.props}
-        title={t('quickActions.title')}
-        actions={quickActions}
-      />
       {customerSheet.props.isOpen && (
         <MeasurementStartSheet onClose={customerSheet.props.onClose} />
       )}

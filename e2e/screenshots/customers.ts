@@ -96,7 +96,7 @@ export const scenarios: Scenario[] = [
     signInAs: 'sales',
     async steps(page) {
       await openCustomer(page, 'Wang Lei', 'Follow-up');
-      await page.getByRole('radio', { name: 'In 3 days' }).click();
+      await page.getByText('In 3 days').click();
     },
   },
   {

@@ -89,7 +89,6 @@ export const en = {
     placeholder: 'Wants an open kitchen; comparing two quotes',
     nextDate: 'Next follow-up',
     none: 'No reminder',
-    shortcuts: 'Reminder shortcuts',
     recent: 'Recent follow-ups',
     inThreeDays: 'In 3 days',
     nextWeek: 'Next week',

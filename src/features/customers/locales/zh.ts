@@ -86,7 +86,6 @@ export const zh = {
     placeholder: '想做开放式厨房，正在对比两家报价',
     nextDate: '下次跟进',
     none: '不提醒',
-    shortcuts: '常用提醒时间',
     recent: '最近跟进',
     inThreeDays: '3 天后',
     nextWeek: '一周后',

@@ -2,11 +2,11 @@ import { addDaysToDate } from '../../../shared/domain/dates';
 import { useCommonText } from '../../../shared/locales';
 import type { ScreenProps } from '../../../shared/navigation/types';
 import { Button } from '../../../shared/ui/Button';
+import { FilterChips } from '../../../shared/ui/FilterChips';
 import { FooterBar } from '../../../shared/ui/FooterBar';
 import { FormDateField } from '../../../shared/ui/form/FormDateField';
 import { FormTextField } from '../../../shared/ui/form/FormTextField';
 import { Screen } from '../../../shared/ui/Screen';
-import { SegmentedControl } from '../../../shared/ui/SegmentedControl';
 import { StackHeader } from '../../../shared/ui/StackHeader';
 import { RecentFollowUps } from '../components/RecentFollowUps';
 import { useFollowUpForm } from '../hooks/useFollowUpForm';
@@ -44,14 +44,13 @@ export function FollowUpFormScreen({ route }: ScreenProps<'FollowUpForm'>) {
         minDate={today}
         isClearable
       />
-      <SegmentedControl
-        accessibilityLabel={t('followUp.shortcuts')}
+      <FilterChips
         options={[
           { value: addDaysToDate(today, 1), label: tCommon('tomorrow') },
           { value: addDaysToDate(today, 3), label: t('followUp.inThreeDays') },
           { value: addDaysToDate(today, 7), label: t('followUp.nextWeek') },
         ]}
-        value={nextDate}
+        value={nextDate ?? ''}
         onChange={setNextDate}
       />
       <RecentFollowUps customerId={route.params.customerId} />

@@ -25,7 +25,7 @@ export function MeasurementHeader({ editor, actions }: Props) {
   return (
     <StackHeader
       title={t('title')}
-      subtitle={joinDetails(customer?.name, isDirty && t('savedOnPhone'))}
+      subtitle={joinDetails(isDirty && t('savedOnPhone'), customer?.name)}
       actions={
         <ActionMenu
           title={t('title')}

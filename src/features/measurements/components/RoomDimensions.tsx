@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
+import { useIsNarrowScreen } from '../../../shared/hooks/useIsNarrowScreen';
 import { FigureRow } from '../../../shared/ui/FigureRow';
 import { MAX_HEIGHT_M, MAX_LENGTH_M } from '../domain/lengths';
 import type { RoomChangeHandler, RoomDraft } from '../domain/roomDraft';
@@ -7,7 +8,7 @@ import { useMeasurementText } from '../locales';
 import { LengthField } from './LengthField';
 
 const DIMENSION_NAMES = ['lengthM', 'widthM', 'heightM'] as const;
-/** At a width of 320 points, a longer value needs the space of the unit. */
+/** A longer value, or any value on a narrow screen, needs the space of the unit. */
 const MAX_LENGTH_WITH_UNIT = 4;
 
 interface Props {
@@ -51,12 +52,13 @@ interface FieldProps {
 const DimensionField = memo(
   ({ name, text, onChange, isRequired }: FieldProps) => {
     const t = useMeasurementText();
+    const maxTextLength = useIsNarrowScreen() ? 0 : MAX_LENGTH_WITH_UNIT;
     return (
       <LengthField
         label={t(`fields.${name}`)}
         value={text}
         onChangeText={newText => onChange({ [name]: newText })}
-        unit={text.length > MAX_LENGTH_WITH_UNIT ? undefined : 'm'}
+        unit={text.length > maxTextLength ? undefined : 'm'}
         maxM={name === 'heightM' ? MAX_HEIGHT_M : MAX_LENGTH_M}
         isRequired={isRequired}
         autoFocus={name === 'lengthM' && text === ''}

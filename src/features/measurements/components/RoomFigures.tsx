@@ -34,6 +34,7 @@ export function RoomFigures({ figures }: { figures: LiveFigures }) {
             </Text>
             <Text
               variant={isNarrowScreen ? 'caption' : 'metadata'}
+              weight="regular"
               color="muted-foreground"
               className="text-center"
             >

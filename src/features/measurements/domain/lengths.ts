@@ -51,5 +51,5 @@ export function formatLength(lengthM: string): string {
 }
 
 export function formatDimensions(...lengthsM: string[]): string {
-  return `${lengthsM.map(formatLength).join(' × ')} m`;
+  return `${lengthsM.map(formatLength).join(' × ')}\u00A0m`;
 }

@@ -57,6 +57,7 @@ export const en = {
     start: 'Measure this room',
     done: 'Done',
     position: 'Room {{number}} of {{count}}',
+    shortPosition: '{{number}}/{{count}}',
     allRooms: 'All rooms',
     next: 'Next room',
     rename: 'Change name or type',

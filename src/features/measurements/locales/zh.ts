@@ -51,6 +51,7 @@ export const zh = {
     start: '开始测量',
     done: '完成',
     position: '第 {{number}} 间，共 {{count}} 间',
+    shortPosition: '{{number}}/{{count}}',
     allRooms: '全部房间',
     next: '下一间',
     rename: '修改名称或类型',

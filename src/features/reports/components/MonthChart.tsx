@@ -44,11 +44,7 @@ export function MonthChart({ months, color }: Props) {
     return (
       <>
         {hasFullLabels && amount !== 0 && (
-          <Text
-            variant="caption"
-            numberOfLines={1}
-            className="-mx-1 text-center"
-          >
+          <Text variant="caption" numberOfLines={1} className="text-center">
             {formatCompactAmount(amount, language)}
           </Text>
         )}

@@ -41,7 +41,7 @@ export function ReportsScreen() {
       onRefresh={() => query.refetch()}
     >
       {preset === 'custom' && (
-        <View className="flex-row gap-3">
+        <View className="flex-row flex-wrap gap-3">
           <DateField
             label={t('startDate')}
             value={period.startDate}
@@ -49,7 +49,7 @@ export function ReportsScreen() {
             onChange={date =>
               setPeriod({ ...period, startDate: date ?? period.startDate })
             }
-            className="flex-1"
+            className="min-w-40 flex-1"
           />
           <DateField
             label={t('endDate')}
@@ -58,7 +58,7 @@ export function ReportsScreen() {
             onChange={date =>
               setPeriod({ ...period, endDate: date ?? period.endDate })
             }
-            className="flex-1"
+            className="min-w-40 flex-1"
           />
         </View>
       )}

@@ -54,8 +54,12 @@ def get_tabs(user: User) -> list[Tab]:
     return [tab for tab, roles in _ROLES_BY_TAB.items() if user.has_role(*roles)]
 
 
+def has_company_action(user: User, action: CompanyAction) -> bool:
+    return user.has_role(*_ROLES_BY_ACTION[action])
+
+
 def get_company_actions(user: User) -> list[CompanyAction]:
-    return [action for action, roles in _ROLES_BY_ACTION.items() if user.has_role(*roles)]
+    return [action for action in CompanyAction if has_company_action(user, action)]
 
 
 def require_company_action(action: CompanyAction) -> None:

@@ -1,7 +1,7 @@
 from enum import StrEnum, auto
 
 from mortise.accounts.authentication import get_current_user
-from mortise.accounts.policy import CompanyAction, get_company_actions
+from mortise.accounts.policy import CompanyAction, has_company_action
 from mortise.core.errors import require_action
 from mortise.customers.queries import has_visit
 from mortise.models.companies import User
@@ -43,7 +43,7 @@ def get_customer_actions(user: User, customer: Customer) -> set[CustomerAction]:
     # `can_view_phone` holds for an admin, the owner and a project's team.
     if is_admin_or_owner(user, customer) or customer.can_view_phone or has_visit(user, customer):
         actions.add(CustomerAction.ADD_FOLLOW_UP)
-    if CompanyAction.MEASURE in get_company_actions(user):
+    if has_company_action(user, CompanyAction.MEASURE):
         actions.add(CustomerAction.MEASURE)
     return actions
 
@@ -52,7 +52,7 @@ def get_appointment_actions(user: User, appointment: Appointment) -> set[Appoint
     actions = set()
     if is_admin_or_owner(user, appointment.customer):
         actions |= {AppointmentAction.EDIT, AppointmentAction.CANCEL}
-    if CompanyAction.MEASURE in get_company_actions(user):
+    if has_company_action(user, CompanyAction.MEASURE):
         actions.add(AppointmentAction.MEASURE)
     return actions
 

@@ -1,6 +1,6 @@
 from enum import StrEnum, auto
 
-from mortise.accounts.policy import CompanyAction, get_company_actions
+from mortise.accounts.policy import CompanyAction, has_company_action
 from mortise.models.companies import User
 from mortise.models.measurements import Measurement
 
@@ -11,5 +11,5 @@ class MeasurementAction(StrEnum):
 
 
 def get_measurement_actions(user: User, measurement: Measurement) -> set[MeasurementAction]:
-    can_measure = CompanyAction.MEASURE in get_company_actions(user)
+    can_measure = has_company_action(user, CompanyAction.MEASURE)
     return {MeasurementAction.EDIT} if can_measure else set()

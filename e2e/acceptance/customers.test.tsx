@@ -7,7 +7,7 @@ import {
   pressTab,
   pressText,
 } from '../support/interactions';
-import { createProject } from '../support/projects';
+import { createProject } from '../support/projectRecords';
 import { renderApp } from '../support/renderApp';
 
 async function listCustomers(member: Member) {

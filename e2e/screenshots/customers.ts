@@ -1,11 +1,10 @@
 import type { Page } from '@playwright/test';
-import { randomUUID } from 'node:crypto';
 import { createCompany, unwrap } from '../support/api';
 import { pressButtons } from '../support/browser/projects';
 import type { Scenario } from '../support/browser/scenarios';
 import { refuseRequests, suspendRequests } from '../support/browser/states';
 import { createCustomer } from '../support/customers';
-import { createMeasurement } from '../support/measurements';
+import { createProject } from '../support/projectRecords';
 
 function openList(page: Page) {
   return page.getByRole('tab', { name: 'Customers' }).click();
@@ -47,14 +46,8 @@ async function createFirstCustomer() {
 
 async function archiveCustomer() {
   const admin = await createCompany();
-  const { id } = await createCustomer(admin);
-  const params = { path: { customer_id: id } };
-  await createMeasurement(admin, id);
-  await unwrap(
-    admin.api.POST('/projects', {
-      body: { id: randomUUID(), customerId: id, name: 'Riverside 12-1803' },
-    }),
-  );
+  const { customer } = await createProject(admin);
+  const params = { path: { customer_id: customer.id } };
   await unwrap(admin.api.DELETE('/customers/{customer_id}', { params }));
   return admin;
 }
@@ -120,7 +113,7 @@ export const scenarios: Scenario[] = [
     async steps(page) {
       await openList(page);
       await page.getByText('Archived').click();
-      await pressButtons(page, 'Wang Lei');
+      await pressButtons(page, 'Sun Hao');
     },
   },
   {

@@ -1,11 +1,10 @@
 import type { Page } from '@playwright/test';
-import { randomUUID } from 'node:crypto';
-import { createCompany, unwrap } from '../support/api';
+import { createCompany } from '../support/api';
 import { openProject, pressButtons } from '../support/browser/projects';
 import type { Scenario } from '../support/browser/scenarios';
 import { suspendRequests } from '../support/browser/states';
-import { createCustomer } from '../support/customers';
 import { createMeasurement } from '../support/measurements';
+import { createProject } from '../support/projectRecords';
 
 async function openMeasurement(page: Page, ...buttonNames: string[]) {
   await openProject(page, 'Orchid Garden 4-1101');
@@ -29,14 +28,8 @@ async function fillNewRoom(page: Page, valuesByLabel: Record<string, string>) {
 
 async function createProjectWithLaterMeasurement() {
   const admin = await createCompany();
-  const { id: customerId } = await createCustomer(admin);
-  await createMeasurement(admin, customerId);
-  await unwrap(
-    admin.api.POST('/projects', {
-      body: { id: randomUUID(), customerId, name: 'Riverside 12-1803' },
-    }),
-  );
-  await createMeasurement(admin, customerId);
+  const { customer } = await createProject(admin);
+  await createMeasurement(admin, customer.id);
   return admin;
 }
 
@@ -128,7 +121,7 @@ export const scenarios: Scenario[] = [
     signInAs: createProjectWithLaterMeasurement,
     async steps(page) {
       await openProject(page, 'Riverside 12-1803');
-      await page.getByText('1 room').waitFor();
+      await page.getByText('No measurement is linked').waitFor();
       await suspendRequests(page, /^\/(measurements|appointments)$/);
       await pressButtons(page, 'Link a measurement');
     },

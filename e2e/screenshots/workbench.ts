@@ -1,5 +1,7 @@
+import { createCompany } from '../support/api';
 import { pressButtons } from '../support/browser/projects';
 import type { Scenario } from '../support/browser/scenarios';
+import { createCustomer } from '../support/customers';
 
 const ROLES = [
   'admin',
@@ -13,6 +15,14 @@ const ROLES = [
 export const scenarios: Scenario[] = [
   ...ROLES.map(role => ({ name: role, signInAs: role })),
   { name: 'empty', signInAs: 'new-company' },
+  {
+    name: 'first-customer',
+    async signInAs() {
+      const admin = await createCompany();
+      await createCustomer(admin);
+      return admin;
+    },
+  },
   {
     name: 'quick-actions',
     signInAs: 'admin',

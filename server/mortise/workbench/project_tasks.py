@@ -1,4 +1,4 @@
-"""Reviews, stages, site quality and instalments. A cancelled project has no tasks."""
+"""Reviews, revisions, stages, site quality and instalments. A cancelled project has no tasks."""
 
 from collections.abc import Iterator
 
@@ -20,7 +20,7 @@ from mortise.models.inspections import (
     InspectionRequestState,
 )
 from mortise.models.instalments import Instalment
-from mortise.models.projects import Project
+from mortise.models.projects import Project, ProjectStage
 from mortise.models.reviews import ReviewableRecord, ReviewState
 from mortise.models.stages import Stage, StageState
 from mortise.workbench.task_select import (
@@ -58,6 +58,30 @@ def select_reviews() -> Iterator[TaskSelect]:
             model.state == inline_member(ReviewState.SUBMITTED),
             is_current,
             or_(model.author_id != USER_ID, is_only_reviewer),
+        )
+
+
+def select_revisions() -> Iterator[TaskSelect]:
+    """Select the rejected latest versions of the user's projects before construction."""
+    sources: list[tuple[TaskKind, type[ReviewableRecord]]] = [
+        (TaskKind.DESIGN_REVISION, Design),
+        (TaskKind.BUDGET_REVISION, Budget),
+    ]
+    for kind, model in sources:
+        later = aliased(model)
+        has_later_version = (
+            select(later.id)
+            .where(later.project_id == model.project_id, later.version > model.version)
+            .exists()
+        )
+        statement = select_tasks(kind, model, model.version, Project.name)
+        yield join_project(statement, model.project_id).where(
+            Project.designer_id == USER_ID,
+            Project.stage.in_(
+                [inline_member(ProjectStage.DESIGN), inline_member(ProjectStage.QUOTING)]
+            ),
+            model.state == inline_member(ReviewState.REJECTED),
+            ~has_later_version,
         )
 
 

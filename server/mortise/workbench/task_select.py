@@ -34,6 +34,8 @@ class TaskKind(StrEnum):
     DESIGN_REVIEW = auto()
     BUDGET_REVIEW = auto()
     CHANGE_ORDER_REVIEW = auto()
+    DESIGN_REVISION = auto()
+    BUDGET_REVISION = auto()
     STAGE_START = auto()
     STAGE_COMPLETION = auto()
     DEFECT_FIX = auto()

@@ -22,6 +22,8 @@ def select_task_sources(roles: frozenset[str]) -> Iterator[TaskSelect]:
     yield sales_tasks.select_visits()
     if Role.REVIEWER in roles:
         yield from project_tasks.select_reviews()
+    if Role.DESIGNER in roles:
+        yield from project_tasks.select_revisions()
     yield from project_tasks.select_stages(is_manager)
     yield project_tasks.select_defects_to_fix(is_manager)
     yield project_tasks.select_defects_to_verify(is_inspector=is_inspector)

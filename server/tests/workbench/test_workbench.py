@@ -104,6 +104,32 @@ def test_own_submission_awaits_only_the_sole_reviewer(team, other_role, expected
 
 
 @pytest.mark.parametrize(
+    ("states", "expected_kinds"),
+    [(["rejected"], ["design_revision"]), (["rejected", "draft"], []), (["approved"], [])],
+)
+def test_only_a_rejected_latest_design_awaits_revision(team, states, expected_kinds):
+    project = team.create_project()
+    for version, state in enumerate(states, start=1):
+        create_design(team, project, version=version, state=ReviewState(state))
+
+    assert list_task_kinds(team.project_designer) == expected_kinds
+
+
+def test_rejected_budget_awaits_revision(team):
+    budget = create_submitted_budget(team, team.create_project())
+    read_body(team.reviewer.post(f"/budgets/{budget['id']}/reject", {"comment": "Too high"}))
+
+    assert list_task_kinds(team.project_designer) == ["budget_revision"]
+
+
+def test_project_under_construction_has_no_revision(team):
+    project = team.create_project(stage=ProjectStage.CONSTRUCTION)
+    create_design(team, project, state=ReviewState.REJECTED)
+
+    assert list_task_kinds(team.project_designer) == []
+
+
+@pytest.mark.parametrize(
     ("states", "days_ago", "expected_kinds"),
     [
         (["pending", "pending"], 30, ["stage_start"]),

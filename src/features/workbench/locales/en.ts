@@ -22,6 +22,8 @@ export const en = {
     design_review: 'Review design v{{subject}}',
     budget_review: 'Review budget v{{subject}}',
     change_order_review: 'Review change order {{subject}}',
+    design_revision: 'Revise design v{{subject}}',
+    budget_revision: 'Revise budget v{{subject}}',
     stage_start: 'Start: {{subject}}',
     stage_completion: 'Finish: {{subject}}',
     defect_fix: 'Fix: {{subject}}',

@@ -20,6 +20,8 @@ export const zh = {
     design_review: '审核设计方案 v{{subject}}',
     budget_review: '审核预算 v{{subject}}',
     change_order_review: '审核第 {{subject}} 号增减项',
+    design_revision: '修改设计方案 v{{subject}}',
+    budget_revision: '修改预算 v{{subject}}',
     stage_start: '开工：{{subject}}',
     stage_completion: '完工：{{subject}}',
     defect_fix: '整改：{{subject}}',

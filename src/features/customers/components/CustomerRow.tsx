@@ -6,7 +6,7 @@ import { formatArea } from '../../../shared/domain/decimals';
 import { formatPhone } from '../../../shared/domain/phones';
 import { joinDetails } from '../../../shared/domain/text';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
-import { useIsNarrowScreen } from '../../../shared/hooks/useIsNarrowScreen';
+import { useIsNarrow } from '../../../shared/hooks/useIsNarrow';
 import { Avatar } from '../../../shared/ui/Avatar';
 import { PressableArea } from '../../../shared/ui/PressableArea';
 import { Text } from '../../../shared/ui/Text';
@@ -17,7 +17,7 @@ import { useCustomerText } from '../locales';
 export const CustomerRow = memo(
   ({ customer }: { customer: CustomerSummary }) => {
     const navigation = useNavigation();
-    const isNarrowScreen = useIsNarrowScreen();
+    const isNarrow = useIsNarrow();
     const { id: customerId, name, areaM2 } = customer;
     return (
       <PressableArea
@@ -36,7 +36,7 @@ export const CustomerRow = memo(
             <Text variant="metadata" color="muted-foreground">
               {joinDetails(
                 formatPhone(customer.phone),
-                !isNarrowScreen && areaM2 && formatArea(areaM2),
+                !isNarrow && areaM2 && formatArea(areaM2),
               )}
             </Text>
             <ScheduleText customer={customer} />

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { useIsNarrowScreen } from '../../../shared/hooks/useIsNarrowScreen';
+import { useIsNarrow } from '../../../shared/hooks/useIsNarrow';
 import { FigureRow } from '../../../shared/ui/FigureRow';
 import { MAX_HEIGHT_M, MAX_LENGTH_M } from '../domain/lengths';
 import type { RoomChangeHandler, RoomDraft } from '../domain/roomDraft';
@@ -52,7 +52,7 @@ interface FieldProps {
 const DimensionField = memo(
   ({ name, text, onChange, isRequired }: FieldProps) => {
     const t = useMeasurementText();
-    const maxTextLength = useIsNarrowScreen() ? 0 : MAX_LENGTH_WITH_UNIT;
+    const maxTextLength = useIsNarrow() ? 0 : MAX_LENGTH_WITH_UNIT;
     return (
       <LengthField
         label={t(`fields.${name}`)}

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useIsNarrowScreen } from '../../../shared/hooks/useIsNarrowScreen';
+import { useIsNarrow } from '../../../shared/hooks/useIsNarrow';
 import { Text } from '../../../shared/ui/Text';
 import type { LiveFigures } from '../domain/roomEvaluation';
 import { useMeasurementText } from '../locales';
@@ -9,7 +9,7 @@ const FIGURE_NAMES = ['floor', 'wall', 'perimeter'] as const;
 /** Equal columns, so that the figures keep their position while they change. */
 export function RoomFigures({ figures }: { figures: LiveFigures }) {
   const t = useMeasurementText();
-  const isNarrowScreen = useIsNarrowScreen();
+  const isNarrow = useIsNarrow();
   return (
     <View className="flex-row">
       {FIGURE_NAMES.map(name => {
@@ -24,7 +24,7 @@ export function RoomFigures({ figures }: { figures: LiveFigures }) {
             className="flex-1 items-center"
           >
             <Text
-              variant={isNarrowScreen ? 'heading' : 'figure'}
+              variant={isNarrow ? 'heading' : 'figure'}
               weight="bold"
               isTabular
               numberOfLines={1}
@@ -33,7 +33,7 @@ export function RoomFigures({ figures }: { figures: LiveFigures }) {
               {value}
             </Text>
             <Text
-              variant={isNarrowScreen ? 'caption' : 'metadata'}
+              variant={isNarrow ? 'caption' : 'metadata'}
               weight="regular"
               color="muted-foreground"
               className="text-center"

@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import { View } from 'react-native';
 import { joinDetails } from '../../../shared/domain/text';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
-import { useIsNarrowScreen } from '../../../shared/hooks/useIsNarrowScreen';
+import { useIsNarrow } from '../../../shared/hooks/useIsNarrow';
 import { Card } from '../../../shared/ui/Card';
 import { Screen } from '../../../shared/ui/Screen';
 import { MAX_ROOM_COUNT } from '../domain/measurement';
@@ -30,7 +30,7 @@ export function RoomView({
   room: RoomDraft;
 }) {
   const t = useMeasurementText();
-  const isNarrowScreen = useIsNarrowScreen();
+  const isNarrow = useIsNarrow();
   const menu = useDisclosure();
   const newRoomSheet = useDisclosure();
   const { canEdit, openRoom, updateRoom } = editor;
@@ -49,7 +49,7 @@ export function RoomView({
         <RoomHeader
           title={room.name}
           subtitle={joinDetails(
-            t(isNarrowScreen ? 'room.shortPosition' : 'room.position', {
+            t(isNarrow ? 'room.shortPosition' : 'room.position', {
               number: index + 1,
               count: rooms.length,
             }),

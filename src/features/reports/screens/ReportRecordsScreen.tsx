@@ -4,7 +4,7 @@ import { RECORD_APPEARANCE } from '../../../shared/components/recordAppearance';
 import { formatMoney } from '../../../shared/domain/decimals';
 import { joinDetails } from '../../../shared/domain/text';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
-import { useIsNarrowScreen } from '../../../shared/hooks/useIsNarrowScreen';
+import { useIsNarrow } from '../../../shared/hooks/useIsNarrow';
 import { createPagedQuery } from '../../../shared/infrastructure/query/queryKeys';
 import { getRecordRoute } from '../../../shared/navigation/getRecordRoute';
 import type { ScreenProps } from '../../../shared/navigation/types';
@@ -22,7 +22,7 @@ export function ReportRecordsScreen({ route }: ScreenProps<'ReportRecords'>) {
   const t = useReportText();
   const openRoute = useOpenRoute();
   const { formatDate, formatDateRange } = useCompanyDates();
-  const isNarrowScreen = useIsNarrowScreen();
+  const isNarrow = useIsNarrow();
   const { filter, subject } = route.params;
   const { metric, startDate, endDate } = filter;
   const query = useInfiniteQuery(
@@ -72,9 +72,7 @@ export function ReportRecordsScreen({ route }: ScreenProps<'ReportRecords'>) {
           <ListRow
             title={title}
             subtitle={joinDetails(formatDate(date), subtitle)}
-            leading={
-              !isNarrowScreen && <IconTile {...RECORD_APPEARANCE[refKind]} />
-            }
+            leading={!isNarrow && <IconTile {...RECORD_APPEARANCE[refKind]} />}
             trailing={value === null ? undefined : renderValue(value)}
             onPress={() => openRoute(getRecordRoute(refKind, id))}
           />

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Rect } from 'react-native-svg';
-import { useIsNarrowScreen } from '../../../shared/hooks/useIsNarrowScreen';
+import { useIsNarrow } from '../../../shared/hooks/useIsNarrow';
 import type { Schemas } from '../../../shared/infrastructure/api/types';
 import { useCommonText } from '../../../shared/locales';
 import { Card } from '../../../shared/ui/Card';
@@ -28,7 +28,7 @@ export function StageChart({ counts, onPress }: Props) {
   const t = useWorkbenchText();
   const tCommon = useCommonText();
   const colors = useThemeColors();
-  const isNarrowScreen = useIsNarrowScreen();
+  const isNarrow = useIsNarrow();
   const [barWidth, setBarWidth] = useState(0);
   const sumCounts = (endIndex: number) =>
     SEGMENTS.slice(0, endIndex).reduce(
@@ -73,7 +73,7 @@ export function StageChart({ counts, onPress }: Props) {
           <View
             key={stage}
             className={
-              isNarrowScreen
+              isNarrow
                 ? 'w-1/2 flex-row flex-wrap items-center gap-x-1'
                 : 'pr-1'
             }

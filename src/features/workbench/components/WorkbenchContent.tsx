@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useIsNarrowScreen } from '../../../shared/hooks/useIsNarrowScreen';
+import { useIsNarrow } from '../../../shared/hooks/useIsNarrow';
 import type { Schemas } from '../../../shared/infrastructure/api/types';
 import { useIsAllowed } from '../../../shared/infrastructure/session/useSession';
 import { Card } from '../../../shared/ui/Card';
@@ -18,7 +18,7 @@ export function WorkbenchContent({
   const navigation = useNavigation();
   const { tasks, openCount, overdueCount, reviewCount, projectCounts } =
     workbench;
-  const isNarrowScreen = useIsNarrowScreen();
+  const isNarrow = useIsNarrow();
   const canReview = useIsAllowed('review');
   const hasFirstSteps =
     useIsAllowed('manage_company') &&
@@ -30,7 +30,7 @@ export function WorkbenchContent({
         <FigureRow
           figures={[
             {
-              label: t(isNarrowScreen ? 'counts.openShort' : 'counts.open'),
+              label: t(isNarrow ? 'counts.openShort' : 'counts.open'),
               value: openCount,
             },
             {

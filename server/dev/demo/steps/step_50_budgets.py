@@ -15,15 +15,9 @@ from mortise.models.companies import Role
 from mortise.reviews.service import reject_submission
 
 REJECTION_COMMENT = "The kitchen cabinets are missing, and the tiles need a wastage allowance."
-QUOTATION_TERMS = (
-    "1. This quotation is valid for 30 days.\n"
-    "2. Quantities follow the site measurement and are settled as built.\n"
-    "3. Any change needs a change order signed by both parties."
-)
 
 
 def create_records(demo: Demo) -> None:
-    demo.company.quotation_terms = demo.company.quotation_terms or QUOTATION_TERMS
     template = db.session.scalars(select(BudgetTemplate)).first()
     assert template, "The starter data has no budget template."
     for job in demo.jobs:

@@ -1,9 +1,9 @@
 """The oldest completed project is handed over and has warranty tickets; the others await it."""
 
-import math
 from uuid import uuid4
 
 from dev.demo.context import Demo, Milestone
+from dev.demo.ledger import create_signature
 from dev.demo.pictures import Scene, store_picture
 from mortise.handovers.service import hand_over_project
 from mortise.handovers.tickets import create_ticket, resolve_ticket
@@ -11,16 +11,10 @@ from mortise.models.companies import Role
 from mortise.models.handovers import WarrantyCategory
 from mortise.models.projects import Project
 
-SIGNATURE = [
-    [
-        [0.15 + step / 130 + math.cos(step / 3) / 18, 0.5 + math.sin(step / 3) / (3 + step / 14)]
-        for step in range(90)
-    ]
-]
-
 
 def create_records(demo: Demo) -> None:
-    project = next(job.project for job in demo.jobs if job.milestone == Milestone.COMPLETED)
+    job = next(job for job in demo.jobs if job.milestone == Milestone.COMPLETED)
+    project = job.project
     assert project.completed_on, "The stages step completes every Milestone.COMPLETED job."
     days_ago = (demo.get_date(0) - project.completed_on).days - 2
     with demo.act_as(demo.staff[Role.PM], days_ago):
@@ -29,7 +23,7 @@ def create_records(demo: Demo) -> None:
             {
                 "id": uuid4(),
                 "project_id": project.id,
-                "customer_signature": SIGNATURE,
+                "customer_signature": create_signature(job),
                 "note": "Three keys, the appliance manuals and one box of spare tiles.",
             },
         )

@@ -1,9 +1,8 @@
 """Base schemas. Python names are snake_case and JSON keys are camelCase."""
 
-from functools import cached_property
 from typing import Any
 
-from marshmallow import Schema, fields, missing
+from marshmallow import Schema, fields
 
 from mortise.core.fields import InstantField
 
@@ -27,31 +26,11 @@ class ResponseSchema(CamelCaseSchema):
         super().on_bind_field(field_name, field_obj)
         field_obj.required = True
 
-    def _serialize(self, obj: Any, *, many: bool = False) -> Any:
-        """Read plain attributes directly. marshmallow's lookup takes five calls for each value."""
-        if many and obj is not None:
-            return [self._serialize(item) for item in obj]
-        if isinstance(obj, dict):
-            return super()._serialize(obj)
-        output = {}
-        for key, name, attribute, field in self._field_sources:
-            value = getattr(obj, attribute, missing) if attribute else missing
-            if value is not missing:
-                output[key] = field._serialize(value, name, obj)
-            elif (value := field.serialize(name, obj, self.get_attribute)) is not missing:
-                output[key] = value
-        return output
-
-    @cached_property
-    def _field_sources(self) -> list[tuple[str, str, str | None, fields.Field[Any]]]:
-        """Each field's JSON key, name and attribute. A field with its own lookup has none."""
-        has_default_lookup = type(self).get_attribute is Schema.get_attribute
-        sources = []
-        for name, field in self.dump_fields.items():
-            is_plain = has_default_lookup and type(field).get_value is fields.Field.get_value
-            attribute = (field.attribute or name) if is_plain else None
-            sources.append((field.data_key or name, name, attribute, field))
-        return sources
+    def get_attribute(self, obj: Any, attr: str, default: Any) -> Any:
+        """Read a plain attribute directly. marshmallow's lookup takes three more calls."""
+        if "." in attr or isinstance(obj, dict):
+            return super().get_attribute(obj, attr, default)
+        return getattr(obj, attr, default)
 
 
 class RecordSchema(ResponseSchema):

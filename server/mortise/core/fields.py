@@ -132,6 +132,9 @@ class EnumField(fields.Enum[Any]):
     def __init__(self, enum: type[StrEnum], **kwargs: Any) -> None:
         super().__init__(enum, by_value=fields.String, **kwargs)
 
+    def _serialize(self, value: StrEnum | None, attr: str | None, obj: Any, **kwargs: Any) -> Any:
+        return None if value is None else str(value)
+
 
 class BoundedList(fields.List[Any]):
     """A list whose length is checked before its items are loaded."""

@@ -1,8 +1,11 @@
 """The languages of text that the server produces."""
 
 from enum import StrEnum
+from functools import lru_cache
 
 from flask import request
+from werkzeug.datastructures import LanguageAccept
+from werkzeug.http import parse_accept_header
 
 
 class Language(StrEnum):
@@ -11,4 +14,10 @@ class Language(StrEnum):
 
 
 def get_request_language() -> Language:
-    return Language(request.accept_languages.best_match(list(Language), Language.ENGLISH))
+    return _match_language(request.headers.get("Accept-Language"))
+
+
+@lru_cache
+def _match_language(header: str | None) -> Language:
+    accepted_languages = parse_accept_header(header, LanguageAccept)
+    return Language(accepted_languages.best_match(list(Language), Language.ENGLISH))

@@ -30,7 +30,10 @@ def lock_record(model: type[RecordT], record_id: UUID) -> RecordT:
 
     To avoid deadlocks, lock a project first, then its records, then its customer.
     """
-    return _fetch_record(_select_locked_record(model), model, record_id)
+    record = _fetch_record(_select_locked_record(model), model, record_id)
+    # The identity map holds weak references, so a relationship would load the row again.
+    db.session.info.setdefault("locked_records", []).append(record)
+    return record
 
 
 @lru_cache

@@ -10,14 +10,6 @@ from mortise.media.storage import ORIGINAL, THUMBNAIL, get_mime_type, get_page_v
 from mortise.models.media import Media
 
 
-def _create_urls(key: str) -> dict[str, Any]:
-    return {
-        "key": key,
-        "url": create_signed_url(key, ORIGINAL),
-        "thumbnail_url": create_signed_url(key, THUMBNAIL),
-    }
-
-
 class MediaKeyField(TextField):
     """Input: the key that `POST /media` returned."""
 
@@ -32,16 +24,19 @@ class MediaSchema(ResponseSchema):
     url = fields.String()
     thumbnail_url = fields.String()
 
-    @pre_dump
-    def add_signed_urls(self, key: Any, /, **_: Any) -> dict[str, Any]:
-        return _create_urls(key)
-
 
 class MediaField(fields.Nested):
     """Output: expands a stored media key into signed URLs, with no query."""
 
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(MediaSchema, **kwargs)
+
+    def _serialize(self, key: str | None, *_: Any, **__: Any) -> Any:  # type: ignore[override]
+        """Build the output of `MediaSchema` directly, because a list can hold hundreds of keys."""
+        if key is None:
+            return None
+        url, thumbnail_url = create_signed_url(key, ORIGINAL), create_signed_url(key, THUMBNAIL)
+        return {"key": key, "url": url, "thumbnailUrl": thumbnail_url}
 
 
 class MediaFileSchema(MediaSchema):
@@ -53,7 +48,10 @@ class MediaFileSchema(MediaSchema):
 
     @pre_dump
     def add_signed_urls(self, media: Media, /, **_: Any) -> dict[str, Any]:
-        return _create_urls(media.key) | {
+        return {
+            "key": media.key,
+            "url": create_signed_url(media.key, ORIGINAL),
+            "thumbnail_url": create_signed_url(media.key, THUMBNAIL),
             "file_name": media.file_name,
             "mime_type": get_mime_type(media.key),
             "page_urls": [

@@ -1,5 +1,7 @@
 """URLs that give short-lived access to a file without a bearer token."""
 
+from functools import lru_cache
+
 from itsdangerous import BadSignature, TimestampSigner
 
 from mortise.core.errors import ForbiddenError
@@ -17,9 +19,13 @@ class _RoundedTimestampSigner(TimestampSigner):
         return timestamp - timestamp % (URL_LIFETIME_SECONDS // 2)
 
 
+@lru_cache
+def _get_signer(secret_key: str) -> TimestampSigner:
+    return _RoundedTimestampSigner(secret_key, salt=SALT)
+
+
 def create_signed_url(key: str, variant: str) -> str:
-    signer = _RoundedTimestampSigner(get_settings().secret_key, salt=SALT)
-    return "/files/" + signer.sign(f"{variant}/{key}").decode()
+    return "/files/" + _get_signer(get_settings().secret_key).sign(f"{variant}/{key}").decode()
 
 
 def read_signed_key(variant: str, signed_key: str) -> str:

@@ -61,7 +61,7 @@ class User(CompanyRecord):
 
     def has_role(self, *roles: Role) -> bool:
         """Return whether the user holds at least one of `roles`."""
-        return any(role in self.roles for role in roles)
+        return not set(self.roles).isdisjoint(roles)
 
     @property
     def is_admin(self) -> bool:

@@ -16,6 +16,7 @@ import { useDeviceServices } from '../shared/ports/DeviceServices';
 import { ErrorState } from '../shared/ui/ErrorState';
 import { Screen } from '../shared/ui/Screen';
 import { Spinner } from '../shared/ui/Spinner';
+import { useCancelConfirmationOnUnmount } from '../shared/ui/useConfirmation';
 import { useAppText } from './locales';
 import { MemberApp } from './MemberApp';
 import { useQueryManagers } from './providers/useQueryManagers';
@@ -59,6 +60,8 @@ function MembershipGate({ session }: { session: Session }) {
   const { data, error, refetch } = useQuery(ME_QUERY);
   const showError = useErrorToast();
   useQueryManagers(session.serverUrl);
+  // A session can expire while a confirmation names one of its records.
+  useCancelConfirmationOnUnmount();
 
   if (!data) {
     // Signing out is the way to another server when this one stays unreachable.

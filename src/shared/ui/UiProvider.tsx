@@ -14,13 +14,13 @@ import { ToastContext } from './useToast';
 /** Mount it once around the app. It provides gestures, safe areas, the keyboard and overlays. */
 export function UiProvider({ children }: { children: ReactNode }) {
   const overlayStack = useOverlayStack();
-  const { confirm, alert } = useConfirmHost();
+  const { confirmer, alert } = useConfirmHost();
   const { showToast, toast } = useToastHost();
   return (
     <GestureHandlerRootView style={styles.fill}>
       <SafeAreaProvider>
         <KeyboardProvider>
-          <ConfirmContext value={confirm}>
+          <ConfirmContext value={confirmer}>
             <ToastContext value={showToast}>
               <OverlayContext value={{ ...overlayStack, alert, toast }}>
                 {children}

@@ -1,4 +1,4 @@
-import { createContext } from 'react';
+import { createContext, useEffect } from 'react';
 import { useUiContext } from './overlay/OverlayContext';
 
 export interface ConfirmationRequest {
@@ -11,9 +11,20 @@ export interface ConfirmationRequest {
 
 type Confirm = (options: ConfirmationRequest) => Promise<boolean>;
 
-export const ConfirmContext = createContext<Confirm | null>(null);
+interface Confirmer {
+  confirm: Confirm;
+  cancel: () => void;
+}
+
+export const ConfirmContext = createContext<Confirmer | null>(null);
 
 /** Returns a function that asks in a sheet and resolves with whether the user confirmed. */
 export function useConfirmation(): Confirm {
-  return useUiContext(ConfirmContext);
+  return useUiContext(ConfirmContext).confirm;
+}
+
+/** Cancels an unanswered confirmation when the caller unmounts, because its sheet is rendered at the root. */
+export function useCancelConfirmationOnUnmount(): void {
+  const { cancel } = useUiContext(ConfirmContext);
+  useEffect(() => cancel, [cancel]);
 }

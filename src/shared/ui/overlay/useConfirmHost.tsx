@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { Button } from '../Button';
 import { useUiText } from '../locales';
 import { Text } from '../Text';
@@ -7,7 +7,7 @@ import { Overlay } from './Overlay';
 import { SheetPanel } from './SheetPanel';
 import { DISMISSAL_DURATION_MS } from './useOverlayStack';
 
-/** Returns `confirm`, and the sheet element of the unanswered confirmation. */
+/** Returns the value of ConfirmContext, and the sheet element of the unanswered confirmation. */
 export function useConfirmHost() {
   const t = useUiText();
   const [options, setOptions] = useState<ConfirmationRequest | null>(null);
@@ -21,15 +21,18 @@ export function useConfirmHost() {
     });
   }, []);
 
-  function resolveConfirmation(isConfirmed: boolean) {
+  const resolveConfirmation = useCallback((isConfirmed: boolean) => {
     const resolve = resolveRef.current;
     resolveRef.current = null;
     setOptions(null);
     // The caller may next unmount the enclosing sheet or open a native dialog.
     setTimeout(() => resolve?.(isConfirmed), DISMISSAL_DURATION_MS);
-  }
+  }, []);
+  const cancel = useCallback(
+    () => resolveConfirmation(false),
+    [resolveConfirmation],
+  );
 
-  const cancel = () => resolveConfirmation(false);
   const alert = options && (
     <Overlay isOpen isAlert label={options.title} onClose={cancel}>
       <SheetPanel
@@ -57,5 +60,6 @@ export function useConfirmHost() {
     </Overlay>
   );
 
-  return { confirm, alert };
+  const confirmer = useMemo(() => ({ confirm, cancel }), [confirm, cancel]);
+  return { confirmer, alert };
 }

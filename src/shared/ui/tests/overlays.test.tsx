@@ -3,7 +3,10 @@ import { Modal } from 'react-native';
 import { Button } from '../Button';
 import { DISMISSAL_DURATION_MS } from '../overlay/useOverlayStack';
 import { Sheet } from '../Sheet';
-import { useConfirmation } from '../useConfirmation';
+import {
+  useCancelConfirmationOnUnmount,
+  useConfirmation,
+} from '../useConfirmation';
 import { useToast } from '../useToast';
 import { advanceTime, renderUi } from './renderUi';
 
@@ -30,6 +33,11 @@ function DeleteButton({ onAnswer = jest.fn() }) {
       }
     />
   );
+}
+
+function SessionContent() {
+  useCancelConfirmationOnUnmount();
+  return <DeleteButton />;
 }
 
 function ToastButton({ onUndo = jest.fn() }) {
@@ -125,6 +133,14 @@ describe('useConfirmation', () => {
     fireEvent.press(screen.getByRole('button', { name }));
     await advanceTime(DISMISSAL_DURATION_MS);
     expect(onAnswer).toHaveBeenCalledWith(expected);
+  });
+
+  test('useCancelConfirmationOnUnmount closes an unanswered confirmation', async () => {
+    renderUi(<SessionContent />);
+    fireEvent.press(screen.getByText('Remove'));
+    screen.rerender(<></>);
+    await advanceTime(DISMISSAL_DURATION_MS);
+    expect(screen.queryByText('Sure?')).toBeNull();
   });
 
   test('the confirmation is nested in the open sheet', () => {

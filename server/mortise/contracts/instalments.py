@@ -1,6 +1,8 @@
 """A project's instalments. Every function needs the project to be locked."""
 
+from collections.abc import Sequence
 from datetime import date, datetime, timedelta
+from decimal import Decimal
 from typing import NotRequired, TypedDict
 from uuid import UUID
 
@@ -106,15 +108,25 @@ def recalculate_receivables(project: Project) -> None:
         [ZERO if each.change_order_id else each.original_amount for each in instalments],
         [(each.amount, indexes.get(each.id)) for each in change_orders],
     )
-    paid_amounts = arithmetic.allocate_in_order(get_received_amount(project), amounts)
-    for instalment, amount, paid_amount in zip(instalments, amounts, paid_amounts, strict=True):
+    # Queried first: its autoflush would store an `amount` that is below the old `paid_amount`.
+    received_amount = get_received_amount(project)
+    for instalment, amount in zip(instalments, amounts, strict=True):
         instalment.amount = amount
-        instalment.paid_amount = paid_amount
+    allocate_payments(instalments, received_amount)
+
     if contract.is_in_force:
         project.contract_amount = contract_amount
         project.has_signed_contract = True
     update_instalment_triggers(project)
     db.session.flush()
+
+
+def allocate_payments(instalments: Sequence[Instalment], received_amount: Decimal) -> None:
+    """Settle `instalments` in order from `received_amount`."""
+    amounts = [instalment.amount for instalment in instalments]
+    paid_amounts = arithmetic.allocate_in_order(received_amount, amounts)
+    for instalment, paid_amount in zip(instalments, paid_amounts, strict=True):
+        instalment.paid_amount = paid_amount
 
 
 def update_trigger(instalment: Instalment, update: TriggerUpdate) -> None:

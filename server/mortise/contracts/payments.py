@@ -10,7 +10,7 @@ from sqlalchemy import select
 from mortise.accounts.authentication import get_current_user
 from mortise.activity.service import record_activity
 from mortise.contracts.agreements import mark_voided
-from mortise.contracts.instalments import recalculate_receivables
+from mortise.contracts.instalments import allocate_payments
 from mortise.contracts.queries import get_received_amount
 from mortise.core.errors import ConflictError, InvalidFieldError
 from mortise.core.extensions import db
@@ -20,6 +20,7 @@ from mortise.models.activity import ActivityVerb
 from mortise.models.media import MediaVisibility
 from mortise.models.payments import Payment, PaymentKind, PaymentMethod
 from mortise.models.projects import Project
+from mortise.projects.receivables import list_instalments
 
 
 class PaymentCreation(TypedDict):
@@ -52,7 +53,7 @@ def record_payment(project: Project, creation: PaymentCreation) -> Payment:
         visibility=MediaVisibility.PHONE_VIEWERS,
     )
     payment = add_record(Payment(**creation, author_id=get_current_user().id))
-    recalculate_receivables(project)
+    allocate_payments(list_instalments(project), received_amount + payment.signed_amount)
     verb = ActivityVerb.REFUNDED if is_refund else ActivityVerb.CREATED
     record_activity(verb, payment, project, amount=payment.amount)
     return payment
@@ -65,7 +66,7 @@ def void_payment(payment: Payment, reason: str) -> None:
     if received_amount < 0:
         message = f"Voiding Payment id={payment.id} would make {received_amount} received."
         raise ConflictError("received_amount_negative", message)
-    recalculate_receivables(project)
+    allocate_payments(list_instalments(project), received_amount)
     record_activity(
         ActivityVerb.VOIDED, payment, project, note=reason, amount=payment.signed_amount
     )

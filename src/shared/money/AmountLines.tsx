@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '../ui/Text';
 
-interface Props {
+export interface AmountLinesProps {
   title: string;
   /** An AmountText. */
   amount: ReactNode;
@@ -13,7 +13,12 @@ interface Props {
 }
 
 /** A title beside its amount, and a subtitle beside a detail. Each pair wraps separately. */
-export function AmountLines({ title, amount, subtitle, detail }: Props) {
+export function AmountLines({
+  title,
+  amount,
+  subtitle,
+  detail,
+}: AmountLinesProps) {
   return (
     <View className="gap-1">
       <View className="flex-row flex-wrap gap-x-3">

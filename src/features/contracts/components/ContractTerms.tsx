@@ -73,7 +73,6 @@ export function ContractTerms({ contract, ledger }: Props) {
               value: formatDate(
                 ledger?.completionDate ?? contract.originalCompletionDate,
               ),
-              align: 'end',
             },
           ]}
         />

@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { formatMoney } from '../../../shared/domain/decimals';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
 import { AmountText } from '../../../shared/money/AmountText';
+import { EntryRow } from '../../../shared/money/EntryRow';
 import { useMoneyText } from '../../../shared/money/locales';
 import type { Ledger } from '../../../shared/money/types';
 import { EmptyState } from '../../../shared/ui/EmptyState';
-import { ListRow } from '../../../shared/ui/ListRow';
 import { RowGroup } from '../../../shared/ui/RowGroup';
 import { StatusBadge } from '../../../shared/ui/StatusBadge';
-import { Text } from '../../../shared/ui/Text';
 import type { PaymentSummary } from '../domain/types';
 import { useContractText } from '../locales';
 import { PaymentIcon } from './PaymentIcon';
@@ -41,23 +40,21 @@ function PaymentRow({ payment }: { payment: PaymentSummary }) {
   const { formatRelativeDate } = useCompanyDates();
   const isVoided = payment.voidedAt !== null;
   return (
-    <ListRow
+    <EntryRow
       title={t(`payment.kinds.${payment.kind}`)}
       subtitle={t(`payment.methods.${payment.method}`)}
       leading={<PaymentIcon payment={payment} />}
-      trailing={
-        <>
-          <AmountText isVoided={isVoided}>
-            {formatMoney(payment.signedAmount)}
-          </AmountText>
-          {isVoided ? (
-            <StatusBadge label={tMoney('voiding.voided')} />
-          ) : (
-            <Text variant="metadata" color="muted-foreground">
-              {formatRelativeDate(payment.paidOn)}
-            </Text>
-          )}
-        </>
+      amount={
+        <AmountText isVoided={isVoided}>
+          {formatMoney(payment.signedAmount)}
+        </AmountText>
+      }
+      detail={
+        isVoided ? (
+          <StatusBadge label={tMoney('voiding.voided')} />
+        ) : (
+          formatRelativeDate(payment.paidOn)
+        )
       }
       onPress={() =>
         navigation.navigate('PaymentDetail', { paymentId: payment.id })

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { View } from 'react-native';
 import { QueryScreen } from '../../../shared/components/QueryScreen';
 import { formatMoney } from '../../../shared/domain/decimals';
 import { joinDetails } from '../../../shared/domain/text';
@@ -92,9 +93,9 @@ function PaymentDetail({ payment }: { payment: Payment }) {
       {voucher && (
         <>
           <SectionLabel title={t('payment.voucher')} />
-          <Card>
-            <PhotoGallery photos={[voucher]} size="medium" />
-          </Card>
+          <View className="w-2/5">
+            <PhotoGallery photos={[voucher]} size="fill" />
+          </View>
         </>
       )}
       <RowGroup>

@@ -6,9 +6,8 @@ import { formatMoney } from '../../../shared/domain/decimals';
 import { joinDetails } from '../../../shared/domain/text';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
 import { AmountText } from '../../../shared/money/AmountText';
+import { EntryRow } from '../../../shared/money/EntryRow';
 import { IconTile } from '../../../shared/ui/IconTile';
-import { ListRow } from '../../../shared/ui/ListRow';
-import { Text } from '../../../shared/ui/Text';
 import type { Cost } from '../domain/types';
 import { useCostText } from '../locales';
 
@@ -25,18 +24,12 @@ export function CostRow({ cost }: { cost: Cost }) {
   const { formatRelativeDate } = useCompanyDates();
   const { id, kind } = cost;
   return (
-    <ListRow
+    <EntryRow
       title={cost.payee}
       subtitle={joinDetails(cost.category, t(`kinds.${kind}`))}
       leading={<IconTile icon={KIND_ICONS[kind]} tone={KIND_TONES[kind]} />}
-      trailing={
-        <>
-          <AmountText>{formatMoney(cost.amount)}</AmountText>
-          <Text variant="metadata" color="muted-foreground">
-            {formatRelativeDate(cost.incurredOn)}
-          </Text>
-        </>
-      }
+      amount={<AmountText>{formatMoney(cost.amount)}</AmountText>}
+      detail={formatRelativeDate(cost.incurredOn)}
       onPress={() => navigation.navigate('CostForm', { costId: id })}
     />
   );

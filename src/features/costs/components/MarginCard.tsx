@@ -36,7 +36,7 @@ export function MarginCard({ summary }: { summary: CostSummary }) {
         labelPosition="above"
         label={joinDetails(
           t('margin'),
-          marginPercent && `${formatDecimal(marginPercent)}%`,
+          marginPercent && `${formatDecimal(marginPercent).replace('-', '−')}%`,
         )}
         value={formatMoney(margin)}
         color={isLoss ? 'destructive' : undefined}

@@ -21,9 +21,9 @@ export function ProfileCard({ user, action, hasRoleBadges }: Props) {
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
-        <Avatar name={user.displayName} size="large" tone={tone} />
+        <Avatar name={user.displayName} tone={tone} />
         <View className="flex-1 gap-0.5">
-          <Text role="heading" variant="figure" numberOfLines={2}>
+          <Text role="heading" variant="heading">
             {user.displayName}
           </Text>
           <Text variant="metadata" color="muted-foreground" isTabular>

@@ -26,14 +26,21 @@ export function FeeRatesScreen() {
   const rates = ratesSchema.safeParse(useWatch({ control })).data;
   const totals =
     rates && calculateTotals(EXAMPLE_AMOUNTS, rates.feeRate, rates.taxRate);
-  const rateProps = { control, unit: '%', className: 'flex-1' };
 
   return (
     <FormScreen title={t('links.FeeRates')} onSave={submit}>
-      <View className="flex-row gap-3">
-        <FormNumberField {...rateProps} name="feeRate" label={t('rates.fee')} />
-        <FormNumberField {...rateProps} name="taxRate" label={t('rates.tax')} />
-      </View>
+      <FormNumberField
+        control={control}
+        name="feeRate"
+        label={t('rates.fee')}
+        unit="%"
+      />
+      <FormNumberField
+        control={control}
+        name="taxRate"
+        label={t('rates.tax')}
+        unit="%"
+      />
       <Notice tone="info" message={t('rates.notice')} />
       <SectionLabel title={t('rates.example')} />
       <Card className="gap-2">

@@ -17,6 +17,11 @@ const SEGMENTS = [
 ] as const;
 const BAR_HEIGHT = 12;
 const SEGMENT_GAP = 2;
+/** The first of the two columns holds the longest label. */
+const NARROW_LEGEND_CLASSES = [
+  'w-[53%] flex-row flex-wrap items-center gap-x-1',
+  'w-[47%] flex-row flex-wrap items-center gap-x-1',
+];
 
 interface Props {
   counts: Schemas['Workbench']['projectCounts'];
@@ -69,14 +74,10 @@ export function StageChart({ counts, onPress }: Props) {
         </Svg>
       </View>
       <View className="flex-row flex-wrap justify-between gap-y-1">
-        {SEGMENTS.map(({ stage, color }) => (
+        {SEGMENTS.map(({ stage, color }, index) => (
           <View
             key={stage}
-            className={
-              isNarrow
-                ? 'w-1/2 flex-row flex-wrap items-center gap-x-1'
-                : 'pr-1'
-            }
+            className={isNarrow ? NARROW_LEGEND_CLASSES[index % 2] : 'pr-1'}
           >
             <View className="flex-row items-center gap-1.5">
               <Svg aria-hidden width={8} height={8}>

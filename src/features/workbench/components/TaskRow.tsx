@@ -21,12 +21,13 @@ export function TaskRow({ task }: { task: Task }) {
     useCompanyDates();
   const { dueOn, at } = task;
   const overdueDayCount = dueOn ? countDaysBetween(dueOn, today) : 0;
+  const laterDate = overdueDayCount < 0 && dueOn;
   const { icon, tone } =
     task.kind === 'follow_up'
       ? { icon: Phone, tone: 'info' as const }
       : RECORD_APPEARANCE[task.refKind];
 
-  function renderDueDate() {
+  function renderTrailing() {
     if (overdueDayCount > 0) {
       return (
         <StatusBadge
@@ -35,9 +36,8 @@ export function TaskRow({ task }: { task: Task }) {
         />
       );
     }
-    const laterDate = dueOn !== today && dueOn;
     if (!at) {
-      return laterDate && t('dueOn', { date: formatDate(laterDate) });
+      return undefined;
     }
     return (
       <>
@@ -63,12 +63,17 @@ export function TaskRow({ task }: { task: Task }) {
           tone={overdueDayCount > 0 ? 'destructive' : tone}
         />
       }
-      trailing={renderDueDate()}
+      trailing={renderTrailing()}
       onPress={() => openRoute(getRecordRoute(task.refKind, task.refId))}
     >
       {task.amount !== null && (
         <Text variant="metadata" weight="semibold" isTabular>
           {formatMoney(task.amount)}
+        </Text>
+      )}
+      {laterDate && !at && (
+        <Text variant="metadata" weight="medium">
+          {t('dueOn', { date: formatDate(laterDate) })}
         </Text>
       )}
     </ListRow>

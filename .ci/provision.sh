@@ -23,6 +23,7 @@ install_system_packages() {
   has_command "${CHROMIUM_PATH:-chromium}" || packages+=(chromium)
   [ -n "$(fc-list :lang=zh 2>/dev/null)" ] || packages+=(fontconfig fonts-noto-cjk)
   has_command ps || packages+=(procps)
+  has_command openssl || packages+=(openssl)
   [ ${#packages[@]} -eq 0 ] || install_debian_packages "${packages[@]}"
 }
 

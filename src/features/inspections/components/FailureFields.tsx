@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { MAX_LINE_NOTE_LENGTH } from '../../../shared/forms/fieldSchemas';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
+import { useIsNarrow } from '../../../shared/hooks/useIsNarrow';
 import { Icon } from '../../../shared/ui/Icon';
 import { Text } from '../../../shared/ui/Text';
 import { TextField } from '../../../shared/ui/TextField';
@@ -30,6 +31,7 @@ export function FailureFields({
 }: Props) {
   const t = useInspectionText();
   const { today, formatDate } = useCompanyDates();
+  const isNarrow = useIsNarrow();
   const [isAnnotating, setIsAnnotating] = useState(false);
   const { photo, annotation, note } = answer;
   const hasError = isFlagged && !isAnswerComplete(answer);
@@ -37,7 +39,7 @@ export function FailureFields({
 
   return (
     <>
-      <View className="flex-row gap-3">
+      <View className={isNarrow ? 'gap-3' : 'flex-row gap-3'}>
         <View className="w-[100px]">
           <PhotoSlot
             addLabel={t('photo.add')}
@@ -78,7 +80,7 @@ export function FailureFields({
           onChangeText={text => onChange({ note: text })}
           onFocus={() => onNoteFocusChange(true)}
           onBlur={() => onNoteFocusChange(false)}
-          className="flex-1"
+          className={isNarrow ? undefined : 'flex-1'}
         />
       </View>
       <View className="flex-row items-center gap-1.5">

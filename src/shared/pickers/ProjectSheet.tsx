@@ -1,6 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { QueryList } from '../components/QueryList';
 import { ProjectStageBadge } from '../components/statusBadges';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { useSearchText } from '../hooks/useSearchText';
 import type { Schemas } from '../infrastructure/api/types';
 import { getProjectsQuery, PICKABLE_PROJECTS_QUERY } from '../queries/projects';
@@ -27,6 +28,7 @@ export function ProjectSheet(props: Props) {
 
 function OpenProjectSheet({ onClose, title, onSelect }: Props) {
   const t = usePickerText();
+  const isNarrow = useIsNarrow();
   const { searchFieldProps, searchText = '' } = useSearchText();
   const listQuery = useInfiniteQuery(PICKABLE_PROJECTS_QUERY);
   const searchQuery = useInfiniteQuery({
@@ -70,9 +72,12 @@ function OpenProjectSheet({ onClose, title, onSelect }: Props) {
           <ListRow
             title={project.name}
             subtitle={project.customer.name}
-            trailing={<ProjectStageBadge stage={project.stage} />}
+            trailing={!isNarrow && <ProjectStageBadge stage={project.stage} />}
+            hasChevron={false}
             onPress={() => selectProject(project)}
-          />
+          >
+            {isNarrow && <ProjectStageBadge stage={project.stage} />}
+          </ListRow>
         )}
       />
     </Sheet>

@@ -21,24 +21,23 @@ export function DelayRows({ stages }: { stages: readonly Stage[] }) {
       <RowGroup>
         {stages.flatMap(stage =>
           stage.delays.map((delay, index) => (
-            <View
-              key={`${stage.id}/${index}`}
-              className="flex-row items-start gap-3 px-4 py-3"
-            >
-              <View className="flex-1 gap-0.5">
-                <Text weight="medium">{delay.reason}</Text>
-                <Text variant="metadata" color="muted-foreground">
-                  {joinDetails(
-                    stages.length > 1 && stage.name,
-                    delay.authorName,
-                    formatDate(delay.recordedOn),
-                  )}
+            <View key={`${stage.id}/${index}`} className="gap-0.5 px-4 py-3">
+              <View className="flex-row items-start gap-3">
+                <Text weight="medium" className="flex-1">
+                  {delay.reason}
                 </Text>
+                <StatusBadge
+                  tone="warning"
+                  label={t('delay.added', { count: delay.days })}
+                />
               </View>
-              <StatusBadge
-                tone="warning"
-                label={t('delay.added', { count: delay.days })}
-              />
+              <Text variant="metadata" color="muted-foreground">
+                {joinDetails(
+                  stages.length > 1 && stage.name,
+                  delay.authorName,
+                  formatDate(delay.recordedOn),
+                )}
+              </Text>
             </View>
           )),
         )}

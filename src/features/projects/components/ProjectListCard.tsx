@@ -11,6 +11,7 @@ import {
 } from '../../../shared/domain/projects';
 import { joinDetails } from '../../../shared/domain/text';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
+import { useIsNarrow } from '../../../shared/hooks/useIsNarrow';
 import { Card } from '../../../shared/ui/Card';
 import { Icon } from '../../../shared/ui/Icon';
 import { ProgressBar } from '../../../shared/ui/ProgressBar';
@@ -27,6 +28,8 @@ interface Props {
 export const ProjectListCard = memo(({ project }: Props) => {
   const navigation = useNavigation();
   const { id: projectId, name, customer, stage, status, completedOn } = project;
+  const isNarrow = useIsNarrow();
+  const stageBadge = <ProjectStageBadge stage={stage} />;
   return (
     <Card
       className="gap-3"
@@ -37,14 +40,22 @@ export const ProjectListCard = memo(({ project }: Props) => {
           <Text variant="heading" numberOfLines={2} className="flex-1">
             {name}
           </Text>
-          <ProjectStageBadge stage={stage} />
+          {!isNarrow && stageBadge}
         </View>
-        <Text variant="metadata" color="muted-foreground" numberOfLines={1}>
-          {joinDetails(
-            customer.name,
-            customer.areaM2 && formatArea(customer.areaM2),
-          )}
-        </Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+          <Text
+            variant="metadata"
+            color="muted-foreground"
+            numberOfLines={1}
+            className="shrink"
+          >
+            {joinDetails(
+              customer.name,
+              customer.areaM2 && formatArea(customer.areaM2),
+            )}
+          </Text>
+          {isNarrow && stageBadge}
+        </View>
       </View>
       {(stage === 'design' || stage === 'quoting') && (
         <LatestVersionPanel status={status} />
@@ -124,8 +135,10 @@ function ConstructionProgress({
         <Text variant="metadata" color="muted-foreground" className="grow">
           {t('status.handover', { date: formatDate(schedule.forecastEnd) })}
         </Text>
-        {isScheduleShown && <ScheduleBadge schedule={schedule} />}
-        <DefectCountBadge status={status} />
+        <View className="shrink flex-row flex-wrap gap-1.5">
+          {isScheduleShown && <ScheduleBadge schedule={schedule} />}
+          <DefectCountBadge status={status} />
+        </View>
       </View>
     </View>
   );

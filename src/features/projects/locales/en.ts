@@ -44,6 +44,7 @@ export const en = {
   },
   detail: {
     title: 'Project',
+    dayNumber: 'day {{number}}',
     dayOfCount: 'day {{number}} of {{total}}',
     sections: {
       overview: 'Overview',

@@ -41,6 +41,7 @@ export const zh = {
   },
   detail: {
     title: '项目',
+    dayNumber: '第 {{number}} 天',
     dayOfCount: '第 {{number}} 天，共 {{total}} 天',
     sections: {
       overview: '概览',

@@ -7,6 +7,7 @@ import {
 } from '../../../shared/domain/projects';
 import { joinDetails } from '../../../shared/domain/text';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
+import { useIsNarrow } from '../../../shared/hooks/useIsNarrow';
 import { useCommonText } from '../../../shared/locales';
 import type { ProjectSection } from '../../../shared/navigation/routes/projects';
 import { getProjectQuery } from '../../../shared/queries/projects';
@@ -74,6 +75,7 @@ function ProjectHeader({ project }: { project: Project }) {
   const t = useProjectText();
   const tCommon = useCommonText();
   const { today } = useCompanyDates();
+  const dayKey = useIsNarrow() ? 'detail.dayNumber' : 'detail.dayOfCount';
   const { schedule } = project.status;
   const isUnderWay =
     project.stage === 'construction' && schedule && !areAllStagesDone(schedule);
@@ -83,7 +85,7 @@ function ProjectHeader({ project }: { project: Project }) {
       subtitle={joinDetails(
         tCommon(`projectStages.${project.stage}`),
         isUnderWay
-          ? t('detail.dayOfCount', getConstructionDay(schedule, today))
+          ? t(dayKey, getConstructionDay(schedule, today))
           : project.customer.name,
       )}
       actions={<ProjectMenu project={project} />}

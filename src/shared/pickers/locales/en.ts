@@ -1,7 +1,7 @@
 export const en = {
   project: {
     label: 'Project',
-    search: 'Search project or customer',
+    search: 'Project or customer',
     empty: 'No projects yet',
     emptyMessage: 'A project starts when a measured customer is converted.',
   },

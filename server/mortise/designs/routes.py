@@ -50,7 +50,7 @@ def update_design(update: service.DesignUpdate, design_id: UUID) -> Design:
 @blueprint.delete("/designs/<uuid:design_id>")
 @blueprint.response(204)
 def delete_design(design_id: UUID) -> None:
-    reviews.delete_draft(reviews.lock_draft(Design, design_id, ProjectAction.EDIT_DESIGNS))
+    service.delete_design(reviews.lock_draft(Design, design_id, ProjectAction.EDIT_DESIGNS))
 
 
 @blueprint.post("/designs/<uuid:design_id>/submit")

@@ -6,11 +6,11 @@ from mortise.accounts.authentication import get_current_user
 from mortise.activity.service import record_activity
 from mortise.core.errors import ConflictError
 from mortise.core.records import add_record, apply_changes
-from mortise.media.attachments import IMAGE_EXTENSIONS, attach_media
+from mortise.media.attachments import IMAGE_EXTENSIONS, attach_media, release_media
 from mortise.models.activity import ActivityVerb
 from mortise.models.designs import Design
 from mortise.models.projects import Project
-from mortise.reviews.service import allocate_version, submit_draft
+from mortise.reviews.service import allocate_version, delete_draft, submit_draft
 
 
 class DesignContent(TypedDict, total=False):
@@ -40,6 +40,12 @@ def create_design(project: Project, creation: DesignCreation) -> Design:
 def update_design(draft: Design, update: DesignUpdate) -> None:
     if "files" in apply_changes(draft, update):
         _attach_files(draft)
+        release_media(draft.id, draft.files)
+
+
+def delete_design(draft: Design) -> None:
+    release_media(draft.id)
+    delete_draft(draft)
 
 
 def submit_design(draft: Design) -> None:
@@ -53,6 +59,7 @@ def _attach_files(design: Design) -> None:
     attach_media(
         design.files,
         "files",
+        record_id=design.id,
         customer_id=project.customer_id,
         project_id=project.id,
         extensions=(*IMAGE_EXTENSIONS, ".pdf"),

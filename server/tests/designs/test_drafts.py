@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 
 from tests.designs.factories import create_design
-from tests.media.files import create_pdf, upload_file
+from tests.media.files import create_pdf, is_stored_after, upload_file
 from tests.support.api import (
     count_queries,
     read_body,
@@ -56,6 +56,32 @@ def test_attached_pdf_is_readable_by_other_staff_with_its_name(team, project):
     key = read_body(upload_file(team.project_designer, create_pdf(2), "Wiring.pdf"))["key"]
     read_body(patch_design(team.project_designer, create_design(team, project), files=[key]))
     assert read_body(team.reviewer.get(f"/media/{key}"))["fileName"] == "Wiring.pdf"
+
+
+@pytest.fixture
+def file_key(team):
+    return read_body(upload_file(team.admin, create_pdf(1), "Wiring.pdf"))["key"]
+
+
+def test_file_removed_from_a_draft_expires(team, project, file_key):
+    draft = read_body(post_design(team.admin, project, files=[file_key]))
+    body = {"updatedAt": draft["updatedAt"], "files": []}
+    read_body(team.admin.patch(f"/designs/{draft['id']}", body))
+    assert not is_stored_after(team.admin, file_key, days=31)
+
+
+def test_file_of_a_deleted_draft_expires(team, project, file_key):
+    draft = read_body(post_design(team.admin, project, files=[file_key]))
+    read_body(team.admin.delete(f"/designs/{draft['id']}"))
+    assert not is_stored_after(team.admin, file_key, days=31)
+
+
+def test_deleted_copy_leaves_the_file_of_its_source(team, project, file_key):
+    source = read_body(post_design(team.admin, project, files=[file_key]))
+    read_body(team.admin.post(f"/designs/{source['id']}/submit"))
+    copy = read_body(post_design(team.admin, project, files=[file_key]))
+    read_body(team.admin.delete(f"/designs/{copy['id']}"))
+    assert is_stored_after(team.admin, file_key, days=31)
 
 
 def test_stale_edit_is_refused(team, project):

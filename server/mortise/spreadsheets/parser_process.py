@@ -6,7 +6,6 @@ aborts when memory runs out. It imports nothing from `mortise`, which would load
 
 import csv
 import io
-import resource
 import sys
 import unicodedata
 from collections.abc import Iterable, Sequence
@@ -25,7 +24,6 @@ from python_calamine import (
     SheetVisibleEnum,
 )
 
-MEMORY_LIMIT_BYTES = 384 * 2**20
 MAX_OUTPUT_BYTES = 32 * 2**20
 MAX_ROW_COUNT = 20_000
 MAX_COLUMN_COUNT = 100
@@ -145,10 +143,6 @@ def parse_spreadsheet(content: bytes) -> bytes:
 
 
 def main() -> None:
-    # macOS rejects this limit.
-    if sys.platform == "linux":
-        resource.setrlimit(resource.RLIMIT_AS, (MEMORY_LIMIT_BYTES, MEMORY_LIMIT_BYTES))
-    resource.setrlimit(resource.RLIMIT_CORE, (0, 0))
     try:
         output = parse_spreadsheet(sys.stdin.buffer.read())
     except ParserError as error:

@@ -2,15 +2,16 @@
 
 import logging
 import subprocess
-import sys
 from pathlib import Path
 
 import msgspec
 
+from mortise.core.child_processes import run_script
 from mortise.core.errors import InvalidInputError
 from mortise.spreadsheets.cells import Sheet
 
 PARSER_PATH = Path(__file__).with_name("parser_process.py")
+PARSER_MEMORY_LIMIT_MB = 384
 PARSER_TIMEOUT_SECONDS = 12
 
 logger = logging.getLogger(__name__)
@@ -30,13 +31,11 @@ class ParserOutput(msgspec.Struct):
 def read_sheets(content: bytes) -> list[Sheet]:
     """Return the visible sheets that have content, or raise 422 with the cause."""
     try:
-        # -P keeps the script's directory out of `sys.path`.
-        process = subprocess.run(
-            [sys.executable, "-P", PARSER_PATH],
-            input=content,
-            capture_output=True,
-            timeout=PARSER_TIMEOUT_SECONDS,
-            check=True,
+        stdout = run_script(
+            PARSER_PATH,
+            content,
+            memory_limit_mb=PARSER_MEMORY_LIMIT_MB,
+            timeout_seconds=PARSER_TIMEOUT_SECONDS,
         )
     except subprocess.SubprocessError as error:
         logger.warning("The spreadsheet parser failed: %s", error)
@@ -46,7 +45,7 @@ def read_sheets(content: bytes) -> list[Sheet]:
         )
         raise InvalidInputError("spreadsheet_too_complex", message) from error
 
-    output = msgspec.json.decode(process.stdout, type=ParserOutput)
+    output = msgspec.json.decode(stdout, type=ParserOutput)
     if output.error:
         raise InvalidInputError(output.error.code, output.error.message, output.error.details)
     return output.sheets

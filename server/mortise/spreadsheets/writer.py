@@ -169,12 +169,18 @@ def _write_sheet(workbook: Any, sheet: Sheet) -> None:
 
 
 def _count_lines(text: str, width: float) -> int:
-    """Estimate the lines of `text` in a cell of `width` characters. A Chinese one counts twice."""
-    widths = (
-        len(line) if line.isascii() else sum(1 + (east_asian_width(each) in "WF") for each in line)
-        for line in text.split("\n")
-    )
-    return sum(max(1, ceil(line_width / (width - INDENT_WIDTH))) for line_width in widths)
+    """Estimate the lines of `text` in a cell that is `width` digits wide."""
+    line_width = width - INDENT_WIDTH
+    if 2 * len(text) <= line_width and "\n" not in text:
+        return 1
+    return sum(max(1, ceil(_measure_width(line) / line_width)) for line in text.split("\n"))
+
+
+def _measure_width(text: str) -> int:
+    """A Chinese character is twice as wide as a digit."""
+    if text.isascii():
+        return len(text)
+    return sum(2 if east_asian_width(character) in "WF" else 1 for character in text)
 
 
 def _set_up_page(worksheet: Any, sheet: Sheet) -> None:

@@ -1,6 +1,7 @@
 import pytest
 
-from tests.budgets.factories import create_room, link_measurement
+from tests.budgets.factories import link_measurement
+from tests.measurements.factories import create_room
 
 
 @pytest.fixture

@@ -1,27 +1,9 @@
 """Budgets are created through the API, so that their totals are always consistent."""
 
-from decimal import Decimal
 from uuid import uuid4
 
-from mortise.models.measurements import Opening, OpeningKind, Room, RoomType
 from tests.measurements.factories import MeasurementFactory
 from tests.support.api import read_body
-
-DOOR = Opening(kind=OpeningKind.DOOR, width_m=Decimal("0.9"), height_m=Decimal("2.1"))
-
-
-def create_room(**values):
-    """Return the room of acceptance check 3: floor 14.00, perimeter 15.00, wall 40.11."""
-    defaults = {
-        "id": uuid4(),
-        "name": "Living room",
-        "type": RoomType.LIVING,
-        "length_m": Decimal(4),
-        "width_m": Decimal("3.5"),
-        "height_m": Decimal("2.8"),
-        "openings": (DOOR,),
-    }
-    return Room(**defaults | values)
 
 
 def link_measurement(team, project, *rooms):

@@ -2,12 +2,8 @@ from decimal import Decimal
 
 import pytest
 
-from tests.budgets.factories import (
-    create_draft,
-    create_formula_line,
-    create_room,
-    link_measurement,
-)
+from tests.budgets.factories import create_draft, create_formula_line, link_measurement
+from tests.measurements.factories import create_room
 from tests.support.vectors import VECTORS
 
 
@@ -39,7 +35,7 @@ def test_property_area_comes_from_the_customer(team):
 
 
 def test_formula_without_a_room_sums_every_room(team, project):
-    link_measurement(team, project, create_room(), create_room(length_m=Decimal(2)))
+    link_measurement(team, project, create_room(), create_room(lengthM="2"))
 
     draft = create_draft(team, project, create_formula_line(None))
 

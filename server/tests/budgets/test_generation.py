@@ -7,12 +7,12 @@ from mortise.models.measurements import FormulaKind, RoomType
 from tests.budgets.factories import (
     create_draft,
     create_line,
-    create_room,
     fetch_budget,
     link_measurement,
     post_budget,
 )
 from tests.catalog.factories import BudgetTemplateFactory, PriceItemFactory
+from tests.measurements.factories import create_room
 from tests.support.api import read_body, read_error, read_field_errors
 from tests.support.factories import update_record
 

@@ -17,11 +17,11 @@ from tests.support.api import read_body, read_error, send_concurrently
 
 @pytest.fixture
 def save_rooms(team, measurement):
-    def save(*rooms):
+    def patch_rooms(*rooms):
         saved = {"id": measurement.id, "updatedAt": measurement.updated_at.isoformat()}
         return read_body(patch_measurement(team.project_designer, saved, rooms=rooms))
 
-    return save
+    return patch_rooms
 
 
 @pytest.fixture

@@ -7,13 +7,13 @@ from tests.support.team import create_signed_in_client
 
 @pytest.fixture
 def create_founder(app, team):
-    def create(language="en"):
+    def create_company(language="en"):
         founder = create_signed_in_client(app, AccountFactory().id)
         body = {"name": "Test Decor", "displayName": "Zhang Wei"}
         read_body(founder.post("/companies", body, headers={"Accept-Language": language}))
         return founder
 
-    return create
+    return create_company
 
 
 @pytest.mark.parametrize(

@@ -10,9 +10,10 @@ from mortise.core.localization import Language
 from mortise.exports.service import COMPANY_TABLES
 from mortise.exports.value_labels import VALUE_LABELS
 from mortise.models.companies import Role
-from tests.budgets.factories import create_approved_budget, create_room, link_measurement
+from tests.budgets.factories import create_approved_budget, link_measurement
 from tests.catalog.factories import PriceItemFactory
 from tests.imports.flow import import_file, read_sample
+from tests.measurements.factories import create_room
 from tests.media.files import download_file
 from tests.support.api import read_body, read_items
 from tests.support.factories import update_record

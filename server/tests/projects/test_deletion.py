@@ -2,10 +2,11 @@ import pytest
 from sqlalchemy import func, select
 
 from mortise.core.database import Base
-from tests.budgets.factories import create_room, link_measurement
+from tests.budgets.factories import link_measurement
 from tests.contracts.job import Job
 from tests.designs.factories import create_design
 from tests.inspections.bodies import create_fixed_defect, request_inspection
+from tests.measurements.factories import create_room
 from tests.staff.factories import HandoverFactory, WarrantyTicketFactory
 from tests.stages.factories import SiteLogFactory, create_defect, create_stages
 from tests.support.api import read_body, read_error, read_field_errors, read_items

@@ -1,13 +1,9 @@
 from uuid import uuid4
 
 from tests.access.table import EVERYONE, Request, define_access
-from tests.budgets.factories import (
-    create_draft,
-    create_room,
-    create_submitted_budget,
-    link_measurement,
-)
+from tests.budgets.factories import create_draft, create_submitted_budget, link_measurement
 from tests.catalog.factories import BudgetTemplateFactory
+from tests.measurements.factories import create_room
 
 EDITORS = {"admin", "project_designer"}
 

@@ -33,6 +33,15 @@ def find_previous_version(budget: Budget) -> Budget | None:
     )
 
 
+def lock_customer_projects(customer_id: UUID) -> None:
+    db.session.execute(
+        select(Project.id)
+        .where(Project.customer_id == customer_id)
+        .order_by(Project.id)
+        .with_for_update(of=Project, key_share=True)
+    )
+
+
 def fetch_price_items_by_id(price_item_ids: Iterable[UUID]) -> dict[UUID, PriceItem]:
     """Ids of deleted price items are absent from the result."""
     statement = select(PriceItem).where(PriceItem.id.in_(set(price_item_ids)))

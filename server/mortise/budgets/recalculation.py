@@ -13,6 +13,7 @@ from mortise.core.fields import MAX_MONEY
 from mortise.core.records import apply_changes, lock_record
 from mortise.models.budgets import Budget, BudgetLine
 from mortise.models.companies import Company
+from mortise.models.customers import Customer
 from mortise.models.measurements import Measurement, Room
 from mortise.models.projects import Project
 from mortise.models.reviews import ReviewState
@@ -26,6 +27,19 @@ def recalculate_draft_budget(project: Project, measurement: Measurement | None) 
     if draft:
         draft = lock_record(Budget, draft.id)
         set_lines(draft, draft.lines, measurement.rooms if measurement else [])
+
+
+def recalculate_customer_drafts(customer: Customer) -> None:
+    """Apply the area of `customer` to the drafts of its projects, which must be locked."""
+    statement = (
+        select(Budget.id)
+        .join(Budget.project)
+        .where(Project.customer_id == customer.id, Budget.state == ReviewState.DRAFT)
+        .order_by(Budget.id)
+    )
+    for draft_id in db.session.scalars(statement).all():
+        draft = lock_record(Budget, draft_id)
+        set_lines(draft, draft.lines, draft.rooms)
 
 
 def recalculate_company_drafts(company: Company) -> None:

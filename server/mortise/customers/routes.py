@@ -1,3 +1,5 @@
+"""Customer routes. `PATCH /customers/<id>` is in `budgets.customer_routes`."""
+
 from datetime import timedelta
 from uuid import UUID
 
@@ -7,7 +9,7 @@ from mortise.accounts.authentication import get_current_user
 from mortise.accounts.policy import CompanyAction, require_company_action
 from mortise.core.pagination import Page, create_page_schema
 from mortise.core.rate_limits import RateLimit
-from mortise.core.records import lock_record, require_fresh_record
+from mortise.core.records import lock_record
 from mortise.customers import queries, schemas, service
 from mortise.customers.policy import CustomerAction, require_customer_action
 from mortise.models.customers import Customer, CustomerStatus
@@ -61,17 +63,6 @@ def reassign_customers(customer_ids: list[UUID], owner_id: UUID) -> None:
 @blueprint.response(200, schemas.CustomerSchema)
 def get_customer(customer_id: UUID) -> Customer:
     return queries.get_customer(customer_id)
-
-
-@blueprint.patch("/customers/<uuid:customer_id>")
-@blueprint.arguments(schemas.CustomerUpdateSchema)
-@blueprint.response(200, schemas.CustomerSchema)
-def update_customer(update: service.CustomerUpdate, customer_id: UUID) -> Customer:
-    customer = lock_record(Customer, customer_id)
-    require_customer_action(CustomerAction.EDIT, customer)
-    require_fresh_record(customer, update["updated_at"], schemas.CustomerSchema)
-    service.update_customer(customer, update)
-    return customer
 
 
 @blueprint.post("/customers/<uuid:customer_id>/change-status")

@@ -66,6 +66,24 @@ export const scenarios: Scenario[] = [
     }),
   ),
   {
+    name: 'prices-no-results',
+    signInAs: 'admin',
+    async steps(page) {
+      await openFromMe('Price list')(page);
+      await page.getByPlaceholder('Search items').fill('Skylight');
+      await page.getByText('No results').waitFor();
+    },
+  },
+  {
+    name: 'prices-materials',
+    signInAs: 'admin',
+    async steps(page) {
+      await openFromMe('Price list')(page);
+      await page.getByText(/^Materials \d/).click();
+      await page.getByText('Emulsion paint').waitFor();
+    },
+  },
+  {
     name: 'prices-empty',
     signInAs: createCompanyWithoutCatalog,
     steps: openFromMe('Price list'),

@@ -37,6 +37,7 @@ export function PriceItemRow({ item, onPress }: Props) {
               tone="teal"
               label={t('prices.coverageBadge', {
                 coverage: formatDecimal(coveragePerUnit),
+                unit: item.unit,
               })}
             />
           )}

@@ -13,7 +13,7 @@ export const en = {
     emptyMessage:
       'Add your items here, or import the spreadsheet you already keep.',
     wastageBadge: 'Wastage {{rate}}',
-    coverageBadge: 'Covers {{coverage}}',
+    coverageBadge: 'Covers {{coverage}}/{{unit}}',
   },
   priceItem: {
     createTitle: 'New price item',
@@ -22,6 +22,7 @@ export const en = {
     category: 'Category',
     unitPrice: 'Unit price',
     note: 'Workmanship note',
+    descriptionSection: 'Description',
     formulaSection: 'Quantities from a measurement',
     formulaHint:
       'Optional. Wastage is added to the measured quantity. Coverage turns it into whole tins or boxes, such as 35 m² per tin.',
@@ -85,8 +86,8 @@ export const en = {
     count_one: '{{count}} line',
     count_other: '{{count}} lines',
     scopes: 'Room type',
-    roomSection: 'In each room of this type',
-    homeSection: 'Once for the whole home',
+    roomSection: 'In each room',
+    homeSection: 'Once per home',
     add: 'Add items',
     none: 'Nothing here yet. Add items from the price list.',
     quantitySource: 'Quantity from',

@@ -58,9 +58,10 @@ function PriceItemForm({ item }: { item?: PriceItem }) {
         control={control}
         name="unitPrice"
         label={t('priceItem.unitPrice')}
-        leading={<Text color="muted-foreground">¥</Text>}
+        unit="¥"
       />
       <FormUnitField control={control} name="unit" />
+      <SectionLabel title={t('priceItem.descriptionSection')} />
       <FormSuggestionField
         control={control}
         name="category"

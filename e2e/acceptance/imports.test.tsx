@@ -1,8 +1,13 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { addMember, createCompany, unwrap, type Member } from '../support/api';
-import { pressButton, pressTab, pressText } from '../support/interactions';
+import {
+  pressButton,
+  pressTab,
+  pressText,
+  selectOption,
+} from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
 const SAMPLES_DIRECTORY = path.join(
@@ -65,7 +70,7 @@ test('of two price columns, the one that the admin chooses is imported', async (
   await pressButton('Preview');
   await screen.findByText('Choose the column for this');
   await pressButton(/^Unit price/);
-  await userEvent.press(await screen.findByRole('radio', { name: 'D · 报价' }));
+  await selectOption('D · 报价');
   await pressButton('Preview');
   await pressButton('Import 1 row');
   await screen.findByText('1 row imported');
@@ -85,6 +90,22 @@ test('going back from the preview returns to the columns', async () => {
   await pressButton('Back');
 
   expect(await screen.findByText(/Check the columns/)).toBeOnTheScreen();
+});
+
+test('a file that changes no price can be closed from its preview', async () => {
+  await choosePriceFile(
+    Buffer.from(
+      'category,name,unit,price,note\nInstallation,Skirting,m,27,Supplied and fitted',
+    ),
+  );
+  await pressButton('Preview');
+  await screen.findByText(/^Already up to date/);
+
+  await pressButton('Close');
+
+  expect(
+    await screen.findByRole('heading', { name: 'Price list' }),
+  ).toBeOnTheScreen();
 });
 
 test('a damaged file gets a message that says what to do', async () => {

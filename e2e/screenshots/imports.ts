@@ -71,6 +71,16 @@ export const scenarios: Scenario[] = [
       'category,name,unit,price,note\nInstallation,Skirting,m,29.5,Supplied and fitted\nTiling,Grouting,m2,28,',
     ),
   ),
+  createPriceScenario('up-to-date', page =>
+    previewFile(
+      page,
+      'prices.csv',
+      'category,name,unit,price,note\nInstallation,Skirting,m,27,Supplied and fitted',
+    ),
+  ),
+  createPriceScenario('no-rows', page =>
+    previewFile(page, 'prices.csv', 'name,unit,price\nTotal,,80'),
+  ),
   {
     name: 'customers',
     signInAs: 'sales',

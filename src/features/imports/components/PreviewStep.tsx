@@ -1,8 +1,10 @@
+import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import type { Schemas } from '../../../shared/infrastructure/api/types';
 import { Button } from '../../../shared/ui/Button';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { FooterBar } from '../../../shared/ui/FooterBar';
+import { Notice } from '../../../shared/ui/Notice';
 import { PagedList } from '../../../shared/ui/PagedList';
 import { Screen } from '../../../shared/ui/Screen';
 import { SegmentedControl } from '../../../shared/ui/SegmentedControl';
@@ -20,9 +22,17 @@ interface Props {
   target: TargetName;
   preview: Schemas['ImportPreview'];
   onConfirm: () => unknown;
+  onCheckColumns: () => void;
+  onClose: () => void;
 }
 
-export function PreviewStep({ target, preview, onConfirm }: Props) {
+export function PreviewStep({
+  target,
+  preview,
+  onConfirm,
+  onCheckColumns,
+  onClose,
+}: Props) {
   const t = useImportText();
   const { rows, issues } = preview;
   // Skipped rows come first, so that the user sees them before confirming.
@@ -35,23 +45,27 @@ export function PreviewStep({ target, preview, onConfirm }: Props) {
       ? t('preview.skippedHint')
       : hiddenCount > 0 && t('preview.moreRows', { count: hiddenCount });
 
+  function renderButton() {
+    if (changedCount > 0) {
+      return (
+        <Button
+          label={t('preview.submit', { count: changedCount })}
+          onPress={onConfirm}
+        />
+      );
+    }
+    return isUpToDate ? (
+      <Button label={t('preview.close')} onPress={onClose} />
+    ) : (
+      <Button label={t('steps.columns')} onPress={onCheckColumns} />
+    );
+  }
+
   return (
     <Screen
       body="list"
       header={<StepHeader target={target} step="preview" />}
-      footer={
-        <FooterBar>
-          <Button
-            label={
-              isUpToDate
-                ? t('preview.upToDate')
-                : t('preview.submit', { count: changedCount })
-            }
-            isDisabled={changedCount === 0}
-            onPress={onConfirm}
-          />
-        </FooterBar>
-      }
+      footer={<FooterBar>{renderButton()}</FooterBar>}
     >
       <PagedList<Entry>
         items={view === 'issues' ? issues : rows}
@@ -66,6 +80,13 @@ export function PreviewStep({ target, preview, onConfirm }: Props) {
         }
         header={
           <>
+            {isUpToDate && (
+              <Notice
+                tone="success"
+                icon={Check}
+                message={t('preview.upToDate')}
+              />
+            )}
             <PreviewSummary target={target} preview={preview} />
             {issues.length > 0 && (
               <SegmentedControl

@@ -36,13 +36,13 @@ export function useImportReview(target: TargetName, proposal: ImportProposal) {
     options: Schemas['ImportOptions'];
     preview: Schemas['ImportPreview'];
   }>();
-  const isImportedRef = useRef(false);
+  const isClosingRef = useRef(false);
   const params = { path: { import_id: proposal.id } };
   const unansweredCount = countUnansweredFields(sheet, choices);
 
   // Going back from the preview returns to the mapping.
   usePreventRemove(previewed !== undefined, ({ data }) =>
-    isImportedRef.current
+    isClosingRef.current
       ? navigation.dispatch(data.action)
       : setPreviewed(undefined),
   );
@@ -68,6 +68,11 @@ export function useImportReview(target: TargetName, proposal: ImportProposal) {
     }
   }
 
+  function closeImport() {
+    isClosingRef.current = true;
+    navigation.goBack();
+  }
+
   function confirmImport(options: Schemas['ImportOptions']) {
     return write([RECORD_KINDS_BY_TARGET[target]], api =>
       api.POST('/imports/{import_id}/confirm', { params, body: options }),
@@ -76,8 +81,7 @@ export function useImportReview(target: TargetName, proposal: ImportProposal) {
         message: t('preview.done', { count: createdCount + updatedCount }),
         tone: 'success',
       });
-      isImportedRef.current = true;
-      navigation.goBack();
+      closeImport();
     }, showError);
   }
 
@@ -94,6 +98,8 @@ export function useImportReview(target: TargetName, proposal: ImportProposal) {
     previewStep: previewed && {
       preview: previewed.preview,
       onConfirm: () => confirmImport(previewed.options),
+      onCheckColumns: () => setPreviewed(undefined),
+      onClose: closeImport,
     },
   };
 }

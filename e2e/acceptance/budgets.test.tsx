@@ -1,14 +1,16 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
-import { createFakeServices } from '../../dev/fakes/createFakeServices';
-import { unwrap, type Member } from '../support/api';
+import { Dimensions } from 'react-native';
+import {
+  expectSavedBudget,
+  expectTexts,
+  openBudget,
+} from '../support/budgetEditor';
 import {
   approveBudget,
   createDraft,
-  createFloorLine,
   createLine,
   createMeasuredProject,
   createRoom,
-  fetchBudget,
   PROJECT_NAME,
   submitBudget,
 } from '../support/budgets';
@@ -19,40 +21,7 @@ import {
   pressText,
   selectOption,
 } from '../support/interactions';
-import { openProject } from '../support/projects';
 import { renderApp } from '../support/renderApp';
-
-async function openBudget(member: Member) {
-  const app = await renderApp({ member });
-  await openProject(PROJECT_NAME, 'Budget');
-  await pressButton(/^Open budget/);
-  await screen.findByRole('radio', { name: 'By room' });
-  return app;
-}
-
-async function editLine(label: string, text: string) {
-  await pressText('Lay floor tiles');
-  await fillField(label, text);
-  await pressButton('Done');
-}
-
-async function expectTexts(...texts: (string | RegExp)[]) {
-  for (const text of texts) {
-    expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
-  }
-}
-
-async function expectSavedBudget(
-  member: Member,
-  budgetId: string,
-  expected: object,
-) {
-  await waitFor(
-    async () =>
-      expect(await fetchBudget(member, budgetId)).toMatchObject(expected),
-    { interval: 300 },
-  );
-}
 
 test('acceptance check 4: the floor formula at ¥120/m² gives a total of 1868.83', async () => {
   const { designer, project } = await createMeasuredProject();
@@ -183,119 +152,35 @@ test('a discount above the total is refused at its field', async () => {
   await expectTexts('Must be at most ¥1,868.83');
 });
 
-test('the reviewer sees an overridden rate and a discount, and approves', async () => {
-  const { designer, reviewer, project } = await createMeasuredProject();
-  const draft = await createDraft(designer, project.id, [createLine()]);
-  const { unmount } = await openBudget(designer);
-  await pressText('Management fee 8%');
-  await fillField('Management fee', '5');
-  await fillField('Discount', '16.92');
-  await pressButton('Done');
-  await pressButton('Submit for review');
-  await screen.findByRole('button', { name: 'New version' });
-  unmount();
+test('the take-off shows the notes of items that have the same name', async () => {
+  const { designer, project } = await createMeasuredProject();
+  await createDraft(designer, project.id, [
+    createLine({ note: '600 × 600' }),
+    createLine({ note: '800 × 800' }),
+  ]);
+  await openBudget(designer);
 
-  await openBudget(reviewer);
-  await expectTexts('Management fee 5% (usually 8%)', '−¥16.92', '¥1,800.00');
-  await pressButton('Approve');
-  await pressButton('Confirm approval');
+  await pressButton('More actions');
+  await pressButton('Material take-off');
 
-  await expectSavedBudget(reviewer, draft.id, { state: 'approved' });
+  await expectTexts('600 × 600', '800 × 800');
 });
 
-test('the reviewer sees what changed since the previous version', async () => {
-  const { designer, reviewer, project } = await createMeasuredProject();
-  const line = createLine();
-  await submitBudget(
-    designer,
-    (
-      await createDraft(designer, project.id, [line])
-    ).id,
+describe('on a narrow phone', () => {
+  const window = Dimensions.get('window');
+  beforeEach(() =>
+    Dimensions.set({ window: { ...window, width: 320, fontScale: 1 } }),
   );
-  await submitBudget(
-    designer,
-    (
-      await createDraft(designer, project.id, [{ ...line, qty: '15' }])
-    ).id,
-  );
-  await openBudget(reviewer);
+  afterEach(() => Dimensions.set({ window }));
 
-  await pressText('1 change since v1');
-
-  await expectTexts('Quantity: 14.00 m² → 15.00 m²', '+¥120.00');
-});
-
-describe('autosave', () => {
-  test('an edit survives a measurement and a rate change that recalculate the draft first', async () => {
-    const room = createRoom();
-    const { admin, designer, project, saveRooms } = await createMeasuredProject(
-      [room],
-    );
-    const draft = await createDraft(designer, project.id, [
-      createFloorLine(room),
-    ]);
-    const { services } = await openBudget(designer);
-    const sendRequest = services.fetch;
-    services.fetch = async request => {
-      if (request.method === 'PATCH') {
-        services.fetch = sendRequest;
-        await saveRooms([{ ...room, lengthM: '5' }]);
-        const { membership } = await unwrap(admin.api.GET('/me'));
-        const body = {
-          updatedAt: membership!.company.updatedAt,
-          feeRate: '0.1',
-        };
-        await unwrap(admin.api.PATCH('/company', { body }));
-      }
-      return sendRequest(request);
-    };
-
-    await editLine('Unit price', '100');
-
-    await expectTexts(
-      '17.50 m² × ¥100.00',
-      'Management fee 10%',
-      'Total · Saved',
-    );
-    await expectSavedBudget(designer, draft.id, {
-      lines: [{ qty: '17.500', unitPrice: '100.00' }],
-      fee: '175.00',
-    });
-  });
-
-  test('an edit made offline is saved after a restart', async () => {
+  test('pressing the total shows the fee and tax', async () => {
     const { designer, project } = await createMeasuredProject();
-    const draft = await createDraft(designer, project.id, [createLine()]);
-    const { services: previousServices, unmount } = await openBudget(designer);
-    previousServices.network.setOnline(false);
-    await editLine('Quantity', '20');
-    await expectTexts('1 change isn’t saved yet');
-    unmount();
+    await createDraft(designer, project.id, [createLine()]);
+    await openBudget(designer);
+    expect(screen.queryByText('Management fee 8%')).toBeNull();
 
-    const services = createFakeServices({
-      serverUrl: previousServices.presetServerUrl,
-      previousServices,
-    });
-    services.network.setOnline(true);
-    await renderApp({ services });
-    await openProject(PROJECT_NAME, 'Budget');
+    await pressText('Total · Saved');
 
-    await expectSavedBudget(designer, draft.id, { subtotal: '2400.00' });
-  });
-
-  test('an edit that a submission overtakes goes into the new version', async () => {
-    const { admin, designer, project } = await createMeasuredProject();
-    const draft = await createDraft(designer, project.id, [createLine()]);
-    const { services } = await openBudget(designer);
-    services.network.setOnline(false);
-    await editLine('Quantity', '20');
-    await submitBudget(admin, draft.id);
-    services.network.setOnline(true);
-
-    await expectTexts(/^This version was submitted first/);
-    await pressButton('New version');
-
-    await screen.findByRole('heading', { name: 'Budget v2' });
-    await expectTexts('20.00 m² × ¥120.00', 'Total · Saved');
+    await expectTexts('Management fee 8%', 'Tax 3%');
   });
 });

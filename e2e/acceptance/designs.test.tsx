@@ -146,7 +146,7 @@ test('New version copies a submitted version into draft v2', async () => {
 
   await pressButton('New version');
 
-  await screen.findByText('Design v2');
+  await screen.findByText(`v2 · ${project.name}`);
   const [copy, source] = await listDesigns();
   expect(copy).toMatchObject({
     state: 'draft',
@@ -162,6 +162,33 @@ test('New version opens the draft that already exists', async () => {
   await pressText(/^v1 ·/);
 
   await pressButton('New version');
+
+  expect(await screen.findByText(`v2 · ${project.name}`)).toBeOnTheScreen();
+});
+
+test('the designer revises a rejected version with the reviewer’s comment in view', async () => {
+  const params = await createSubmission();
+  const reviewer = await addMember(admin, ['reviewer'], 'Qian Hui');
+  await unwrap(
+    reviewer.api.POST('/designs/{design_id}/reject', {
+      params,
+      body: { comment: 'Keep the wall' },
+    }),
+  );
+  await openDesign(designer);
+
+  await pressButton('New version');
+
+  await screen.findByRole('button', { name: 'Save draft' });
+  expect(await screen.findByText('Qian Hui’s comment on v1')).toBeOnTheScreen();
+});
+
+test('saving the form of a new version opens that version', async () => {
+  await createSubmission();
+  await openDesign(designer);
+  await pressButton('New version');
+
+  await pressButton('Save draft');
 
   expect(await screen.findByText('Design v2')).toBeOnTheScreen();
 });

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import { openProject, pressButtons } from '../support/browser/projects';
 import type { Scenario } from '../support/browser/scenarios';
-import { enlargeText } from '../support/browser/states';
+import { refuseRequests, suspendRequests } from '../support/browser/states';
+import { VIEWPORTS } from '../support/browser/variants';
 import {
   createDraft,
   createFloorLine,
@@ -9,11 +10,14 @@ import {
   createMeasuredProject,
   createRoom,
   PROJECT_NAME,
+  rejectBudget,
+  submitBudget,
 } from '../support/budgets';
 
 const DRAFT_PROJECT = 'Orchid Garden 4-1101';
 const SUBMITTED_PROJECT = 'Sunrise 5-904';
 const APPROVED_PROJECT = 'Cedar Heights 7-704';
+const BUDGET_PATH_PATTERN = /^\/budgets\/[^/]+$/;
 
 function openSection(projectName: string, ...buttonNames: string[]) {
   return async (page: Page) => {
@@ -58,6 +62,18 @@ async function createProjectWithManyLines() {
     createLine({ name: `Item ${index + 1}` }),
   );
   await createDraft(designer, project.id, lines);
+  return designer;
+}
+
+async function createProjectWithRejection() {
+  const { designer, reviewer, project } = await createMeasuredProject();
+  const { id } = await createDraft(designer, project.id, [createLine()]);
+  await submitBudget(designer, id);
+  await rejectBudget(
+    reviewer,
+    id,
+    'The waterproofing of the balcony is missing.',
+  );
   return designer;
 }
 
@@ -170,6 +186,11 @@ export const scenarios: Scenario[] = [
     steps: openBudget(APPROVED_PROJECT),
   },
   {
+    name: 'approved-for-reader',
+    signInAs: 'pm',
+    steps: openBudget(APPROVED_PROJECT),
+  },
+  {
     name: 'line-read-only',
     signInAs: 'pm',
     steps: openBudget(APPROVED_PROJECT, 'Strip old putty'),
@@ -185,11 +206,59 @@ export const scenarios: Scenario[] = [
     steps: openBudget(PROJECT_NAME),
   },
   {
-    name: 'editor-large-text',
+    name: 'editor-totals',
+    signInAs: createProjectWithExtremeLines,
+    async steps(page) {
+      await openBudget(PROJECT_NAME)(page);
+      await page.setViewportSize(VIEWPORTS[320]);
+      await pressButtons(page, 'Total · Saved');
+    },
+  },
+  {
+    name: 'menu',
+    signInAs: 'designer',
+    steps: openBudget(DRAFT_PROJECT, 'More actions'),
+  },
+  {
+    name: 'rejected',
+    signInAs: 'designer',
+    steps: openSection(DRAFT_PROJECT, 'Rejected'),
+  },
+  {
+    name: 'section-rejected',
+    signInAs: createProjectWithRejection,
+    steps: openSection(PROJECT_NAME),
+  },
+  {
+    name: 'section-review',
+    signInAs: 'reviewer',
+    steps: openSection(SUBMITTED_PROJECT),
+  },
+  {
+    name: 'section-extreme',
+    signInAs: createProjectWithExtremeLines,
+    steps: openSection(PROJECT_NAME),
+  },
+  {
+    name: 'comparison-prices',
+    signInAs: createProjectWithExtremeLines,
+    steps: openBudget(PROJECT_NAME, 'More actions', 'Changes and prices'),
+  },
+  {
+    name: 'editor-loading',
     signInAs: 'designer',
     async steps(page) {
+      await suspendRequests(page, BUDGET_PATH_PATTERN);
       await openBudget(DRAFT_PROJECT)(page);
-      await enlargeText(page);
+    },
+  },
+  {
+    name: 'editor-deleted',
+    signInAs: 'designer',
+    async steps(page) {
+      await refuseRequests(page, BUDGET_PATH_PATTERN, 'not_found');
+      await openBudget(DRAFT_PROJECT)(page);
+      await page.getByRole('button', { name: 'Go back' }).waitFor();
     },
   },
 ];

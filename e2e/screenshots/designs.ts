@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { createCompany, unwrap } from '../support/api';
+import { attachPicture } from '../support/browser/attachPicture';
 import { openProject, pressButtons } from '../support/browser/projects';
 import type { Scenario } from '../support/browser/scenarios';
 import { createMeasurement } from '../support/measurements';
@@ -70,5 +71,44 @@ export const scenarios: Scenario[] = [
     name: 'rejected',
     signInAs: 'designer',
     steps: openDesigns(WITH_APPROVAL, 'First layout'),
+  },
+  {
+    name: 'form-new',
+    signInAs: createCompanyWithProject,
+    steps: openDesigns(WITHOUT_DESIGNS, 'Add design', 'Save draft'),
+  },
+  {
+    name: 'upload-failed',
+    signInAs: createCompanyWithProject,
+    async steps(page) {
+      await openDesigns(WITHOUT_DESIGNS, 'Add design')(page);
+      await page.route('**/media', route => route.abort());
+      await attachPicture(page, 'Add files');
+      await page.getByRole('button', { name: 'Retry picture.png' }).waitFor();
+    },
+  },
+  {
+    name: 'draft-without-files',
+    signInAs: createCompanyWithProject,
+    async steps(page) {
+      await openDesigns(WITHOUT_DESIGNS, 'Add design')(page);
+      await page
+        .getByRole('textbox', { name: 'Title' })
+        .fill(
+          '现代简约风格开放式厨房与双卫干湿分离改造方案 Open kitchen and two bathrooms',
+        );
+      await pressButtons(page, 'Save draft');
+      await page.getByText('No drawings yet').waitFor();
+    },
+  },
+  {
+    name: 'approval',
+    signInAs: 'reviewer',
+    steps: openDesigns(WITH_SUBMISSION, 'Open kitchen layout', 'Approve'),
+  },
+  {
+    name: 'approved',
+    signInAs: 'designer',
+    steps: openDesigns(WITH_APPROVAL, 'Open kitchen layout'),
   },
 ];

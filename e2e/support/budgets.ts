@@ -137,3 +137,16 @@ export function approveBudget(reviewer: Member, budgetId: string) {
     }),
   );
 }
+
+export function rejectBudget(
+  reviewer: Member,
+  budgetId: string,
+  comment: string,
+) {
+  return unwrap(
+    reviewer.api.POST('/budgets/{budget_id}/reject', {
+      ...getBudgetParams(budgetId),
+      body: { comment },
+    }),
+  );
+}

@@ -9,6 +9,7 @@ import { PromptSheet } from '../ui/PromptSheet';
 import { useConfirmation } from '../ui/useConfirmation';
 import { useReviewText } from './locales';
 import {
+  canDecide,
   isActionAllowed,
   isEditableDraft,
   type Reviewable,
@@ -20,6 +21,8 @@ interface Props {
   summary?: ReactNode;
   /** Such as the total. It moves above the buttons when there are two. */
   leading?: ReactNode;
+  /** Makes Submit secondary, because adding content is the main action. */
+  isEmpty?: boolean;
   onSubmit: () => Promise<unknown>;
   onApprove: () => Promise<unknown>;
   onReject: (comment: string) => Promise<unknown>;
@@ -32,6 +35,7 @@ export function ReviewFooter({
   record,
   summary,
   leading,
+  isEmpty = false,
   onSubmit,
   onApprove,
   onReject,
@@ -58,6 +62,7 @@ export function ReviewFooter({
       return (
         <Button
           label={t('submit')}
+          variant={isEmpty ? 'secondary' : 'primary'}
           onPress={() => onSubmit().catch(showError)}
         />
       );
@@ -75,7 +80,7 @@ export function ReviewFooter({
   }
 
   function renderBar() {
-    if (record.state === 'submitted' && isActionAllowed(record, 'review')) {
+    if (canDecide(record)) {
       return (
         <FooterBar
           summary={

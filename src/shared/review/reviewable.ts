@@ -26,6 +26,10 @@ export function isActionAllowed(
   );
 }
 
+export function canDecide(record: Reviewable): boolean {
+  return record.state === 'submitted' && isActionAllowed(record, 'review');
+}
+
 export function isEditableDraft(record: Reviewable): boolean {
   return record.state === 'draft' && isActionAllowed(record, 'edit');
 }
@@ -35,4 +39,15 @@ export function findCurrentVersion<Version extends Reviewable>(
   versions: readonly Version[],
 ): Version | undefined {
   return versions.find(version => version.state === 'approved');
+}
+
+/** Returns the version before `record` if it was rejected and `record` is not decided yet. */
+export function findPreviousRejection(
+  record: Reviewable,
+  versions: readonly Reviewable[] = [],
+): Reviewable | undefined {
+  const previous = versions.find(({ version }) => version < record.version);
+  return record.reviewedAt === null && previous?.state === 'rejected'
+    ? previous
+    : undefined;
 }

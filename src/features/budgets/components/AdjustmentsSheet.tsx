@@ -31,7 +31,7 @@ export function AdjustmentsSheet({
         unit="%"
         placeholder={formatPercentInput(companyRate)}
         hint={t('adjustments.companyRate', { rate: formatRate(companyRate) })}
-        className="flex-1"
+        className="grow basis-36"
       />
     );
   }
@@ -45,7 +45,7 @@ export function AdjustmentsSheet({
       submitLabel={t('done')}
       onSubmit={applyAdjustments}
     >
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         {renderRateField('feeRate', draft.companyFeeRate)}
         {renderRateField('taxRate', draft.companyTaxRate)}
       </View>

@@ -1,9 +1,9 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 import { formatMoney, formatRate } from '../../../shared/domain/decimals';
-import { joinDetails } from '../../../shared/domain/text';
 import { ReviewStateBadge } from '../../../shared/review/ReviewStateBadge';
 import { Card } from '../../../shared/ui/Card';
+import { Figure } from '../../../shared/ui/Figure';
 import { Icon } from '../../../shared/ui/Icon';
 import { KeyValueRow } from '../../../shared/ui/KeyValueRow';
 import { Text } from '../../../shared/ui/Text';
@@ -33,20 +33,19 @@ export function BudgetCard({
       accessibilityLabel={t('section.open', { version })}
       className="gap-3"
     >
-      <View>
+      <View className="gap-1">
         <View className="flex-row items-center gap-1">
-          <Text variant="metadata" color="muted-foreground" className="flex-1">
-            {joinDetails(
-              t('editor.title', { version }),
-              t('lineCount', { count: lineCount }),
-            )}
+          <Text weight="semibold" className="flex-1">
+            {t('editor.title', { version })}
           </Text>
           <ReviewStateBadge state={budget.state} />
           <Icon icon={ChevronRight} size={18} color="muted-foreground" />
         </View>
-        <Text variant="title" isTabular numberOfLines={1} adjustsFontSizeToFit>
-          {formatMoney(budget.amountPayable)}
-        </Text>
+        <Figure
+          size="large"
+          value={formatMoney(budget.amountPayable)}
+          label={t('lineCount', { count: lineCount })}
+        />
       </View>
       <View className="gap-1 border-t border-border pt-3">
         {amounts.map(([label, amount]) => (

@@ -1,19 +1,17 @@
-import { View } from 'react-native';
+import { useState } from 'react';
 import { formatMoney } from '../../../shared/domain/decimals';
 import { joinDetails } from '../../../shared/domain/text';
-import {
-  isActionAllowed,
-  isEditableDraft,
-} from '../../../shared/review/reviewable';
+import { canDecide, isEditableDraft } from '../../../shared/review/reviewable';
 import { ReviewFooter } from '../../../shared/review/ReviewFooter';
 import { Figure } from '../../../shared/ui/Figure';
 import { PressableArea } from '../../../shared/ui/PressableArea';
-import { Text } from '../../../shared/ui/Text';
 import { hasDiscount, type Budget } from '../domain/budget';
 import type { AutosaveState } from '../domain/BudgetAutosave';
 import { useBudgetActions } from '../hooks/useBudgetActions';
+import { useIsCompact } from '../hooks/useIsCompact';
 import { useBudgetText } from '../locales';
 import { TotalsBreakdown } from './TotalsBreakdown';
+import { TotalToggle } from './TotalToggle';
 
 interface Props {
   budget: Budget;
@@ -31,34 +29,43 @@ function getSaveStatus({ edits, error }: AutosaveState) {
 export function BudgetFooter({ budget, saveState, onEditAdjustments }: Props) {
   const t = useBudgetText();
   const actions = useBudgetActions(budget);
+  const isCompact = useIsCompact();
+  const [expansionChoice, setExpansionChoice] = useState<boolean>();
+  const isExpanded = expansionChoice ?? !isCompact;
   const canEdit = isEditableDraft(budget);
   const label = joinDetails(
     t(hasDiscount(budget) ? 'totals.amountPayable' : 'totals.total'),
     canEdit && t(`autosave.${getSaveStatus(saveState)}`),
   );
   const amount = formatMoney(budget.amountPayable);
-  // Above the reviewer's two buttons, the amount has a row of its own.
-  const isDecisionPending =
-    budget.state === 'submitted' && isActionAllowed(budget, 'review');
+  const isEmpty = budget.lineCount === 0;
+  const hasTotalRow = isCompact || canDecide(budget);
   return (
     <ReviewFooter
       record={budget}
+      isEmpty={isEmpty}
       summary={
-        budget.lineCount > 0 && (
-          <PressableArea onPress={canEdit ? onEditAdjustments : undefined}>
-            <TotalsBreakdown budget={budget} />
-          </PressableArea>
+        !isEmpty && (
+          <>
+            {(isExpanded || !hasTotalRow) && (
+              <PressableArea onPress={canEdit ? onEditAdjustments : undefined}>
+                <TotalsBreakdown budget={budget} />
+              </PressableArea>
+            )}
+            {hasTotalRow && (
+              <TotalToggle
+                label={label}
+                amount={amount}
+                isExpanded={isExpanded}
+                onPress={() => setExpansionChoice(!isExpanded)}
+              />
+            )}
+          </>
         )
       }
       leading={
-        isDecisionPending ? (
-          <View className="flex-row items-center justify-between gap-3">
-            <Text weight="semibold">{label}</Text>
-            <Text variant="figure" isTabular>
-              {amount}
-            </Text>
-          </View>
-        ) : (
+        !isEmpty &&
+        !hasTotalRow && (
           <Figure label={label} labelPosition="above" value={amount} />
         )
       }

@@ -4,19 +4,23 @@ import { QueryContent } from '../../../shared/components/QueryContent';
 import { formatMoney } from '../../../shared/domain/decimals';
 import type { Schemas } from '../../../shared/infrastructure/api/types';
 import { getBudgetsQuery } from '../../../shared/queries/budgets';
+import { RejectionComment } from '../../../shared/review/RejectionComment';
 import {
+  canDecide,
+  isActionAllowed,
   findCurrentVersion,
   isEditableDraft,
 } from '../../../shared/review/reviewable';
+import { ReviewHistory } from '../../../shared/review/ReviewHistory';
 import { VersionList } from '../../../shared/review/VersionList';
 import { Button } from '../../../shared/ui/Button';
 import { EmptyState } from '../../../shared/ui/EmptyState';
-import { SectionLabel } from '../../../shared/ui/SectionLabel';
 import type { BudgetSummary } from '../domain/budget';
 import { useBudgetText } from '../locales';
 import { BudgetCard } from './BudgetCard';
 import { DocumentTiles } from './DocumentTiles';
 import { FirstBudgetPrompt } from './FirstBudgetPrompt';
+import { ReviseButton } from './ReviseButton';
 import { UnsavedEditsNotice } from './UnsavedEditsNotice';
 
 export function BudgetSection({ project }: { project: Schemas['Project'] }) {
@@ -31,7 +35,7 @@ export function BudgetSection({ project }: { project: Schemas['Project'] }) {
       return <BudgetVersions versions={items} />;
     }
     return canCreate ? (
-      <FirstBudgetPrompt projectId={project.id} />
+      <FirstBudgetPrompt project={project} />
     ) : (
       <EmptyState
         illustration="money"
@@ -52,8 +56,11 @@ export function BudgetSection({ project }: { project: Schemas['Project'] }) {
 function BudgetVersions({ versions }: { versions: BudgetSummary[] }) {
   const t = useBudgetText();
   const navigation = useNavigation();
-  const featuredVersion = findCurrentVersion(versions) ?? versions[0];
+  const [newestVersion] = versions;
+  const featuredVersion = findCurrentVersion(versions) ?? newestVersion;
+  const isRejected = newestVersion.state === 'rejected';
   const draft = versions.find(isEditableDraft);
+  const submission = versions.find(canDecide);
   const openBudget = ({ id }: BudgetSummary) =>
     navigation.navigate('BudgetEditor', { budgetId: id });
   return (
@@ -68,17 +75,27 @@ function BudgetVersions({ versions }: { versions: BudgetSummary[] }) {
       {featuredVersion.lineCount > 0 && (
         <DocumentTiles budget={featuredVersion} />
       )}
+      {isRejected && <RejectionComment rejection={newestVersion} />}
+      {isRejected && isActionAllowed(newestVersion, 'edit') && (
+        <ReviseButton budget={newestVersion} />
+      )}
       {draft && (
         <Button
           label={t('section.continueDraft', { version: draft.version })}
           onPress={() => openBudget(draft)}
         />
       )}
-      <SectionLabel title={t('section.versions')} />
+      {submission && (
+        <Button
+          label={t('section.review', { version: submission.version })}
+          variant={draft ? 'secondary' : 'primary'}
+          onPress={() => openBudget(submission)}
+        />
+      )}
+      {versions.length === 1 && <ReviewHistory record={newestVersion} />}
       <VersionList
         versions={versions}
-        getTitle={({ version }) => t('editor.title', { version })}
-        getDetail={version => formatMoney(version.amountPayable)}
+        getTitle={version => formatMoney(version.amountPayable)}
         onOpen={openBudget}
       />
     </>

@@ -86,7 +86,7 @@ export function ComparedLineRow({ row }: { row: ComparisonRow }) {
         <Text
           variant="metadata"
           color="muted-foreground"
-          numberOfLines={1}
+          numberOfLines={2}
           className="flex-1"
         >
           {joinDetails(formatLocation(line), line.category)}

@@ -4,6 +4,7 @@ import { IconTile } from '../../../shared/ui/IconTile';
 import { ListRow } from '../../../shared/ui/ListRow';
 import { RowGroup } from '../../../shared/ui/RowGroup';
 import type { Budget } from '../domain/budget';
+import { createPriceRows } from '../domain/comparisonRows';
 import { getComparisonQuery } from '../domain/queries';
 import { useBudgetLinks } from '../hooks/useBudgetLinks';
 import { useBudgetText } from '../locales';
@@ -19,7 +20,7 @@ export function ComparisonSummary({ budget }: { budget: Budget }) {
         version: previous.version,
       })
     : t('comparison.title');
-  const count = comparison?.priceDifferences.length ?? 0;
+  const count = comparison ? createPriceRows(comparison).length : 0;
   const subtitle =
     count === 0
       ? t('comparison.noPriceDifferences')

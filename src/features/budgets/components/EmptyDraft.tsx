@@ -18,7 +18,7 @@ export function EmptyDraft({ draft }: { draft: Budget }) {
         actions={
           hasRooms
             ? [sources.generate, sources.priceList]
-            : [sources.priceList, sources.free]
+            : [sources.priceList, sources.custom]
         }
       />
       {sourceSheets}

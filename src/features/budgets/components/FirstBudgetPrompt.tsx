@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Ruler from 'lucide-react-native/icons/ruler';
 import { useErrorToast } from '../../../shared/errors/useErrorToast';
+import type { Schemas } from '../../../shared/infrastructure/api/types';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import {
   useBudgetCreation,
@@ -9,11 +10,16 @@ import {
 import { useTemplateChoice } from '../hooks/useTemplateChoice';
 import { useBudgetText } from '../locales';
 
-export function FirstBudgetPrompt({ projectId }: { projectId: string }) {
+export function FirstBudgetPrompt({
+  project,
+}: {
+  project: Schemas['Project'];
+}) {
   const t = useBudgetText();
   const navigation = useNavigation();
   const showError = useErrorToast();
-  const createDraft = useBudgetCreation(projectId);
+  const createDraft = useBudgetCreation(project.id);
+  const hasRooms = project.roomNames.length > 0;
   const { chooseTemplate, templateSheet } = useTemplateChoice(templateId =>
     openNewDraft({ templateId }),
   );
@@ -28,9 +34,15 @@ export function FirstBudgetPrompt({ projectId }: { projectId: string }) {
       <EmptyState
         illustration="money"
         title={t('section.empty')}
-        message={t('section.emptyForEditor')}
+        message={t(
+          hasRooms ? 'section.emptyForEditor' : 'editor.emptyWithoutRooms',
+        )}
         actions={[
-          { icon: Ruler, label: t('add.generate'), onPress: chooseTemplate },
+          hasRooms && {
+            icon: Ruler,
+            label: t('add.generate'),
+            onPress: chooseTemplate,
+          },
           {
             label: t('section.createEmpty'),
             onPress: () => openNewDraft({}).catch(showError),

@@ -2,7 +2,7 @@ import clsx from 'clsx';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { formatMoney } from '../../../shared/domain/decimals';
 import { Icon } from '../../../shared/ui/Icon';
 import { Text } from '../../../shared/ui/Text';
@@ -39,12 +39,14 @@ function GroupHeaderRowView({
         size={16}
         color="muted-foreground"
       />
-      <Text weight="semibold" numberOfLines={2} className="flex-1">
-        {title}
-      </Text>
-      <Text weight="semibold" isTabular>
-        {formatMoney(subtotal)}
-      </Text>
+      <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-2">
+        <Text weight="semibold" numberOfLines={2} className="grow basis-20">
+          {title}
+        </Text>
+        <Text weight="semibold" isTabular>
+          {formatMoney(subtotal)}
+        </Text>
+      </View>
     </Pressable>
   );
 }

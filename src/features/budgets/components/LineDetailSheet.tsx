@@ -21,8 +21,8 @@ export function LineDetailSheet({
   onClose: () => void;
 }) {
   const t = useBudgetText();
-  const { formatFormula, formatWorking, formatLocation } = useLineText();
-  const working = formatWorking(line);
+  const { formatFormula, formatCalculation, formatLocation } = useLineText();
+  const calculation = formatCalculation(line);
   return (
     <Sheet
       isOpen
@@ -58,7 +58,9 @@ export function LineDetailSheet({
             value={formatFormula(line.formula)}
           />
         )}
-        {working && <KeyValueRow label={t('line.working')} value={working} />}
+        {calculation && (
+          <KeyValueRow label={t('line.calculation')} value={calculation} />
+        )}
       </RowGroup>
       {line.note !== '' && (
         <>

@@ -1,4 +1,9 @@
-import { isEditableDraft } from '../../../shared/review/reviewable';
+import { useQuery } from '@tanstack/react-query';
+import { getBudgetsQuery } from '../../../shared/queries/budgets';
+import {
+  findPreviousRejection,
+  isEditableDraft,
+} from '../../../shared/review/reviewable';
 import { ReviewHistory } from '../../../shared/review/ReviewHistory';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { PagedList } from '../../../shared/ui/PagedList';
@@ -26,6 +31,12 @@ export function LineList({ budget, onOpenLine, onRefresh }: Props) {
     budget.lines,
   );
   const canEdit = isEditableDraft(budget);
+  const previousRejection = useQuery({
+    ...getBudgetsQuery(budget.projectId),
+    enabled: budget.version > 1,
+    select: ({ items }) => findPreviousRejection(budget, items),
+  }).data;
+  const noticeProps = { budget, previousRejection };
 
   function renderRow(row: BudgetRow) {
     if (row.type === 'line') {
@@ -64,7 +75,7 @@ export function LineList({ budget, onOpenLine, onRefresh }: Props) {
         getKey={row => row.key}
         getItemType={row => row.type}
         renderItem={renderRow}
-        header={hasNotices(budget) && <BudgetNotices budget={budget} />}
+        header={hasNotices(noticeProps) && <BudgetNotices {...noticeProps} />}
         footer={budget.state !== 'draft' && <ReviewHistory record={budget} />}
         empty={
           canEdit ? (

@@ -16,10 +16,10 @@ interface Props {
   property: Property;
 }
 
-/** The working and amount of what is typed so far. */
+/** The calculation and amount of what is typed so far. */
 export function LinePreview({ control, line, property }: Props) {
   const t = useBudgetText();
-  const { formatWorking } = useLineText();
+  const { formatCalculation } = useLineText();
   const values = useWatch({ control });
   const pricing = pricingSchema.safeParse(values).data;
   const preview =
@@ -33,23 +33,23 @@ export function LinePreview({ control, line, property }: Props) {
       },
       property,
     );
-  const working = preview && formatWorking(preview);
+  const calculation = preview && formatCalculation(preview);
   return (
     <View
       aria-live="polite"
       className="gap-1 rounded-control bg-info-surface px-3 py-2.5"
     >
-      <View className="min-h-6 flex-row items-center gap-3">
-        <Text variant="control" color="info" className="flex-1">
+      <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text variant="control" color="info" className="max-w-full">
           {preview ? formatPricing(preview) : t('line.incomplete')}
         </Text>
         <Text variant="heading" color="info" isTabular>
           {preview ? formatMoney(preview.amount) : ''}
         </Text>
       </View>
-      {working ? (
+      {calculation ? (
         <Text variant="metadata" color="info">
-          {working}
+          {calculation}
         </Text>
       ) : null}
     </View>

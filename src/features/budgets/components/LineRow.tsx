@@ -33,8 +33,8 @@ export const LineRow = memo(LineRowView, arePropsEqual);
 
 function LineRowView({ line, grouping, isLast, onPress }: Props) {
   const t = useBudgetText();
-  const { formatFormula, formatWorking, formatLocation } = useLineText();
-  const working = formatWorking(line);
+  const { formatFormula, formatCalculation, formatLocation } = useLineText();
+  const calculation = formatCalculation(line);
   const location = grouping === 'category' ? formatLocation(line) : undefined;
 
   function renderQuantitySource() {
@@ -66,22 +66,20 @@ function LineRowView({ line, grouping, isLast, onPress }: Props) {
         className="gap-1.5 px-4 py-3"
       >
         <NameWithFigure name={line.name} figure={formatMoney(line.amount)} />
-        <View className="flex-row flex-wrap items-center gap-1">
-          {renderQuantitySource()}
-          {line.isOwnerSupplied && (
-            <StatusBadge label={t('line.ownerSupplied')} tone="violet" />
-          )}
-          <Text
-            variant="metadata"
-            color="muted-foreground"
-            className="grow text-right"
-          >
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1.5">
+          <View className="max-w-full flex-row flex-wrap gap-1">
+            {renderQuantitySource()}
+            {line.isOwnerSupplied && (
+              <StatusBadge label={t('line.ownerSupplied')} tone="violet" />
+            )}
+          </View>
+          <Text variant="metadata" color="muted-foreground">
             {formatPricing(line)}
           </Text>
         </View>
-        {working ? (
+        {calculation ? (
           <Text variant="metadata" color="muted-foreground">
-            {working}
+            {calculation}
           </Text>
         ) : null}
       </PressableArea>

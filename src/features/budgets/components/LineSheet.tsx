@@ -8,6 +8,7 @@ import { FormSuggestionField } from '../../../shared/pickers/prices/FormSuggesti
 import { FormUnitField } from '../../../shared/pickers/prices/FormUnitField';
 import { FormTextField } from '../../../shared/ui/form/FormTextField';
 import { Notice } from '../../../shared/ui/Notice';
+import { SectionLabel } from '../../../shared/ui/SectionLabel';
 import { SwitchRow } from '../../../shared/ui/SwitchRow';
 import type { Budget, BudgetLine } from '../domain/budget';
 import { useLineForm } from '../hooks/useLineForm';
@@ -43,7 +44,7 @@ export function LineSheet({ draft, line, isNew = false, onClose }: Props) {
   );
   return (
     <FormSheet
-      title={isNew ? t('add.free') : line.name}
+      title={isNew ? t('add.custom') : line.name}
       onClose={onClose}
       header={<LinePreview control={control} line={line} property={draft} />}
       isDirty={isDirty}
@@ -59,6 +60,7 @@ export function LineSheet({ draft, line, isNew = false, onClose }: Props) {
       )}
       {isNew && nameField}
       <LineQuantityFields control={control} rooms={draft.rooms} />
+      <SectionLabel title={t('line.details')} />
       {!isNew && nameField}
       <FormUnitField control={control} name="unit" />
       <FormSuggestionField

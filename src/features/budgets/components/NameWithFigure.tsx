@@ -10,8 +10,8 @@ export function NameWithFigure({
   figure: string;
 }) {
   return (
-    <View className="flex-row gap-3">
-      <Text numberOfLines={2} className="flex-1">
+    <View className="flex-row flex-wrap justify-end gap-x-3">
+      <Text numberOfLines={3} className="grow basis-24">
         {name}
       </Text>
       <Text weight="semibold" isTabular>

@@ -11,12 +11,15 @@ import { NameWithFigure } from './NameWithFigure';
 
 interface Props {
   item: Schemas['TakeOffItem'];
+  /** Another item has the same name and a different note. */
+  isNoteShown: boolean;
   isFirstInCategory: boolean;
   isLastInCategory: boolean;
 }
 
 export function TakeOffRow({
   item,
+  isNoteShown,
   isFirstInCategory,
   isLastInCategory,
 }: Props) {
@@ -38,6 +41,9 @@ export function TakeOffRow({
           name={item.name}
           figure={formatQuantity(item.qty, item.unit)}
         />
+        {isNoteShown && item.note !== '' && (
+          <Text variant="metadata">{item.note}</Text>
+        )}
         <View className="flex-row flex-wrap gap-x-3">
           {item.lines.map((line, index) => (
             <Text key={index} variant="metadata" color="muted-foreground">

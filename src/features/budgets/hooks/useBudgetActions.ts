@@ -5,7 +5,7 @@ import { useToast } from '../../../shared/ui/useToast';
 import type { Budget } from '../domain/budget';
 import { useBudgetText } from '../locales';
 import { useBudgetAutosaves } from './useBudgetAutosaves';
-import { useBudgetCreation } from './useBudgetCreation';
+import { useBudgetCopy } from './useBudgetCopy';
 
 /** Each action but `deleteDraft` rejects with an ApiError, which its control reports. */
 export function useBudgetActions(budget: Budget) {
@@ -14,9 +14,8 @@ export function useBudgetActions(budget: Budget) {
   const write = useApiWrite();
   const confirmDeletion = useDeletion();
   const showToast = useToast();
-  const createDraft = useBudgetCreation(budget.projectId);
-  const getAutosave = useBudgetAutosaves();
-  const autosave = getAutosave(budget.id);
+  const copyBudget = useBudgetCopy(budget);
+  const autosave = useBudgetAutosaves()(budget.id);
   const params = { path: { budget_id: budget.id } };
 
   async function submitBudget() {
@@ -38,14 +37,9 @@ export function useBudgetActions(budget: Budget) {
     );
   }
 
-  /** Edits that came too late for this version go into the new one. */
   async function createVersion() {
-    const draft = await createDraft({ sourceId: budget.id });
-    getAutosave(draft.id).addEdits(...autosave.getState().edits);
-    autosave.discardEdits();
-    navigation.dispatch(
-      StackActions.replace('BudgetEditor', { budgetId: draft.id }),
-    );
+    const budgetId = await copyBudget();
+    navigation.dispatch(StackActions.replace('BudgetEditor', { budgetId }));
   }
 
   async function generateLines(templateId: string) {

@@ -12,10 +12,10 @@ export function useLineEditing(draft: Budget) {
   const showToast = useToast();
   const { addEdits } = useBudgetAutosaves()(draft.id);
 
-  /** Returns whether the draft had space for `lines`. */
+  /** Returns whether `lines` were added, which fails above the line limit. */
   function addLines(lines: BudgetLine[]): boolean {
-    const hasSpace = draft.lineCount + lines.length <= MAX_BUDGET_LINES;
-    if (hasSpace) {
+    const isWithinLimit = draft.lineCount + lines.length <= MAX_BUDGET_LINES;
+    if (isWithinLimit) {
       addEdits({ type: 'add', lines });
       showToast({ message: t('add.added', { count: lines.length }) });
     } else {
@@ -24,7 +24,7 @@ export function useLineEditing(draft: Budget) {
         tone: 'destructive',
       });
     }
-    return hasSpace;
+    return isWithinLimit;
   }
 
   function updateLine(line: BudgetLine, changes: Partial<BudgetLine>) {

@@ -55,10 +55,10 @@ export function useLineSources(draft: Budget) {
       description: t('add.generateHint'),
       onPress: chooseTemplate,
     },
-    free: {
+    custom: {
       icon: PencilLine,
-      label: t('add.free'),
-      description: t('add.freeHint'),
+      label: t('add.custom'),
+      description: t('add.customHint'),
       onPress: () => setBlankLine(createBlankLine()),
     },
     import: {

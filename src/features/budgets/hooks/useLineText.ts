@@ -26,7 +26,7 @@ export function useLineText() {
   }
 
   /** `14.00 m² + 5% wastage`, or null if the quantity is the formula's plain result. */
-  function formatWorking({
+  function formatCalculation({
     formula,
     baseQty,
     wastageRate,
@@ -53,5 +53,5 @@ export function useLineText() {
     return line.groupName || t('wholeHome');
   }
 
-  return { formatFormula, formatWorking, formatLocation };
+  return { formatFormula, formatCalculation, formatLocation };
 }

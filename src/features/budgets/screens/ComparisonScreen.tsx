@@ -7,6 +7,7 @@ import { EmptyState } from '../../../shared/ui/EmptyState';
 import { FilterChips } from '../../../shared/ui/FilterChips';
 import { PagedList } from '../../../shared/ui/PagedList';
 import { Screen } from '../../../shared/ui/Screen';
+import { SectionLabel } from '../../../shared/ui/SectionLabel';
 import { StackHeader } from '../../../shared/ui/StackHeader';
 import { ComparedLineRow } from '../components/ComparedLineRow';
 import { VersionFigures } from '../components/VersionFigures';
@@ -52,7 +53,7 @@ export function ComparisonScreen({ route }: ScreenProps<'BudgetComparison'>) {
           getKey={row => row.line.id}
           renderItem={row => <ComparedLineRow row={row} />}
           header={
-            previous && (
+            previous ? (
               <>
                 {budget && (
                   <VersionFigures budget={budget} previous={previous} />
@@ -63,6 +64,10 @@ export function ComparisonScreen({ route }: ScreenProps<'BudgetComparison'>) {
                   onChange={setChosenView}
                 />
               </>
+            ) : (
+              rows.prices.length > 0 && (
+                <SectionLabel title={t('comparison.views.prices')} />
+              )
             )
           }
           empty={

@@ -33,7 +33,7 @@ export function TakeOffScreen({ route }: ScreenProps<'BudgetTakeOff'>) {
   const openDocument = useOpenDocument();
   const title = t('takeOff.title');
 
-  function openSheet() {
+  function openPdf() {
     const params = { path: { budget_id: budgetId } };
     return openDocument(title, api =>
       api.POST('/budgets/{budget_id}/take-off-sheet', { params }),
@@ -52,7 +52,7 @@ export function TakeOffScreen({ route }: ScreenProps<'BudgetTakeOff'>) {
                 <Button
                   icon={FileText}
                   label={t('takeOff.openPdf')}
-                  onPress={openSheet}
+                  onPress={openPdf}
                 />
               </FooterBar>
             )
@@ -65,6 +65,9 @@ export function TakeOffScreen({ route }: ScreenProps<'BudgetTakeOff'>) {
             renderItem={(item, index) => (
               <TakeOffRow
                 item={item}
+                isNoteShown={items.some(
+                  ({ name, note }) => name === item.name && note !== item.note,
+                )}
                 isFirstInCategory={items[index - 1]?.category !== item.category}
                 isLastInCategory={items[index + 1]?.category !== item.category}
               />

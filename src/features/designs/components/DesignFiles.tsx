@@ -19,6 +19,7 @@ export function DesignFiles({ files }: { files: readonly DesignFile[] }) {
         >
           <Card
             hasPadding={false}
+            className="grow"
             accessibilityLabel={file.fileName}
             onPress={() =>
               navigation.navigate('DocumentViewer', {
@@ -29,7 +30,7 @@ export function DesignFiles({ files }: { files: readonly DesignFile[] }) {
           >
             <FileImage file={file} size={index === 0 ? 'cover' : 'tile'} />
             <View className="border-t border-border px-3 py-2">
-              <Text variant="control" weight="semibold" numberOfLines={1}>
+              <Text variant="control" weight="semibold" numberOfLines={2}>
                 {file.fileName}
               </Text>
               <Text variant="metadata" color="muted-foreground">

@@ -7,7 +7,6 @@ import { getDesignsQuery } from '../../../shared/queries/designs';
 import { VersionList } from '../../../shared/review/VersionList';
 import { Button } from '../../../shared/ui/Button';
 import { EmptyState } from '../../../shared/ui/EmptyState';
-import { SectionLabel } from '../../../shared/ui/SectionLabel';
 import type { DesignSummary } from '../domain/design';
 import { useDesignText } from '../locales';
 import { DesignCard } from './DesignCard';
@@ -48,17 +47,11 @@ export function DesignsSection({ project }: { project: Schemas['Project'] }) {
               design={designs[0]}
               onPress={() => openDesign(designs[0])}
             />
-            {designs.length > 1 && (
-              <>
-                <SectionLabel title={t('section.versions')} />
-                <VersionList
-                  versions={designs}
-                  getTitle={design => design.title}
-                  getDetail={design => `v${design.version}`}
-                  onOpen={openDesign}
-                />
-              </>
-            )}
+            <VersionList
+              versions={designs}
+              getTitle={design => design.title}
+              onOpen={openDesign}
+            />
             {canEdit && designs.every(design => design.state !== 'draft') && (
               <Button variant="secondary" {...addAction} />
             )}

@@ -1,8 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useNewRecordId } from '../../../shared/forms/useNewRecordId';
 import { useDeletion } from '../../../shared/hooks/useDeletion';
-import { ApiError } from '../../../shared/infrastructure/api/ApiError';
 import { useApiWrite } from '../../../shared/infrastructure/query/useApiWrite';
+import { useNewVersion } from '../../../shared/review/useNewVersion';
 import { getFileKeys, type Design } from '../domain/design';
 import { useDesignText } from '../locales';
 
@@ -11,13 +11,11 @@ export function useDesignActions(design: Design) {
   const navigation = useNavigation();
   const write = useApiWrite();
   const confirmDeletion = useDeletion();
+  const createOrFindDraft = useNewVersion();
   const newVersionId = useNewRecordId();
   const params = { path: { design_id: design.id } };
 
-  function openVersion(designId: string) {
-    navigation.dispatch(StackActions.replace('DesignDetail', { designId }));
-  }
-
+  /** Opens the draft's form, because a new version starts with a change. */
   async function createVersion() {
     const { projectId, title, note, files } = design;
     const body = {
@@ -27,17 +25,11 @@ export function useDesignActions(design: Design) {
       note,
       files: getFileKeys(files),
     };
-    try {
-      await write(['design'], api => api.POST('/designs', { body }));
-      openVersion(newVersionId);
-    } catch (error) {
-      // `draft_exists` names the project's draft, which opens under the error's message.
-      const draftId = error instanceof ApiError && error.body.details?.draftId;
-      if (draftId) {
-        openVersion(draftId);
-      }
-      throw error;
-    }
+    const designId = await createOrFindDraft(() =>
+      write(['design'], api => api.POST('/designs', { body })),
+    );
+    navigation.dispatch(StackActions.replace('DesignDetail', { designId }));
+    navigation.navigate('DesignForm', { designId });
   }
 
   function deleteDraft() {

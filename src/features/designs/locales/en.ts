@@ -8,7 +8,6 @@ export const en = {
   fields: { title: 'Title', files: 'Drawings', note: 'Note' },
   section: {
     add: 'Add design',
-    versions: 'All versions',
     emptyTitle: 'No designs yet',
     emptyMessage:
       'Upload floor plans and renderings, then send them for review.',
@@ -17,6 +16,7 @@ export const en = {
   detail: {
     title: 'Design v{{version}}',
     noFiles: 'No drawings yet',
+    addFiles: 'Add drawings',
     edit: 'Edit draft',
     delete: 'Delete draft',
     deleteTitle: 'Delete the draft “{{name}}”?',

@@ -6,7 +6,6 @@ export const zh = {
   fields: { title: '方案名称', files: '图纸', note: '设计说明' },
   section: {
     add: '添加设计方案',
-    versions: '全部版本',
     emptyTitle: '还没有设计方案',
     emptyMessage: '上传平面图和效果图并提交审核。',
     emptyReadOnlyMessage: '设计师的方案会显示在这里。',
@@ -14,6 +13,7 @@ export const zh = {
   detail: {
     title: '设计方案 v{{version}}',
     noFiles: '还没有图纸',
+    addFiles: '添加图纸',
     edit: '编辑草稿',
     delete: '删除草稿',
     deleteTitle: '删除草稿“{{name}}”？',

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { View } from 'react-native';
 import { QueryScreen } from '../../../shared/components/QueryScreen';
@@ -10,13 +11,14 @@ import { ReviewFooter } from '../../../shared/review/ReviewFooter';
 import { ReviewHistory } from '../../../shared/review/ReviewHistory';
 import { ReviewNotice } from '../../../shared/review/ReviewNotice';
 import { ReviewStateBadge } from '../../../shared/review/ReviewStateBadge';
-import { Button } from '../../../shared/ui/Button';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { Screen } from '../../../shared/ui/Screen';
+import { SectionLabel } from '../../../shared/ui/SectionLabel';
 import { StackHeader } from '../../../shared/ui/StackHeader';
 import { Text } from '../../../shared/ui/Text';
 import { DesignFiles } from '../components/DesignFiles';
+import { PreviousComment } from '../components/PreviousComment';
 import type { Design } from '../domain/design';
 import { useDesignActions } from '../hooks/useDesignActions';
 import { useDesignText } from '../locales';
@@ -46,6 +48,8 @@ function DesignDetail({
 }) {
   const t = useDesignText();
   const { editDraft, deleteDraft, reviewHandlers } = useDesignActions(design);
+  const canEdit = isEditableDraft(design);
+  const hasFiles = design.files.length > 0;
   return (
     <Screen
       onRefresh={onRefresh}
@@ -55,7 +59,7 @@ function DesignDetail({
           subtitle={design.projectName}
           trailing={<ReviewStateBadge state={design.state} />}
           actions={
-            isEditableDraft(design) && (
+            canEdit && (
               <IconButton
                 icon={Trash2}
                 label={t('detail.delete')}
@@ -65,30 +69,40 @@ function DesignDetail({
           }
         />
       }
-      footer={<ReviewFooter record={design} {...reviewHandlers} />}
+      footer={
+        <ReviewFooter record={design} isEmpty={!hasFiles} {...reviewHandlers} />
+      }
     >
       <ReviewNotice record={design} />
+      <PreviousComment design={design} />
       <View className="gap-1">
         <Text role="heading" variant="figure">
           {design.title}
         </Text>
         {design.note !== '' && <Text>{design.note}</Text>}
       </View>
-      {design.files.length > 0 ? (
+      <SectionLabel
+        title={t('fields.files')}
+        action={
+          canEdit
+            ? { icon: Pencil, label: t('detail.edit'), onPress: editDraft }
+            : undefined
+        }
+      />
+      {hasFiles ? (
         <DesignFiles files={design.files} />
       ) : (
         <EmptyState
           isCompact
           illustration="document"
           title={t('detail.noFiles')}
-        />
-      )}
-      {isEditableDraft(design) && (
-        <Button
-          label={t('detail.edit')}
-          icon={Pencil}
-          variant="secondary"
-          onPress={editDraft}
+          actions={[
+            canEdit && {
+              icon: Plus,
+              label: t('detail.addFiles'),
+              onPress: editDraft,
+            },
+          ]}
         />
       )}
       <ReviewHistory record={design} />

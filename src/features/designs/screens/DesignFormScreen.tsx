@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { QueryScreen } from '../../../shared/components/QueryScreen';
+import { joinDetails } from '../../../shared/domain/text';
 import type { ScreenProps } from '../../../shared/navigation/types';
 import { getDesignQuery } from '../../../shared/queries/designs';
 import { Button } from '../../../shared/ui/Button';
@@ -8,6 +9,7 @@ import { FormTextField } from '../../../shared/ui/form/FormTextField';
 import { Screen } from '../../../shared/ui/Screen';
 import { StackHeader } from '../../../shared/ui/StackHeader';
 import { DesignFilesField } from '../components/DesignFilesField';
+import { PreviousComment } from '../components/PreviousComment';
 import type { Design } from '../domain/design';
 import { useDesignForm } from '../hooks/useDesignForm';
 import { useDesignText } from '../locales';
@@ -47,7 +49,9 @@ function DesignForm({
       header={
         <StackHeader
           title={t(draft ? 'form.editTitle' : 'form.createTitle')}
-          subtitle={draft?.projectName}
+          subtitle={
+            draft && joinDetails(`v${draft.version}`, draft.projectName)
+          }
         />
       }
       footer={
@@ -60,6 +64,7 @@ function DesignForm({
         </FooterBar>
       }
     >
+      {draft && <PreviousComment design={draft} />}
       <FormTextField
         control={control}
         name="title"

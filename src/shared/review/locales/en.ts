@@ -28,11 +28,14 @@ export const en = {
     awaitingYou: '{{name}} submitted this for your review.',
     approved: 'Approved by {{name}}. It is now read-only.',
     rejected: 'Rejected by {{name}}',
+    rejectionComment: '{{name}}’s comment on v{{version}}',
+    existingDraft: 'There is already a draft, so it was opened.',
   },
   history: {
     title: 'History',
     created: 'Created',
     submitted: 'Submitted for review',
   },
+  versions: 'All versions',
   current: 'Current',
 };

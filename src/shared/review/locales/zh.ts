@@ -28,11 +28,14 @@ export const zh = {
     awaitingYou: '{{name}}已提交，等待你审核。',
     approved: '{{name}}已审核通过，内容已锁定。',
     rejected: '{{name}}已驳回',
+    rejectionComment: '{{name}}对 v{{version}} 的意见',
+    existingDraft: '已有一份草稿，已为你打开。',
   },
   history: {
     title: '审核记录',
     created: '创建',
     submitted: '提交审核',
   },
-  current: '当前版本',
+  versions: '全部版本',
+  current: '当前',
 };

@@ -59,6 +59,7 @@ function BudgetVersions({ versions }: { versions: BudgetSummary[] }) {
   const [newestVersion] = versions;
   const featuredVersion = findCurrentVersion(versions) ?? newestVersion;
   const isRejected = newestVersion.state === 'rejected';
+  const isOnlyVersion = versions.length === 1;
   const draft = versions.find(isEditableDraft);
   const submission = versions.find(canDecide);
   const openBudget = ({ id }: BudgetSummary) =>
@@ -75,7 +76,9 @@ function BudgetVersions({ versions }: { versions: BudgetSummary[] }) {
       {featuredVersion.lineCount > 0 && (
         <DocumentTiles budget={featuredVersion} />
       )}
-      {isRejected && <RejectionComment rejection={newestVersion} />}
+      {isRejected && !isOnlyVersion && (
+        <RejectionComment rejection={newestVersion} />
+      )}
       {isRejected && isActionAllowed(newestVersion, 'edit') && (
         <ReviseButton budget={newestVersion} />
       )}
@@ -92,7 +95,7 @@ function BudgetVersions({ versions }: { versions: BudgetSummary[] }) {
           onPress={() => openBudget(submission)}
         />
       )}
-      {versions.length === 1 && <ReviewHistory record={newestVersion} />}
+      {isOnlyVersion && <ReviewHistory record={newestVersion} />}
       <VersionList
         versions={versions}
         getTitle={version => formatMoney(version.amountPayable)}

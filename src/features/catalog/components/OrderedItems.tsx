@@ -1,5 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ComponentProps, type ComponentType } from 'react';
+import { useState, type ComponentType, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { Card } from '../../../shared/ui/Card';
 import { ListRow } from '../../../shared/ui/ListRow';
 import { SectionLabel } from '../../../shared/ui/SectionLabel';
@@ -21,13 +22,8 @@ interface Props<Item extends { id: string }> {
   addLabel: string;
   emptyMessage: string;
   getLabel: (item: Item) => string;
-  getRowProps: (
-    item: Item,
-    index: number,
-  ) => Pick<
-    ComponentProps<typeof ListRow>,
-    'subtitle' | 'trailing' | 'children'
-  >;
+  /** The badges and text under the label. */
+  renderDetails: (item: Item, index: number) => ReactNode;
   itemSheet: ComponentType<OrderedItemSheetProps<Item>>;
 }
 
@@ -38,7 +34,7 @@ export function OrderedItems<Item extends { id: string }>({
   addLabel,
   emptyMessage,
   getLabel,
-  getRowProps,
+  renderDetails,
   itemSheet: ItemSheet,
 }: Props<Item>) {
   const [sheet, setSheet] = useState<{ item?: Item }>();
@@ -64,8 +60,11 @@ export function OrderedItems<Item extends { id: string }>({
                 title={getLabel(item)}
                 action={handle}
                 onPress={() => setSheet({ item })}
-                {...getRowProps(item, index)}
-              />
+              >
+                <View className="flex-row flex-wrap items-center gap-2 pt-1">
+                  {renderDetails(item, index)}
+                </View>
+              </ListRow>
             </Card>
           )}
         />

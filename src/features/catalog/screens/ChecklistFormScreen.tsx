@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { View } from 'react-native';
 import { QueryScreen } from '../../../shared/components/QueryScreen';
 import { createQuery } from '../../../shared/infrastructure/query/queryKeys';
 import type { ScreenProps } from '../../../shared/navigation/types';
@@ -51,20 +50,18 @@ function ChecklistForm({ template }: { template?: ChecklistTemplate }) {
         addLabel={t('checklists.add')}
         emptyMessage={t('checklists.none')}
         getLabel={item => item.text}
-        getRowProps={({ weight, isCritical }) => ({
-          children: (
-            <View className="flex-row flex-wrap gap-2 pt-1">
-              <StatusBadge label={t('checklists.weightValue', { weight })} />
-              {isCritical && (
-                <StatusBadge
-                  tone="destructive"
-                  icon={TriangleAlert}
-                  label={t('checklists.critical')}
-                />
-              )}
-            </View>
-          ),
-        })}
+        renderDetails={({ weight, isCritical }) => (
+          <>
+            <StatusBadge label={t('checklists.weightValue', { weight })} />
+            {isCritical && (
+              <StatusBadge
+                tone="destructive"
+                icon={TriangleAlert}
+                label={t('checklists.critical')}
+              />
+            )}
+          </>
+        )}
         itemSheet={ChecklistItemSheet}
       />
     </TemplateForm>

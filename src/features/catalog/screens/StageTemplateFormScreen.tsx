@@ -5,6 +5,7 @@ import { createQuery } from '../../../shared/infrastructure/query/queryKeys';
 import { useCommonText } from '../../../shared/locales';
 import type { ScreenProps } from '../../../shared/navigation/types';
 import { StatusBadge } from '../../../shared/ui/StatusBadge';
+import { Text } from '../../../shared/ui/Text';
 import { OrderedItems } from '../components/OrderedItems';
 import { StageSheet } from '../components/StageSheet';
 import { TemplateForm } from '../components/TemplateForm';
@@ -70,15 +71,17 @@ function StageTemplateForm({ template }: { template?: StageTemplate }) {
         addLabel={t('stages.add')}
         emptyMessage={t('stages.none')}
         getLabel={stage => stage.name}
-        getRowProps={(stage, index) => ({
-          subtitle: describeDays(stage, index),
-          trailing: (
+        renderDetails={(stage, index) => (
+          <>
             <StatusBadge
               tone="info"
               label={tCommon('dayCount', { count: stage.durationDays })}
             />
-          ),
-        })}
+            <Text variant="metadata" color="muted-foreground">
+              {describeDays(stage, index)}
+            </Text>
+          </>
+        )}
         itemSheet={StageSheet}
       />
     </TemplateForm>

@@ -27,7 +27,7 @@ export function DesignCard({
       )}
       <View className="gap-1 p-4">
         <View className="flex-row items-start gap-3">
-          <Text variant="heading" numberOfLines={2} className="flex-1">
+          <Text variant="heading" numberOfLines={3} className="flex-1">
             {title}
           </Text>
           <ReviewStateBadge state={state} />

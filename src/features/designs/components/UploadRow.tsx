@@ -2,10 +2,11 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
+import { View } from 'react-native';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { IconTile } from '../../../shared/ui/IconTile';
 import { ListRow } from '../../../shared/ui/ListRow';
-import { Text } from '../../../shared/ui/Text';
+import { Notice } from '../../../shared/ui/Notice';
 import type { FileUploads, Upload } from '../hooks/useFileUploads';
 import { useDesignText } from '../locales';
 
@@ -30,28 +31,32 @@ export function UploadRow({
     );
   }
   return (
-    <ListRow
-      title={name}
-      leading={<IconTile icon={CloudAlert} tone="destructive" />}
-      action={
-        <>
-          <IconButton
-            icon={RotateCw}
-            label={t('form.retryFile', { name })}
-            onPress={() => uploads.retryUpload(upload)}
-          />
-          <IconButton
-            icon={X}
-            color="muted-foreground"
-            label={t('form.removeFile', { name })}
-            onPress={() => uploads.removeUpload(upload.id)}
-          />
-        </>
-      }
-    >
-      <Text role="alert" variant="metadata" color="destructive">
-        {upload.errorMessage}
-      </Text>
-    </ListRow>
+    <View>
+      <ListRow
+        title={name}
+        action={
+          <>
+            <IconButton
+              icon={RotateCw}
+              label={t('form.retryFile', { name })}
+              onPress={() => uploads.retryUpload(upload)}
+            />
+            <IconButton
+              icon={X}
+              color="muted-foreground"
+              label={t('form.removeFile', { name })}
+              onPress={() => uploads.removeUpload(upload.id)}
+            />
+          </>
+        }
+      />
+      <View className="px-4 pb-3">
+        <Notice
+          tone="destructive"
+          icon={CloudAlert}
+          message={upload.errorMessage}
+        />
+      </View>
+    </View>
   );
 }

@@ -1,7 +1,11 @@
 import { useState } from 'react';
 import { formatMoney } from '../../../shared/domain/decimals';
 import { joinDetails } from '../../../shared/domain/text';
-import { canDecide, isEditableDraft } from '../../../shared/review/reviewable';
+import {
+  canDecide,
+  isActionAllowed,
+  isEditableDraft,
+} from '../../../shared/review/reviewable';
 import { ReviewFooter } from '../../../shared/review/ReviewFooter';
 import { Figure } from '../../../shared/ui/Figure';
 import { PressableArea } from '../../../shared/ui/PressableArea';
@@ -39,7 +43,9 @@ export function BudgetFooter({ budget, saveState, onEditAdjustments }: Props) {
   );
   const amount = formatMoney(budget.amountPayable);
   const isEmpty = budget.lineCount === 0;
-  const hasTotalRow = isCompact || canDecide(budget);
+  // The total is beside the button only when there is exactly one, and space for both.
+  const hasTotalRow =
+    isCompact || canDecide(budget) || !isActionAllowed(budget, 'edit');
   return (
     <ReviewFooter
       record={budget}

@@ -5,6 +5,7 @@ import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { IconTile } from '../../../shared/ui/IconTile';
 import { ListRow } from '../../../shared/ui/ListRow';
+import { Text } from '../../../shared/ui/Text';
 import { INVITES_QUERY, type Invite } from '../domain/staff';
 import { useRoleText } from '../hooks/useRoleText';
 import { useSettingsText } from '../locales';
@@ -30,12 +31,12 @@ export function InviteList({ onOpen }: { onOpen: (invite: Invite) => void }) {
           title={invite.code}
           subtitle={formatRoles(invite.roles)}
           leading={<IconTile icon={Ticket} tone="info" />}
-          trailing={t('invites.expires', {
-            date: formatDate(invite.expiresAt),
-          })}
-          hasChevron
           onPress={() => onOpen(invite)}
-        />
+        >
+          <Text variant="metadata" color="muted-foreground">
+            {t('invites.expires', { date: formatDate(invite.expiresAt) })}
+          </Text>
+        </ListRow>
       )}
     />
   );

@@ -32,6 +32,7 @@ export function ContractTerms({ contract, ledger }: Props) {
   const tCommon = useCommonText();
   const { formatDate } = useCompanyDates();
   const { amount, budgetVersion, discount, durationDays } = contract;
+  const areChangesUnknown = contract.state === 'signed' && !ledger;
   const changeAmount = ledger?.changeAmount ?? '0';
   const addedDays = ledger?.addedDays ?? 0;
   return (
@@ -41,7 +42,11 @@ export function ContractTerms({ contract, ledger }: Props) {
           <Figure
             size="large"
             labelPosition="above"
-            label={t('summary.contractAmount')}
+            label={t(
+              areChangesUnknown
+                ? 'contract.originalAmount'
+                : 'summary.contractAmount',
+            )}
             value={formatMoney(new Big(amount).plus(changeAmount))}
           />
           <ContractBadge state={contract.state} />

@@ -19,7 +19,7 @@ export const zh = {
     grouping: '分组方式',
     groupings: { category: '按类别', room: '按房间' },
     empty: '还没有报价项目',
-    emptyWithRooms: '按预算模板生成每个房间的项目，也可以自行挑选。',
+    emptyWithRooms: '按模板生成，或自行挑选项目。',
     emptyWithoutRooms:
       '从价格表选择项目。为项目关联量房记录后，可自动计算工程量。',
     unlinkedLines_other: '{{count}} 项的房间已删除，保留了原数量，请核对。',
@@ -29,7 +29,7 @@ export const zh = {
     saved: '已保存',
     failed: '未保存',
     unsaved_other: '{{count}} 处修改尚未保存',
-    kept: '暂时连不上服务器，修改已保留在本机。',
+    kept: '连不上服务器，修改已暂存本机。',
     locked: '此版本已先被提交。基于它新建版本，即可保留你的修改。',
     retry: '重试',
     discard: '放弃修改',

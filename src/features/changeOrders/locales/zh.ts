@@ -43,7 +43,7 @@ export const zh = {
     contractPrice: '合同单价',
     newQty: '调整后数量',
     newQtyHint: '填 0 表示取消此项',
-    category: '分类',
+    category: '类别',
   },
   totals: {
     subtotal: '直接费',

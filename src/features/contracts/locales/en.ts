@@ -62,7 +62,7 @@ export const en = {
     existingHint:
       'For a job that was signed on paper. Once recorded, it can only be voided.',
     originalAmount: 'Original amount',
-    fromBudget: 'Amount payable of budget v{{version}}',
+    fromBudget: 'Payable under budget v{{version}}',
     basis: 'Based on',
     budget: 'Budget v{{version}}',
     onPaper: 'Paper contract',

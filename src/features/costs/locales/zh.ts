@@ -16,7 +16,7 @@ export const zh = {
   sections: { entries: '成本明细', categories: '对比预算' },
   noCategories: {
     title: '暂无可对比的数据',
-    message: '预算审核通过或登记成本后，这里会按分类对比。',
+    message: '预算审核通过或登记成本后，这里会按类别对比。',
   },
   uncategorised: '未分类',
   budget: '预算 {{amount}}',
@@ -25,6 +25,6 @@ export const zh = {
     title: '还没有成本记录',
     message: '支付材料费、人工费后随手登记。仅管理员和项目经理可见。',
   },
-  category: '分类',
+  category: '类别',
   contractAmount: '合同金额',
 };

@@ -78,7 +78,7 @@ export function ComparedLineRow({ row }: { row: ComparisonRow }) {
           difference ? formatMoneyChange(difference) : formatMoney(line.amount)
         }
       />
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1.5">
         <StatusBadge
           label={t(`comparison.rowTypes.${row.type}`)}
           tone={ROW_TONES[row.type]}
@@ -87,7 +87,7 @@ export function ComparedLineRow({ row }: { row: ComparisonRow }) {
           variant="metadata"
           color="muted-foreground"
           numberOfLines={2}
-          className="flex-1"
+          className="max-w-full"
         >
           {joinDetails(formatLocation(line), line.category)}
         </Text>

@@ -37,7 +37,7 @@ export function LinePreview({ control, line, property }: Props) {
   return (
     <View
       aria-live="polite"
-      className="gap-1 rounded-control bg-info-surface px-3 py-2.5"
+      className="mb-1 gap-1 rounded-control bg-info-surface px-3 py-2.5"
     >
       <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-x-3">
         <Text variant="control" color="info" className="max-w-full">

@@ -20,7 +20,7 @@ export const FORMULA_KINDS = Object.keys(FORMULA_UNITS) as FormulaKind[];
 /** `23.52 m²`, or `3 set`: lengths, areas and volumes keep two decimals. */
 export function formatQuantity(qty: string, unit: string): string {
   const number = formatDecimal(qty, /^m[²³]?$/.test(unit) ? 2 : 0);
-  return unit ? `${number} ${unit}` : number;
+  return unit ? `${number}\u00a0${unit}` : number;
 }
 
 /** `23.52 m² × ¥120.00` */

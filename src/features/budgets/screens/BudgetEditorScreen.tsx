@@ -48,7 +48,9 @@ function BudgetEditor({ budget, editor: { query, saveState } }: EditorProps) {
           title={t('editor.title', { version: budget.version })}
           subtitle={joinDetails(
             budget.projectName,
-            t('lineCount', { count: budget.lineCount }),
+            // The wider badges of the other states leave no space for the count.
+            budget.state === 'draft' &&
+              t('lineCount', { count: budget.lineCount }),
           )}
           trailing={<ReviewStateBadge state={budget.state} />}
           actions={

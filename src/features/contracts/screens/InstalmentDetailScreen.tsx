@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import { View } from 'react-native';
 import { QueryScreen } from '../../../shared/components/QueryScreen';
 import { formatMoney } from '../../../shared/domain/decimals';
 import { useDisclosure } from '../../../shared/hooks/useDisclosure';
@@ -84,19 +85,21 @@ function InstalmentDetail({ instalment }: { instalment: Instalment }) {
         />
       )}
       <Card className="gap-3">
-        <Figure
-          size="large"
-          labelPosition="above"
-          label={getTriggerText(instalment)}
-          value={formatMoney(amount)}
-        />
-        {originalAmount !== amount && (
-          <Text variant="metadata" color="muted-foreground">
-            {t('instalment.reducedFrom', {
-              amount: formatMoney(originalAmount),
-            })}
-          </Text>
-        )}
+        <View>
+          <Figure
+            size="large"
+            labelPosition="above"
+            label={getTriggerText(instalment)}
+            value={formatMoney(amount)}
+          />
+          {originalAmount !== amount && (
+            <Text variant="metadata" color="muted-foreground">
+              {t('instalment.reducedFrom', {
+                amount: formatMoney(originalAmount),
+              })}
+            </Text>
+          )}
+        </View>
         <AmountProgress
           part={paidAmount}
           whole={amount}

@@ -1,4 +1,3 @@
-import clsx from 'clsx';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 import { Icon, type IconComponent } from './Icon';
@@ -20,10 +19,7 @@ export function Banner({ message, icon, tone = 'warning', onPress }: Props) {
     <View aria-live="polite" className={surfaceClass}>
       <PressableArea
         onPress={onPress}
-        className={clsx(
-          'flex-row items-center gap-2 px-5 py-2',
-          onPress && 'min-h-11',
-        )}
+        className="min-h-11 flex-row items-center gap-2 px-5 py-2"
       >
         <Icon icon={icon} size={16} color={color} />
         <Text

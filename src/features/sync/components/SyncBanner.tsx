@@ -6,12 +6,14 @@ import { useQueueState } from '../../../shared/infrastructure/sync/SyncContext';
 import { Banner } from '../../../shared/ui/Banner';
 import { useIsSpinnerVisible } from '../../../shared/ui/hooks/useIsSpinnerVisible';
 import { useIsOnline } from '../hooks/useIsOnline';
+import { useIsSyncScreenOpen } from '../hooks/useIsSyncScreenOpen';
 import { useSyncScreenText } from '../locales';
 
 export function SyncBanner() {
   const t = useSyncScreenText();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const isSyncScreenOpen = useIsSyncScreenOpen();
   const entries = useQueueState('entries');
   const conflictCount = useQueueState('conflictCopies').length;
   const unreadableCount = useQueueState('unreadableIds').length;
@@ -31,13 +33,15 @@ export function SyncBanner() {
   if (parts.length === 0) {
     return null;
   }
+  const openSyncScreen = () =>
+    navigation.navigate('Sync', undefined, { pop: true });
   const onlineIcon = failedCount + conflictCount > 0 ? CloudAlert : CloudUpload;
   return (
     <Banner
       message={parts.join(' · ')}
       icon={isOnline ? onlineIcon : CloudOff}
       tone={failedCount > 0 ? 'destructive' : 'warning'}
-      onPress={() => navigation.navigate('Sync', undefined, { pop: true })}
+      onPress={isSyncScreenOpen ? undefined : openSyncScreen}
     />
   );
 }

@@ -43,11 +43,13 @@ export function QueryFallback({
     return <Skeleton shape={skeleton} />;
   }
   if (isInaccessibleError(error)) {
+    const isForbidden = hasErrorCode(error, 'forbidden');
     return (
       <ErrorState
         isCompact={isCompact}
-        illustration={hasErrorCode(error, 'forbidden') ? 'lock' : 'search'}
+        illustration={isForbidden ? 'lock' : 'search'}
         title={getErrorMessage(error)}
+        message={t(isForbidden ? 'forbiddenHint' : 'goneHint')}
         action={{ label: t('goBack'), onPress: () => navigation.goBack() }}
       />
     );

@@ -13,7 +13,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import List from 'lucide-react-native/icons/list';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
-import Receipt from 'lucide-react-native/icons/receipt';
+import Receipt from 'lucide-react-native/icons/receipt-japanese-yen';
 import Ruler from 'lucide-react-native/icons/ruler';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';

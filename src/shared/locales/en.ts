@@ -6,6 +6,8 @@ export const en = {
   all: 'All',
   moreActions: 'More actions',
   goBack: 'Go back',
+  forbiddenHint: 'Ask an admin if you need it for your work.',
+  goneHint: 'A colleague may have deleted it.',
   saved: 'Saved',
   today: 'Today',
   yesterday: 'Yesterday',

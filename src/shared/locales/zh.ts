@@ -6,6 +6,8 @@ export const zh = {
   all: '全部',
   moreActions: '更多操作',
   goBack: '返回上一页',
+  forbiddenHint: '如因工作需要，请联系管理员。',
+  goneHint: '可能已被同事删除。',
   saved: '已保存',
   today: '今天',
   yesterday: '昨天',

@@ -57,7 +57,7 @@ export function Button({
         'flex-row items-center justify-center rounded-control active:opacity-70',
         isText ? 'min-h-11 min-w-11 gap-1' : 'min-h-12 gap-2 px-3 py-1',
         variantClass,
-        isInRow && !isText && 'flex-1',
+        isInRow && !isText && 'min-w-[30%] shrink grow',
         isDisabled && 'opacity-40',
         className,
       )}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 export const IsInButtonRowContext = createContext(false);
 
-/** A row whose buttons share the width equally. */
+/** A row whose buttons share the width. A longer label gets more of it. */
 export function ButtonRow({ children }: { children: ReactNode }) {
   return (
     <IsInButtonRowContext value>

@@ -36,7 +36,7 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
             className={clsx(
-              'min-h-11 flex-1 flex-row items-center justify-center gap-1.5 rounded-control border px-1 active:opacity-70',
+              'min-h-11 flex-1 flex-row items-center justify-center gap-1.5 rounded-control border px-1.5 py-1.5 active:opacity-70',
               isSelected
                 ? [tone.surfaceClass, tone.borderClass]
                 : 'border-border bg-card',

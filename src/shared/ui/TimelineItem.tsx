@@ -44,7 +44,7 @@ export function TimelineItem({
       </View>
       <View className={clsx('flex-1 gap-1', !isLast && 'pb-4')}>
         {title ? (
-          <View className="min-h-6 flex-row items-center gap-2">
+          <View className="min-h-6 flex-row items-baseline gap-2 pt-0.5">
             <Text weight="semibold" className="flex-1">
               {title}
             </Text>

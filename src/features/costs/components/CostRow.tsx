@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import Package from 'lucide-react-native/icons/package';
-import Receipt from 'lucide-react-native/icons/receipt';
+import Receipt from 'lucide-react-native/icons/receipt-japanese-yen';
 import { formatMoney } from '../../../shared/domain/decimals';
 import { joinDetails } from '../../../shared/domain/text';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';

@@ -7,7 +7,7 @@ export const en = {
   },
   customer: {
     title: 'Choose a customer',
-    search: 'Search name, phone or address',
+    search: 'Search name or phone',
     empty: 'No customers yet',
   },
 };

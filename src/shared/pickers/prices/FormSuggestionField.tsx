@@ -23,7 +23,7 @@ export function FormSuggestionField<Values extends FieldValues, Output>({
   const t = usePricePickerText();
   const binding = useTextBinding(controlProps);
   return (
-    <View className="gap-1">
+    <View className="gap-2">
       <TextField label={label} autoCapitalize="none" {...binding} />
       {suggestions.length > 0 && (
         <FilterChips

@@ -1,6 +1,6 @@
 export const en = {
   title: 'Price list',
-  search: 'Search items or categories',
+  search: 'Search items',
   categories: 'Categories',
   add_one: 'Add {{count}} item',
   add_other: 'Add {{count}} items',

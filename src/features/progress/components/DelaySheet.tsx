@@ -44,7 +44,7 @@ export function DelaySheet({ stages, stage, onClose }: StageSheetProps) {
         control={control}
         name="days"
         label={t('delay.days')}
-        unit={t('delay.daysUnit')}
+        unit={t('delay.daysUnit', { count: days ?? 0 })}
         hint={
           days
             ? t('delay.newEnd', {

@@ -8,7 +8,7 @@ import { useProgressText } from '../locales';
 const BAR_CLASSES = {
   done: 'h-2.5 bg-chart-green',
   active: 'h-2.5 bg-chart-blue',
-  forecast: 'h-2.5 bg-chart-blue/40',
+  forecast: 'h-2.5 bg-chart-blue/60',
   planned: 'h-1 bg-muted-foreground/60',
   original: 'h-1 bg-chart-amber',
 };

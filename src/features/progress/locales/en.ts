@@ -83,7 +83,8 @@ export const en = {
   delay: {
     action: 'Record a delay',
     days: 'Delay',
-    daysUnit: 'days',
+    daysUnit_one: 'day',
+    daysUnit_other: 'days',
     newEnd: 'The stage then ends {{date}}.',
     reason: 'Reason',
     causes: {
@@ -122,7 +123,7 @@ export const en = {
     wholeHome: 'Whole home',
     submit: 'Save log',
     emptyTitle: 'No site logs yet',
-    emptyMessage: 'Notes and photos from the site appear here.',
+    emptyMessage: 'Site notes and photos appear here.',
   },
   schedule: {
     title: 'Schedule',

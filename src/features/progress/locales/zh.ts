@@ -73,7 +73,7 @@ export const zh = {
   delay: {
     action: '登记延期',
     days: '延期',
-    daysUnit: '天',
+    daysUnit_other: '天',
     newEnd: '该阶段将于{{date}}结束。',
     reason: '延期原因',
     causes: {
@@ -93,8 +93,8 @@ export const zh = {
   undo: {
     active: '撤销开工',
     done: '撤销完工',
-    activeMessage: '“{{name}}”将恢复为未开工，原因会保留在操作记录中。',
-    doneMessage: '“{{name}}”将恢复为施工中，原因会保留在操作记录中。',
+    activeMessage: '“{{name}}”将恢复为未开工，原因会记入操作记录。',
+    doneMessage: '“{{name}}”将恢复为施工中，原因会记入操作记录。',
     reason: '撤销原因',
   },
   siteLog: {

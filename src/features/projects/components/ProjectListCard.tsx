@@ -75,7 +75,7 @@ type StatusProps = Pick<ProjectSummary, 'status'>;
 function LatestVersionPanel({ status }: StatusProps) {
   const { icon, text, amountText } = useLatestVersion(status);
   return (
-    <View className="flex-row gap-2.5 rounded-control bg-muted px-3 py-2.5">
+    <View className="flex-row items-center gap-2.5 rounded-control bg-muted px-3 py-2.5">
       <Icon icon={icon} size={18} color="muted-foreground" />
       <View className="flex-1 flex-row flex-wrap justify-between gap-x-2">
         <Text variant="control" weight="regular">

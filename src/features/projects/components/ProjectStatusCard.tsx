@@ -65,15 +65,17 @@ function ConstructionCard({
   const { formatDate } = useCompanyDates();
   const isNarrow = useIsNarrow();
   const isDone = areAllStagesDone(schedule);
-  const stageDetails = joinDetails(
-    t('status.stageNumber', {
-      number: schedule.currentStageNumber,
-      total: schedule.stageCount,
-    }),
+  const numberText = t('status.stageNumber', {
+    number: schedule.currentStageNumber,
+    total: schedule.stageCount,
+  });
+  const dateText =
     schedule.currentStageState === 'pending'
       ? t('status.starts', { date: formatDate(schedule.currentStageStart) })
-      : t('status.ends', { date: formatDate(schedule.currentStageEnd) }),
-  );
+      : t('status.ends', { date: formatDate(schedule.currentStageEnd) });
+  const stageDetails = isNarrow
+    ? `${numberText}\n${dateText}`
+    : joinDetails(numberText, dateText);
   const completionText = t('status.completedOn', {
     date: formatDate(project.completedOn ?? schedule.forecastEnd),
   });

@@ -18,8 +18,8 @@ export const en = {
     progress: 'Construction progress',
     stageOfCount: '{{name}} · stage {{number}} of {{total}}',
     stageNumber: 'Stage {{number}} of {{total}}',
-    ends: 'ends {{date}}',
-    starts: 'starts {{date}}',
+    ends: 'Ends {{date}}',
+    starts: 'Starts {{date}}',
     handover: 'Handover {{date}}',
     completedOn: 'Completed {{date}}',
     allStagesDone: 'All stages done',
@@ -109,6 +109,6 @@ export const en = {
     },
     emptyTitle: 'No photos yet',
     emptyMessage:
-      'Photos from the measurement, site logs and inspections collect here. Photograph pipes and wiring before the walls are closed.',
+      'Photos from the measurement, site logs and inspections collect here. Photograph pipes and wiring before they are covered.',
   },
 };

@@ -102,7 +102,6 @@ export const zh = {
       warranty_ticket: '保修',
     },
     emptyTitle: '还没有照片',
-    emptyMessage:
-      '量房、施工日志和巡检的照片都会汇总到这里。封槽前记得拍下水电走向。',
+    emptyMessage: '量房、施工日志和巡检照片都在这里。封槽前请拍下水电走向。',
   },
 };

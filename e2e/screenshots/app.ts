@@ -1,6 +1,9 @@
 import type { Page } from '@playwright/test';
 import type { Scenario } from '../support/browser/scenarios';
-import { suspendRequests } from '../support/browser/states';
+import {
+  restartWithoutCache,
+  suspendRequests,
+} from '../support/browser/states';
 import { getServerUrl } from '../support/startServer';
 
 function answerRequests(
@@ -18,26 +21,12 @@ function answerRequests(
   );
 }
 
-/** Restarts the app with its tokens and nothing else, as after a sign-in. */
-async function restartWithoutCache(page: Page) {
-  await page.addInitScript(() =>
-    Object.keys(localStorage)
-      .filter(key => key.startsWith('values:cache:'))
-      .forEach(key => localStorage.removeItem(key)),
-  );
-  await page.reload();
-}
-
 export const scenarios: Scenario[] = [
   {
     name: 'starting',
     signInAs: 'sales',
     async steps(page) {
       await suspendRequests(page, /^\/me$/);
-      // Capturing every variant takes longer than the request's timeout.
-      await page.addInitScript(() => {
-        AbortController.prototype.abort = () => undefined;
-      });
       await restartWithoutCache(page);
       await page.getByRole('progressbar').waitFor();
     },

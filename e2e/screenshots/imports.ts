@@ -85,7 +85,7 @@ export const scenarios: Scenario[] = [
     name: 'customers',
     signInAs: 'sales',
     async steps(page) {
-      await openTab(page, 'Customers', 'More actions', 'Import');
+      await openTab(page, 'Customers', 'Import a spreadsheet');
       await previewFile(page, 'customers.xlsx');
     },
   },

@@ -28,9 +28,16 @@ export async function enlargeText(page: Page) {
   }, LARGE_TEXT_SCALE);
 }
 
+function disableAbortControllers() {
+  AbortController.prototype.abort = () => undefined;
+}
+
 /** Leaves the requests whose path matches `pathPattern` unanswered. */
-export function suspendRequests(page: Page, pathPattern: RegExp) {
-  return page.route(
+export async function suspendRequests(page: Page, pathPattern: RegExp) {
+  // Capturing every variant takes longer than a request's timeout.
+  await page.evaluate(disableAbortControllers);
+  await page.addInitScript(disableAbortControllers);
+  await page.route(
     url => pathPattern.test(url.pathname),
     () => undefined,
   );
@@ -51,4 +58,14 @@ export function refuseRequests(
         json: { code, message: `The scenario refuses ${pathPattern}.` },
       }),
   );
+}
+
+/** Restarts the app with its tokens and nothing else, as after a sign-in. */
+export async function restartWithoutCache(page: Page) {
+  await page.addInitScript(() =>
+    Object.keys(localStorage)
+      .filter(key => key.startsWith('values:cache:'))
+      .forEach(key => localStorage.removeItem(key)),
+  );
+  await page.reload();
 }

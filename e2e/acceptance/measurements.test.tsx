@@ -283,6 +283,26 @@ test('the measurement sheet opens in the document viewer', async () => {
   ).toBeOnTheScreen();
 });
 
+test('the link sheet offers a reload after its request fails', async () => {
+  const project = await createProject(designer);
+  await createMeasurement(designer, project.customer.id);
+  const services = createFakeServices({ serverUrl: getServerUrl() });
+  const sendRequest = services.fetch;
+  services.fetch = request =>
+    request.url.includes('/measurements?customerId=')
+      ? Promise.reject(new TypeError('Network request failed'))
+      : sendRequest(request);
+  await renderApp({ member: designer, services });
+  await openProject(project.name);
+  await pressButton('Link a measurement');
+  await screen.findByText('Reload measurements');
+  services.fetch = sendRequest;
+
+  await pressButton('Reload measurements');
+
+  expect(await screen.findByText(/1 room · 14.00 m²/)).toBeOnTheScreen();
+});
+
 test('a later measurement can be linked to a project', async () => {
   const project = await createProject(designer);
   customerId = project.customer.id;

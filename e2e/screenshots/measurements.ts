@@ -127,6 +127,17 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'link-error',
+    signInAs: createProjectWithLaterMeasurement,
+    async steps(page) {
+      await openProject(page, 'Riverside 12-1803');
+      await page.getByText('No measurement is linked').waitFor();
+      await page.route('**/measurements?*', route => route.abort());
+      await pressButtons(page, 'Link a measurement');
+      await page.getByText('Reload measurements').waitFor();
+    },
+  },
+  {
     name: 'unfinished-exit',
     signInAs: 'designer',
     steps: page =>

@@ -1,6 +1,8 @@
 import Link from 'lucide-react-native/icons/link';
 import Plus from 'lucide-react-native/icons/plus';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { joinDetails } from '../../../shared/domain/text';
+import { getErrorMessage } from '../../../shared/errors/errorMessages';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
 import { ActionSheet } from '../../../shared/ui/ActionSheet';
 import { useCustomerMeasurements } from '../hooks/useCustomerMeasurements';
@@ -11,11 +13,18 @@ import { useMeasurementText } from '../locales';
 interface Props {
   customerId: string;
   onSelect: (measurementId: string) => unknown;
+  /** Opens the sheet again, which repeats the failed request. */
+  onRetry: () => void;
   onClose: () => void;
 }
 
 /** Offers the customer's submitted measurements that have no project. Mount it to open it. */
-export function MeasurementLinkSheet({ customerId, onSelect, onClose }: Props) {
+export function MeasurementLinkSheet({
+  customerId,
+  onSelect,
+  onRetry,
+  onClose,
+}: Props) {
   const t = useMeasurementText();
   const { formatDateTime } = useCompanyDates();
   const summarizeRooms = useRoomSummarizer();
@@ -32,6 +41,12 @@ export function MeasurementLinkSheet({ customerId, onSelect, onClose }: Props) {
       onClose={onClose}
       title={t('project.linkTitle')}
       actions={[
+        query.isLoadingError && {
+          icon: RotateCw,
+          label: t('project.reload'),
+          description: getErrorMessage(query.error),
+          onPress: onRetry,
+        },
         ...candidates.map(measurement => ({
           icon: Link,
           label: joinDetails(

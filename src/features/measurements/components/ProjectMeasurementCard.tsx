@@ -53,6 +53,7 @@ export function ProjectMeasurementCard({
         <MeasurementLinkSheet
           customerId={project.customer.id}
           onSelect={linkMeasurement}
+          onRetry={linkSheet.open}
           onClose={linkSheet.props.onClose}
         />
       )}

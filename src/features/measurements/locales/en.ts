@@ -36,7 +36,7 @@ export const en = {
       'This measurement is submitted, so your colleagues will see them.',
     saveAndLeave: 'Save and leave',
     leave: 'Finish later',
-    keepMeasuring: 'Keep measuring',
+    keepMeasuring: 'Finish now',
     sheet: 'Measurement sheet',
     sheetNeedsSync:
       'The sheet is available once your changes are saved and synced.',
@@ -98,7 +98,7 @@ export const en = {
     title: 'Measurements',
     add: 'New measurement',
     start: 'Measure the property',
-    startHint: 'Rooms, openings and photos',
+    startHint: 'Room sizes and photos',
     continue: 'Continue measuring',
     continueHint: 'Unfinished, and only on this phone',
   },
@@ -108,6 +108,7 @@ export const en = {
     link: 'Link',
     change: 'Change',
     linkTitle: 'Link a measurement',
+    reload: 'Reload measurements',
     measureHint: 'Submit it, then link it here.',
     replaceTitle: 'Replace the project’s measurement?',
     replaceMessage:

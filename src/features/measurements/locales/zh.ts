@@ -102,6 +102,7 @@ export const zh = {
     link: '关联',
     change: '更换',
     linkTitle: '关联量房记录',
+    reload: '重新加载量房记录',
     measureHint: '提交后再回到这里关联。',
     replaceTitle: '更换项目的量房记录？',
     replaceMessage:

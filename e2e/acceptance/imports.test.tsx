@@ -89,7 +89,7 @@ test('going back from the preview returns to the columns', async () => {
   await screen.findByText('Lay floor tiles');
   await pressButton('Back');
 
-  expect(await screen.findByText(/Check the columns/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Match columns/)).toBeOnTheScreen();
 });
 
 test('a file that changes no price can be closed from its preview', async () => {

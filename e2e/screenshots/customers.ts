@@ -89,7 +89,7 @@ export const scenarios: Scenario[] = [
     signInAs: 'sales',
     async steps(page) {
       await openCustomer(page, 'Wang Lei', 'Follow-up');
-      await page.getByText('In 3 days').click();
+      await page.getByRole('radio', { name: '3 days' }).click();
     },
   },
   {

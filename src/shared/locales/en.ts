@@ -41,7 +41,7 @@ export const en = {
   },
   customerSources: {
     referral: 'Referral',
-    'walk-in': 'Walk-in',
+    'walk-in': 'Walk\u2011in',
     online: 'Online',
     other: 'Other',
   },

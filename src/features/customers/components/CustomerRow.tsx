@@ -26,8 +26,8 @@ export const CustomerRow = memo(
       >
         <Avatar name={name} />
         <View className="flex-1 gap-0.5">
-          <View className="flex-row items-center gap-2">
-            <Text weight="semibold" numberOfLines={2} className="flex-1">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-0.5">
+            <Text weight="semibold" numberOfLines={2} className="shrink">
               {name}
             </Text>
             <CustomerStatusBadge status={customer.status} />

@@ -90,8 +90,8 @@ export const en = {
     nextDate: 'Next follow-up',
     none: 'No reminder',
     recent: 'Recent follow-ups',
-    inThreeDays: 'In 3 days',
-    nextWeek: 'Next week',
+    inThreeDays: '3 days',
+    nextWeek: '1 week',
     submit: 'Save follow-up',
   },
   visit: {

@@ -26,8 +26,8 @@ export function DesignCard({
         </View>
       )}
       <View className="gap-1 p-4">
-        <View className="flex-row items-start gap-3">
-          <Text variant="heading" numberOfLines={3} className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+          <Text variant="heading" numberOfLines={3} className="shrink">
             {title}
           </Text>
           <ReviewStateBadge state={state} />

@@ -29,7 +29,7 @@ export function ColumnField({
   const columnOptions = columns.map(({ index, letter, title, samples }) => ({
     value: String(index),
     label: title ? joinDetails(letter, title) : t('columns.column', { letter }),
-    description: joinDetails(...samples),
+    description: joinDetails(...new Set(samples)),
     isCandidate: proposal.candidateIndexes.includes(index),
   }));
   const candidates = columnOptions.filter(option => option.isCandidate);

@@ -7,13 +7,13 @@ export const en = {
   stepOf: 'Step {{number}} of {{total}} · {{name}}',
   steps: {
     file: 'Choose a file',
-    columns: 'Check the columns',
+    columns: 'Match columns',
     preview: 'Preview',
   },
   file: {
     heading: 'Use your own spreadsheet',
     formats:
-      'XLSX, XLS or CSV, up to 10 MB. Title rows, merged headers and subtotals are fine.',
+      'XLSX, XLS or CSV, up to 10\u00A0MB. Title rows, merged headers and subtotals are fine.',
     example: 'For example',
     choose: 'Choose file',
     failed: '{{name}} couldn’t be read',
@@ -75,10 +75,10 @@ export const en = {
     rooms: 'Rooms',
     subtotal: 'Subtotal',
     total: 'With fee and tax',
-    directCostTitle: 'The sheet’s direct cost differs',
+    directCostTitle: 'The sheet’s subtotal differs',
     directCost:
       'The sheet says {{sheetAmount}}, but these lines add up to {{subtotal}}. Check the sheet’s formula and any skipped rows.',
-    readable: 'Readable rows',
+    readable: 'Valid rows',
     skippedRows: 'Skipped rows',
     row: 'Row {{number}}',
     previousPrice: 'was {{price}}',

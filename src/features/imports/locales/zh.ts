@@ -13,7 +13,7 @@ export const zh = {
   file: {
     heading: '直接使用现有的表格',
     formats:
-      '支持 XLSX、XLS 和 CSV，最大 10 MB。带标题行、合并表头或小计行都可以。',
+      '支持 XLSX、XLS 和 CSV，最大 10\u00A0MB。带标题行、合并表头或小计行都可以。',
     example: '示例',
     choose: '选择文件',
     failed: '无法读取 {{name}}',

@@ -8,7 +8,7 @@ import { useMeasurementText } from '../locales';
 import { LengthField } from './LengthField';
 
 const DIMENSION_NAMES = ['lengthM', 'widthM', 'heightM'] as const;
-/** A longer value, or any value on a narrow screen, needs the space of the unit. */
+/** A longer value needs the space of the unit. A narrow screen has the unit in the label. */
 const MAX_LENGTH_WITH_UNIT = 4;
 
 interface Props {
@@ -52,13 +52,14 @@ interface FieldProps {
 const DimensionField = memo(
   ({ name, text, onChange, isRequired }: FieldProps) => {
     const t = useMeasurementText();
-    const maxTextLength = useIsNarrow() ? 0 : MAX_LENGTH_WITH_UNIT;
+    const isNarrow = useIsNarrow();
+    const label = t(`fields.${name}`);
     return (
       <LengthField
-        label={t(`fields.${name}`)}
+        label={isNarrow ? `${label} m` : label}
         value={text}
         onChangeText={newText => onChange({ [name]: newText })}
-        unit={text.length > maxTextLength ? undefined : 'm'}
+        unit={isNarrow || text.length > MAX_LENGTH_WITH_UNIT ? undefined : 'm'}
         maxM={name === 'heightM' ? MAX_HEIGHT_M : MAX_LENGTH_M}
         isRequired={isRequired}
         autoFocus={name === 'lengthM' && text === ''}

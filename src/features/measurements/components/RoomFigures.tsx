@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import { View } from 'react-native';
 import { useIsNarrow } from '../../../shared/hooks/useIsNarrow';
 import { Text } from '../../../shared/ui/Text';
@@ -11,7 +12,7 @@ export function RoomFigures({ figures }: { figures: LiveFigures }) {
   const t = useMeasurementText();
   const isNarrow = useIsNarrow();
   return (
-    <View className="flex-row">
+    <View className={clsx('flex-row', isNarrow && '-mx-3')}>
       {FIGURE_NAMES.map(name => {
         const label = t(`figures.${name}`);
         const value = figures[name] ?? '—';

@@ -41,7 +41,7 @@ export function BarRow({
               variant="metadata"
               color="muted-foreground"
               isTabular
-              className="min-w-9 text-right"
+              className="min-w-10 text-right"
             >
               {detail}
             </Text>

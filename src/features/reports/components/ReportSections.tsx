@@ -24,7 +24,7 @@ export function ReportSections({ summary, openRecords }: Props) {
   if (recordCount === 0) {
     return (
       <EmptyState
-        illustration="document"
+        illustration="search"
         title={t('nothingInPeriod')}
         message={t('emptyMessage')}
       />

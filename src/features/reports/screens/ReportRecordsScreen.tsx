@@ -63,7 +63,7 @@ export function ReportRecordsScreen({ route }: ScreenProps<'ReportRecords'>) {
         layout="grouped"
         empty={
           <EmptyState
-            illustration="document"
+            illustration="search"
             title={t('nothingInPeriod')}
             message={t('chooseAnotherPeriod')}
           />

@@ -3,6 +3,7 @@ import { RECORD_APPEARANCE } from '../../../shared/components/recordAppearance';
 import { countDaysBetween } from '../../../shared/domain/dates';
 import { formatMoney } from '../../../shared/domain/decimals';
 import { useCompanyDates } from '../../../shared/hooks/useCompanyDates';
+import { useIsNarrow } from '../../../shared/hooks/useIsNarrow';
 import { useCommonText } from '../../../shared/locales';
 import { getRecordRoute } from '../../../shared/navigation/getRecordRoute';
 import { useOpenRoute } from '../../../shared/navigation/useOpenRoute';
@@ -16,6 +17,7 @@ import { useWorkbenchText } from '../locales';
 export function TaskRow({ task }: { task: Task }) {
   const t = useWorkbenchText();
   const tCommon = useCommonText();
+  const isNarrow = useIsNarrow();
   const openRoute = useOpenRoute();
   const { today, formatDate, formatRelativeDate, formatTime } =
     useCompanyDates();
@@ -58,10 +60,12 @@ export function TaskRow({ task }: { task: Task }) {
       title={t(`tasks.${task.kind}`, { subject: task.subject })}
       subtitle={task.context ?? undefined}
       leading={
-        <IconTile
-          icon={icon}
-          tone={overdueDayCount > 0 ? 'destructive' : tone}
-        />
+        isNarrow ? undefined : (
+          <IconTile
+            icon={icon}
+            tone={overdueDayCount > 0 ? 'destructive' : tone}
+          />
+        )
       }
       trailing={renderTrailing()}
       onPress={() => openRoute(getRecordRoute(task.refKind, task.refId))}

@@ -27,9 +27,14 @@ export function CustomerListScreen() {
   const canCreate = useIsAllowed('create_customer');
   const canReassign = useIsAllowed('reassign_customers');
   const list = useCustomerList();
-  // The empty state and the error state have their own buttons.
+  // The empty state and the error state have their own buttons. These wait for the
+  // first page, so that none disappears during a press when the list is empty.
+  const isFirstLoad = list.query.isPending && !list.isFiltered;
   const hasActions =
-    canCreate && !list.hasNoCustomers && !list.query.isLoadingError;
+    canCreate &&
+    !isFirstLoad &&
+    !list.hasNoCustomers &&
+    !list.query.isLoadingError;
 
   const addAction = {
     icon: Plus,
